@@ -1,0 +1,1 @@
+"""APNs and FCM credentials."""

@@ -1,0 +1,1 @@
+"""Apple, Google and passkey sign-in."""

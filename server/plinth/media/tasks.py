@@ -1,0 +1,79 @@
+from io import BytesIO
+
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
+from django.db import transaction
+from PIL.ImageCms import PyCMSError
+
+from plinth.core.jobs import define_job
+from plinth.core.live import publish_change
+from plinth.media.images import LONG_EDGE_BY_VARIANT, decode_image, encode_jpeg
+from plinth.media.models import Media
+from plinth.projects.access import notify_change
+
+RESOURCE_BY_PARENT_TYPE: dict[str, str] = {
+    Media.ParentType.VISIT: "visits",
+    Media.ParentType.SNAG: "snags",
+    Media.ParentType.SPEC: "specs",
+    Media.ParentType.QUERY: "queries",
+    Media.ParentType.EXTRA: "extra-work",
+    Media.ParentType.STAGE: "stages",
+    Media.ParentType.DRAWING_COMMENT: "pin-comments",
+    Media.ParentType.REVISION: "revisions",
+    Media.ParentType.DRAWING: "revisions",
+    Media.ParentType.STUDIO: "studio",
+}
+
+
+def notify_media_change(media: Media) -> None:
+    resource = RESOURCE_BY_PARENT_TYPE[media.parent_type]
+    if media.project:
+        notify_change(media.project, resource)
+    else:
+        publish_change(media.studio_id, resource)
+
+
+@define_job("media.delete_directories")
+def delete_directories(directories: list[str]) -> None:
+    for directory in directories:
+        # A file system cannot list a directory that an earlier attempt has removed; S3 has no directories.
+        try:
+            _, file_names = default_storage.listdir(directory)
+        except FileNotFoundError:
+            continue
+        for file_name in file_names:
+            default_storage.delete(f"{directory}/{file_name}")
+        default_storage.delete(directory)
+
+
+@transaction.atomic
+def finish_processing(media: Media, **values: object) -> None:
+    """Store the result of a processing job, or remove the job's files if `media` was deleted meanwhile."""
+    if not Media.objects.filter(id=media.id).exists():
+        delete_directories.enqueue(directories=[media.directory])
+        return
+    # The project's row is locked before the media's, in the same order as in a request.
+    notify_media_change(media)
+    Media.objects.filter(id=media.id).update(**values)
+
+
+def mark_processing_failed(media_id: str) -> None:
+    for media in Media.objects.filter(id=media_id, status=Media.Status.PROCESSING):
+        finish_processing(media, status=Media.Status.FAILED, failure_code="processing_failed")
+
+
+@define_job("media.process_photo", on_failure=mark_processing_failed)
+def process_photo(media_id: str) -> None:
+    media = Media.objects.filter(id=media_id, status=Media.Status.PROCESSING).first()
+    if media is None:
+        return
+    with default_storage.open(media.get_path("original")) as file:
+        original = BytesIO(file.read())
+    try:
+        image = decode_image(original, LONG_EDGE_BY_VARIANT["display"])
+    except (OSError, ValueError, EOFError, SyntaxError, PyCMSError):
+        finish_processing(media, status=Media.Status.FAILED, failure_code="photo_damaged")
+        return
+    for variant, long_edge in LONG_EDGE_BY_VARIANT.items():
+        default_storage.save(media.get_path(variant), ContentFile(encode_jpeg(image, long_edge)))
+    finish_processing(media, status=Media.Status.READY, width=image.width, height=image.height)

@@ -1,0 +1,44 @@
+from django.db import models
+
+from plinth.approvals.models import ApprovableRecord, ApprovalStatus, ItemType
+from plinth.core.limits import MAX_NAME_LENGTH
+from plinth.projects.models import ProjectRecord
+
+
+class Stage(ApprovableRecord):
+    class Status(models.TextChoices):
+        PLANNED = "planned"
+        IN_PROGRESS = "in_progress"
+        AWAITING_SIGNOFF = "awaiting_signoff"
+        SIGNED_OFF = "signed_off"
+
+    resource = "stages"
+    item_type = ItemType.STAGE
+    snapshot_fields = ("title", "area", "start_date", "end_date")
+
+    order = models.IntegerField(default=0)
+    title = models.CharField(max_length=MAX_NAME_LENGTH)
+    area = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
+    start_date = models.DateField(null=True, blank=True)
+    end_date = models.DateField(null=True, blank=True)
+    is_started = models.BooleanField(default=False, editable=False)
+
+    @property
+    def status(self) -> str:
+        if self.approval_status == ApprovalStatus.APPROVED:
+            return self.Status.SIGNED_OFF
+        if self.approval_status == ApprovalStatus.SENT:
+            return self.Status.AWAITING_SIGNOFF
+        # A stage whose sign-off was once requested has evidently begun.
+        return self.Status.IN_PROGRESS if self.is_started or self.sent_at else self.Status.PLANNED
+
+    def get_title(self) -> str:
+        return self.title
+
+
+class ClientTodo(ProjectRecord):
+    resource = "todos"
+
+    stage = models.ForeignKey(Stage, on_delete=models.CASCADE, related_name="todos")
+    text = models.CharField(max_length=500)
+    done = models.BooleanField(default=False)
