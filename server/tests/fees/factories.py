@@ -1,0 +1,30 @@
+from datetime import date
+from decimal import Decimal
+
+import factory
+from factory.django import DjangoModelFactory
+
+from plinth.fees.models import FeeStage, Payment
+from tests.factories import ProjectFactory
+
+
+class FeeStageFactory(DjangoModelFactory):
+    class Meta:
+        model = FeeStage
+
+    project = factory.SubFactory(ProjectFactory)
+    title = "Concept design"
+    amount = Decimal("10000.00")
+    due_date = date(2027, 1, 9)
+
+
+class PaymentFactory(DjangoModelFactory):
+    class Meta:
+        model = Payment
+
+    fee_stage = factory.SubFactory(FeeStageFactory)
+    project = factory.SelfAttribute("fee_stage.project")
+    amount = Decimal("4000.00")
+    paid_on = date(2027, 1, 5)
+    method = Payment.Method.UPI
+    receipt_number = factory.Sequence(lambda index: index + 1)
