@@ -1655,7 +1655,7 @@ components:
           - drawing
           - studio
           type: string
-          x-spec-enum-id: 70aed35b842bd014
+          x-spec-enum-id: 535da2ab128ee4aa
         parentId:
           type: string
           format: uuid

@@ -7,12 +7,13 @@ from plinth.studios.models import Studio
 
 
 class Media(Record):
-    """An uploaded file. It and the copies made from it share one storage directory."""
+    """An upload or an export. It and the copies made from it share one storage directory."""
 
     class Kind(models.TextChoices):
         PHOTO = "photo"
         DRAWING = "drawing"
         VOICE_NOTE = "voice_note"
+        EXPORT = "export"
 
     class ParentType(models.TextChoices):
         VISIT = "visit"
@@ -25,6 +26,7 @@ class Media(Record):
         REVISION = "revision"
         DRAWING = "drawing"
         STUDIO = "studio"
+        PROJECT = "project"
 
     class Side(models.TextChoices):
         BEFORE = "before"

@@ -57,7 +57,9 @@ class PhotosField(serializers.ReadOnlyField):
 
 class UploadSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(required=False)
-    parent_type = serializers.ChoiceField(Media.ParentType.choices)
+    parent_type = serializers.ChoiceField(
+        [parent_type for parent_type in Media.ParentType.values if parent_type != Media.ParentType.PROJECT]
+    )
     parent_id = serializers.UUIDField()
     side = serializers.ChoiceField(Media.Side.choices, default=Media.Side.GENERAL.value)
     file = serializers.FileField(max_length=255)

@@ -22,6 +22,7 @@ RESOURCE_BY_PARENT_TYPE: dict[str, str] = {
     Media.ParentType.REVISION: "revisions",
     Media.ParentType.DRAWING: "revisions",
     Media.ParentType.STUDIO: "studio",
+    Media.ParentType.PROJECT: "exports",
 }
 
 

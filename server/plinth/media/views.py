@@ -57,7 +57,8 @@ class MediaFileView(APIView):
     @extend_schema(responses={(200, "*/*"): bytes})
     def get(self, request: Request, id: UUID, variant: str) -> HttpResponseBase:
         """Return a copy of an upload. Only drawings and voice notes have the variant `original`."""
-        media = get_object_or_404(Media, id=id, studio_id=get_member(request).studio_id)
+        uploads = Media.objects.exclude(kind=Media.Kind.EXPORT)
+        media = get_object_or_404(uploads, id=id, studio_id=get_member(request).studio_id)
         if variant == "original" and media.kind != Media.Kind.PHOTO:
             return respond_with_download(media.get_path(variant), media.file_name, media.content_type)
         return respond_with_image(media, variant)
