@@ -133,6 +133,361 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /extra-work:
+    get:
+      operationId: extra_work_list
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - extra-work
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExtraWorkList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: extra_work_create
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - extra-work
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExtraWorkRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtraWork'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /extra-work/{id}:
+    get:
+      operationId: extra_work_retrieve
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - extra-work
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtraWork'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: extra_work_partial_update
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - extra-work
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedExtraWorkRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtraWork'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: extra_work_destroy
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - extra-work
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /extra-work/{id}/record-decision:
+    post:
+      operationId: extra_work_record_decision_create
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - extra-work
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordedDecisionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtraWork'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /extra-work/{id}/revise:
+    post:
+      operationId: extra_work_revise_create
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - extra-work
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtraWork'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /extra-work/{id}/send:
+    post:
+      operationId: extra_work_send_create
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - extra-work
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtraWork'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /extra-work/summary:
+    get:
+      operationId: extra_work_summary_retrieve
+      description: Changes to a project's cost and time that the client approves.
+      parameters:
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - extra-work
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtraWorkSummary'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -672,6 +1027,834 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /queries:
+    get:
+      operationId: queries_list
+      description: Questions from the site. A query is answered while its `answer`
+        is not empty.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - queries
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteQueryList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: queries_create
+      description: Questions from the site. A query is answered while its `answer`
+        is not empty.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - queries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteQueryRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteQuery'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /queries/{id}:
+    get:
+      operationId: queries_retrieve
+      description: Questions from the site. A query is answered while its `answer`
+        is not empty.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queries
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteQuery'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: queries_partial_update
+      description: Questions from the site. A query is answered while its `answer`
+        is not empty.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteQueryRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteQuery'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: queries_destroy
+      description: Questions from the site. A query is answered while its `answer`
+        is not empty.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queries
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /snags:
+    get:
+      operationId: snags_list
+      description: Defects found on site, numbered per project.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - snags
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSnagList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: snags_create
+      description: Defects found on site, numbered per project.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - snags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SnagRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Snag'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /snags/{id}:
+    get:
+      operationId: snags_retrieve
+      description: Defects found on site, numbered per project.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - snags
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Snag'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: snags_partial_update
+      description: Defects found on site, numbered per project.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - snags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSnagRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Snag'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: snags_destroy
+      description: Defects found on site, numbered per project.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - snags
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /snags/{id}/close:
+    post:
+      operationId: snags_close_create
+      description: Close an open or fixed snag. Without an "after" photo, respond
+        with `after_photo_required`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - snags
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Snag'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /snags/{id}/fix:
+    post:
+      operationId: snags_fix_create
+      description: Mark an open snag as fixed. A closed snag stays closed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - snags
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Snag'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /snags/{id}/reopen:
+    post:
+      operationId: snags_reopen_create
+      description: Return a fixed or closed snag to open. Its photos stay.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - snags
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Snag'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /specs:
+    get:
+      operationId: specs_list
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - specs
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSpecList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: specs_create
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - specs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SpecRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spec'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /specs/{id}:
+    get:
+      operationId: specs_retrieve
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - specs
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spec'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: specs_partial_update
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - specs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSpecRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spec'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: specs_destroy
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - specs
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /specs/{id}/record-decision:
+    post:
+      operationId: specs_record_decision_create
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - specs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordedDecisionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spec'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /specs/{id}/revise:
+    post:
+      operationId: specs_revise_create
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - specs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spec'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /specs/{id}/send:
+    post:
+      operationId: specs_send_create
+      description: Finishes and fittings that the client signs off.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - specs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spec'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /studio:
     post:
       operationId: studio_create
@@ -1050,6 +2233,155 @@ components:
       - code
       - fieldErrors
       - message
+    ExtraWork:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          type: string
+          x-spec-enum-id: 1f74f59c9a3fc2dd
+          readOnly: true
+        approvalStatus:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          - superseded
+          type: string
+          x-spec-enum-id: 5336eef524de8168
+          readOnly: true
+        itemVersion:
+          type: integer
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        description:
+          type: string
+          maxLength: 10000
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: Zero for work that only adds time; negative for a credit to
+            the client.
+        days:
+          type: integer
+          maximum: 3650
+          minimum: 0
+        clientComment:
+          type: string
+          readOnly: true
+          description: The comment of the decision on this `itemVersion`.
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - approvalStatus
+      - clientComment
+      - cost
+      - createdAt
+      - createdByName
+      - days
+      - description
+      - id
+      - itemVersion
+      - photos
+      - projectId
+      - sentAt
+      - status
+      - updatedAt
+      - updatedByName
+    ExtraWorkRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        description:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: Zero for work that only adds time; negative for a credit to
+            the client.
+        days:
+          type: integer
+          maximum: 3650
+          minimum: 0
+      required:
+      - cost
+      - description
+      - projectId
+    ExtraWorkSummary:
+      type: object
+      description: Totals of the approved items, and of the sent items that wait for
+        a decision. Credits are deducted.
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        approvedCount:
+          type: integer
+        approvedCost:
+          type: string
+          format: decimal
+        approvedDays:
+          type: integer
+        waitingCount:
+          type: integer
+        waitingCost:
+          type: string
+          format: decimal
+        waitingDays:
+          type: integer
+      required:
+      - approvedCost
+      - approvedCount
+      - approvedDays
+      - projectId
+      - waitingCost
+      - waitingCount
+      - waitingDays
     Health:
       type: object
       properties:
@@ -1057,6 +2389,19 @@ components:
           type: string
       required:
       - status
+    ItemVersionRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        itemVersion:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - itemVersion
     Me:
       type: object
       description: The signed-in account. All but `user` and `isReadOnly` are null
@@ -1106,6 +2451,19 @@ components:
       required:
       - next
       - results
+    PaginatedExtraWorkList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExtraWork'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedProjectList:
       type: object
       properties:
@@ -1113,6 +2471,45 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Project'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedSiteQueryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SiteQuery'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedSnagList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Snag'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedSpecList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Spec'
         next:
           type: string
           nullable: true
@@ -1160,6 +2557,31 @@ components:
       - email
       - method
       - password
+    PatchedExtraWorkRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        description:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          description: Zero for work that only adds time; negative for a credit to
+            the client.
+        days:
+          type: integer
+          maximum: 3650
+          minimum: 0
     PatchedProjectRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -1194,6 +2616,69 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    PatchedSiteQueryRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        question:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        neededBy:
+          type: string
+          format: date
+        answer:
+          type: string
+          maxLength: 10000
+    PatchedSnagRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 500
+        assignee:
+          type: string
+          maxLength: 200
+    PatchedSpecRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          maxLength: 50
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        location:
+          type: string
+          maxLength: 200
     PatchedVisitRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -1529,6 +3014,335 @@ components:
       required:
       - purchaseToken
       - store
+    RecordedDecisionRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        itemVersion:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        decision:
+          enum:
+          - approve
+          - change
+          type: string
+          x-spec-enum-id: 73565dac44904a12
+        comment:
+          type: string
+          maxLength: 10000
+        responderName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        channel:
+          enum:
+          - in_person
+          - whatsapp
+          type: string
+          x-spec-enum-id: eec715ec11ffb8f2
+      required:
+      - channel
+      - decision
+      - itemVersion
+      - responderName
+    SiteQuery:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        question:
+          type: string
+          maxLength: 10000
+        neededBy:
+          type: string
+          format: date
+        answer:
+          type: string
+          maxLength: 10000
+        answeredByName:
+          type: string
+          readOnly: true
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - open
+          - answered
+          type: string
+          x-spec-enum-id: d89d99040d56ba77
+          readOnly: true
+        isOverdue:
+          type: boolean
+          readOnly: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - answer
+      - answeredAt
+      - answeredByName
+      - createdAt
+      - createdByName
+      - id
+      - isOverdue
+      - neededBy
+      - photos
+      - projectId
+      - question
+      - status
+      - updatedAt
+      - updatedByName
+    SiteQueryRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        question:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        neededBy:
+          type: string
+          format: date
+        answer:
+          type: string
+          maxLength: 10000
+      required:
+      - neededBy
+      - projectId
+      - question
+    Snag:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        title:
+          type: string
+          maxLength: 500
+        assignee:
+          type: string
+          maxLength: 200
+        status:
+          enum:
+          - open
+          - fixed
+          - closed
+          type: string
+          x-spec-enum-id: 62fab445604ad3d4
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - assignee
+      - closedAt
+      - createdAt
+      - createdByName
+      - id
+      - number
+      - photos
+      - projectId
+      - status
+      - title
+      - updatedAt
+      - updatedByName
+    SnagRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 500
+        assignee:
+          type: string
+          maxLength: 200
+      required:
+      - projectId
+      - title
+    Spec:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - proposed
+          - approved
+          - change_requested
+          type: string
+          x-spec-enum-id: 9f8f7d74f6c54cf8
+          readOnly: true
+        approvalStatus:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          - superseded
+          type: string
+          x-spec-enum-id: 5336eef524de8168
+          readOnly: true
+        itemVersion:
+          type: integer
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        code:
+          type: string
+          maxLength: 50
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        location:
+          type: string
+          maxLength: 200
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - approvalStatus
+      - code
+      - createdAt
+      - createdByName
+      - description
+      - id
+      - itemVersion
+      - location
+      - photos
+      - projectId
+      - sentAt
+      - status
+      - title
+      - updatedAt
+      - updatedByName
+    SpecRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          maxLength: 50
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        location:
+          type: string
+          maxLength: 200
+      required:
+      - projectId
+      - title
     Studio:
       type: object
       description: |-

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.extra_work.views import ExtraWorkViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("extra-work", ExtraWorkViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.site_queries.views import SiteQueryViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("queries", SiteQueryViewSet)
+
+urlpatterns = router.urls

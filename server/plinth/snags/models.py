@@ -1,7 +1,7 @@
 from django.db import models
 
 from plinth.core.limits import MAX_NAME_LENGTH
-from plinth.projects.models import ProjectRecord
+from plinth.projects.models import Project, ProjectRecord
 
 
 class Snag(ProjectRecord):
@@ -17,3 +17,10 @@ class Snag(ProjectRecord):
     assignee = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     status = models.CharField(max_length=10, choices=Status, default=Status.OPEN, editable=False)
     closed_at = models.DateTimeField(null=True, editable=False)
+
+
+class SnagCounter(models.Model):
+    """The last number given to a project's snag, so that a deleted snag's number is never reused."""
+
+    project = models.OneToOneField(Project, primary_key=True, on_delete=models.CASCADE, related_name="+")
+    last_number = models.PositiveIntegerField(default=0)

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.snags.views import SnagViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("snags", SnagViewSet)
+
+urlpatterns = router.urls

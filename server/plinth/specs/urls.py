@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.specs.views import SpecViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("specs", SpecViewSet)
+
+urlpatterns = router.urls
