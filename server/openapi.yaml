@@ -133,6 +133,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /device:
+    get:
+      operationId: device_retrieve
+      description: The push token and alert setting of the request's session.
+      tags:
+      - device
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSettings'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: device_update
+      description: The push token and alert setting of the request's session.
+      tags:
+      - device
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRegistrationRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSettings'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: device_destroy
+      description: The push token and alert setting of the request's session.
+      tags:
+      - device
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSettings'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /extra-work:
     get:
       operationId: extra_work_list
@@ -1881,6 +1948,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /transcribe:
+    post:
+      operationId: transcribe_create
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - transcribe
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RecordingRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceNote'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /visits:
     get:
       operationId: visits_list
@@ -2072,6 +2181,112 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /voice-notes/{id}:
+    get:
+      operationId: voice_notes_retrieve
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-notes
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceNote'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: voice_notes_destroy
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-notes
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /voice-notes/{id}/retry:
+    post:
+      operationId: voice_notes_retry_create
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-notes
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceNote'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccountRequest:
@@ -2101,6 +2316,26 @@ components:
       - email
       - name
       - password
+    AlertSettings:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        alertsOn:
+          type: boolean
+        availablePlatforms:
+          type: array
+          items:
+            enum:
+            - ios
+            - android
+            type: string
+            x-spec-enum-id: f16174730ad20249
+      required:
+      - alertsOn
+      - availablePlatforms
     CurrentStage:
       type: object
       description: The first stage that is not signed off, or the last one when `isComplete`.
@@ -2212,6 +2447,30 @@ components:
       required:
       - id
       - isDeleted
+    DeviceRegistrationRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9_:-]+$
+        alertsOn:
+          type: boolean
+      required:
+      - alertsOn
+      - platform
+      - token
     Error:
       type: object
       description: |-
@@ -3049,6 +3308,30 @@ components:
       - decision
       - itemVersion
       - responderName
+    RecordingRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        visitId:
+          type: string
+          format: uuid
+          nullable: true
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+      - projectId
     SiteQuery:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -3571,6 +3854,11 @@ components:
           items:
             $ref: '#/components/schemas/Photo'
           readOnly: true
+        voiceNotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/VoiceNote'
+          readOnly: true
       required:
       - authorId
       - createdAt
@@ -3586,6 +3874,7 @@ components:
       - updatedAt
       - updatedByName
       - verified
+      - voiceNotes
     VisitRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -3641,6 +3930,98 @@ components:
       required:
       - date
       - projectId
+    VoiceNote:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        visitId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: d38f72457ef869fc
+        failureCode:
+          enum:
+          - no_speech
+          - audio_damaged
+          - transcription_failed
+          - ''
+          type: string
+          x-spec-enum-id: 115b24faf1f8965e
+        transcript:
+          type: string
+        audioUrl:
+          type: string
+          readOnly: true
+        durationSeconds:
+          type: integer
+      required:
+      - audioUrl
+      - durationSeconds
+      - failureCode
+      - id
+      - projectId
+      - status
+      - transcript
+      - visitId
+    VoiceNoteRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        visitId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: d38f72457ef869fc
+        failureCode:
+          enum:
+          - no_speech
+          - audio_damaged
+          - transcription_failed
+          - ''
+          type: string
+          x-spec-enum-id: 115b24faf1f8965e
+        transcript:
+          type: string
+        durationSeconds:
+          type: integer
+      required:
+      - durationSeconds
+      - failureCode
+      - id
+      - projectId
+      - status
+      - transcript
+      - visitId
   securitySchemes:
     session:
       type: http

@@ -17,6 +17,7 @@ urlpatterns = [
     path("", include("plinth.notifications.urls")),
     path("", include("plinth.overview.urls")),
     path("", include("plinth.projects.urls")),
+    path("", include("plinth.push.urls")),
     path("", include("plinth.search.urls")),
     path("", include("plinth.site_queries.urls")),
     path("", include("plinth.snags.urls")),

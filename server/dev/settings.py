@@ -46,3 +46,7 @@ PURCHASE_VERIFIERS = {
     "app_store": "dev.fakes.billing.verify_purchase",
     "play_store": "dev.fakes.billing.verify_purchase",
 }
+
+PUSH_SENDERS = {"ios": "dev.fakes.push.send_alert", "android": "dev.fakes.push.send_alert", **PUSH_SENDERS}
+LOGGING["loggers"]["dev.fakes.push"] = {"level": "INFO"}
+SPEECH_RECOGNISER = "dev.fakes.transcription.recognise_speech"

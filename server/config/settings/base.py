@@ -36,6 +36,7 @@ INSTALLED_APPS = [
     "plinth.notifications",
     "plinth.overview",
     "plinth.projects",
+    "plinth.push",
     "plinth.search",
     "plinth.site_queries",
     "plinth.snags",

@@ -1,5 +1,6 @@
 from plinth.notifications.models import Event
 from plinth.projects.access import notify_change
+from plinth.push.services import enqueue_alerts
 
 
 def create_event(event: Event) -> None:
@@ -7,3 +8,4 @@ def create_event(event: Event) -> None:
     event.studio_id = event.project.studio_id
     event.save()
     notify_change(event.project, "events")
+    enqueue_alerts(event)

@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from plinth.media.serializers import PhotosField
 from plinth.projects.record_views import RECORD_FIELDS, ProjectRecordSerializer
+from plinth.transcription.serializers import VoiceNoteSerializer
 from plinth.visits.models import Visit
 
 FIX_FIELDS = ("lat", "lng", "accuracy_m", "located_at", "saved_at", "is_mocked")
@@ -15,6 +16,7 @@ class VisitSerializer(ProjectRecordSerializer):
         Visit.UnverifiedReason.choices, read_only=True, allow_blank=True
     )
     photos = PhotosField()
+    voice_notes = VoiceNoteSerializer(many=True, read_only=True)
 
     class Meta:
         model = Visit
@@ -29,6 +31,7 @@ class VisitSerializer(ProjectRecordSerializer):
             "unverified_reason",
             "distance_m",
             "photos",
+            "voice_notes",
         ]
         extra_kwargs = {
             "lat": {"write_only": True, "min_value": -90, "max_value": 90},

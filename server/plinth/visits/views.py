@@ -4,13 +4,16 @@ from plinth.media.models import Media
 from plinth.media.selectors import select_photos
 from plinth.projects.models import Project
 from plinth.projects.record_views import ProjectRecordViewSet
+from plinth.transcription.selectors import select_voice_notes
 from plinth.visits.models import Visit
 from plinth.visits.serializers import VisitSerializer
 from plinth.visits.services import create_visit, require_visit_editor, validate_visit_changes
 
 
 class VisitViewSet(ProjectRecordViewSet):
-    queryset = Visit.objects.annotate(photos=select_photos(Media.ParentType.VISIT))
+    queryset = Visit.objects.annotate(
+        photos=select_photos(Media.ParentType.VISIT), voice_notes=select_voice_notes()
+    )
     serializer_class = VisitSerializer
     ordering = ("-date", "-created_at", "id")
 

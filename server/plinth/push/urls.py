@@ -1,0 +1,5 @@
+from django.urls import path
+
+from plinth.push.views import DeviceView
+
+urlpatterns = [path("device", DeviceView.as_view())]
