@@ -711,6 +711,196 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /overview:
+    get:
+      operationId: overview_retrieve
+      tags:
+      - overview
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Overview'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /overview/changed-projects:
+    get:
+      operationId: overview_changed_projects_list
+      description: All rows of one Overview section.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - overview
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOverviewRowList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /overview/fees:
+    get:
+      operationId: overview_fees_list
+      description: All rows of one Overview section.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - overview
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOverviewRowList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /overview/recent-visits:
+    get:
+      operationId: overview_recent_visits_list
+      description: All rows of one Overview section.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - overview
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOverviewRowList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /overview/unvisited-sites:
+    get:
+      operationId: overview_unvisited_sites_list
+      description: All rows of one Overview section.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - overview
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOverviewRowList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /overview/waiting-on-clients:
+    get:
+      operationId: overview_waiting_on_clients_list
+      description: All rows of one Overview section.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - overview
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOverviewRowList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /projects:
     get:
       operationId: projects_list
@@ -2697,6 +2887,138 @@ components:
       - role
       - studio
       - user
+    Overview:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        today:
+          type: string
+          format: date
+          description: The date in the studio's time zone.
+        projectCount:
+          type: integer
+          description: Includes archived projects, unlike the sections.
+        overdueAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for a teammate.
+        waitingOnClients:
+          $ref: '#/components/schemas/OverviewSection'
+        recentVisits:
+          $ref: '#/components/schemas/OverviewSection'
+        unvisitedSites:
+          $ref: '#/components/schemas/OverviewSection'
+        fees:
+          allOf:
+          - $ref: '#/components/schemas/OverviewSection'
+          nullable: true
+          description: Unpaid fees. Null for a teammate.
+        changedProjects:
+          $ref: '#/components/schemas/OverviewSection'
+      required:
+      - changedProjects
+      - fees
+      - overdueAmount
+      - projectCount
+      - recentVisits
+      - today
+      - unvisitedSites
+      - waitingOnClients
+    OverviewRow:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        type:
+          enum:
+          - revision
+          - spec
+          - extra_work
+          - stage
+          - visit
+          - fee
+          - project
+          type: string
+          x-spec-enum-id: dbe56ec438641dd5
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          description: Empty for a visit without a note.
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        drawingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set for a revision.
+        date:
+          type: string
+          format: date
+          nullable: true
+          description: When the item was sent, visited, due or changed. Null for a
+            site that has no visit.
+        ageDays:
+          type: integer
+          description: Days since `date`, negative before it; for a site that has
+            no visit, since its creation.
+        thumbnailUrl:
+          type: string
+          nullable: true
+        verified:
+          type: boolean
+          description: True only for a verified visit.
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          nullable: true
+          description: Set for a fee.
+        isOverdue:
+          type: boolean
+          description: True only for an overdue fee.
+      required:
+      - ageDays
+      - balance
+      - date
+      - drawingId
+      - id
+      - isOverdue
+      - projectId
+      - projectName
+      - thumbnailUrl
+      - title
+      - type
+      - verified
+    OverviewSection:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        count:
+          type: integer
+          description: The number of rows in the whole section.
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverviewRow'
+          description: The first rows.
+      required:
+      - count
+      - rows
     PaginatedDecisionList:
       type: object
       properties:
@@ -2717,6 +3039,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ExtraWork'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedOverviewRowList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverviewRow'
         next:
           type: string
           nullable: true

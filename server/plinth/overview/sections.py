@@ -1,0 +1,76 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import Sum
+
+from plinth.billing.entitlements import select_active_projects
+from plinth.fees.selectors import build_overdue_filter
+from plinth.overview import rows, selectors
+from plinth.overview.thumbnails import find_thumbnail_urls
+from plinth.studios.models import Member, Studio
+
+FIRST_ROW_COUNT = 5
+
+
+@dataclass(frozen=True)
+class Section:
+    select_records: Callable[[Studio], Any]
+    ordering: tuple[str, ...]
+    build_row: Callable[[Any, Studio], rows.Row]
+
+
+WAITING_ON_CLIENTS = Section(selectors.select_waiting_items, ("sent_at", "id"), rows.build_waiting_row)
+RECENT_VISITS = Section(selectors.select_recent_visits, ("-date", "-created_at", "id"), rows.build_visit_row)
+UNVISITED_SITES = Section(
+    selectors.select_unvisited_projects, ("unvisited_since", "id"), rows.build_unvisited_row
+)
+FEES = Section(selectors.select_unpaid_fees, ("due_date", "id"), rows.build_fee_row)
+CHANGED_PROJECTS = Section(select_active_projects, ("-updated_at", "id"), rows.build_changed_project_row)
+
+
+def build_rows(studio: Studio, records_by_section: dict[Section, list[Any]]) -> dict[Section, list[rows.Row]]:
+    """Build the rows of several sections together, so that they share the thumbnail queries."""
+    url_by_id = find_thumbnail_urls([record for records in records_by_section.values() for record in records])
+    rows_by_section = {
+        section: [section.build_row(record, studio) for record in records]
+        for section, records in records_by_section.items()
+    }
+    for section_rows in rows_by_section.values():
+        for row in section_rows:
+            row.thumbnail_url = url_by_id.get(row.id)
+    return rows_by_section
+
+
+def summarize_sections(studio: Studio, sections: list[Section]) -> dict[Section, dict[str, Any]]:
+    selections = {section: section.select_records(studio) for section in sections}
+    first_records = {
+        section: list(records.order_by(*section.ordering)[:FIRST_ROW_COUNT])
+        for section, records in selections.items()
+    }
+    return {
+        section: {"count": selections[section].count(), "rows": section_rows}
+        for section, section_rows in build_rows(studio, first_records).items()
+    }
+
+
+def calculate_overdue_amount(studio: Studio) -> Decimal:
+    overdue_fees = selectors.select_unpaid_fees(studio).filter(build_overdue_filter(studio.get_today()))
+    return overdue_fees.aggregate(total=Sum("balance", default=0))["total"]
+
+
+def build_overview(member: Member) -> dict[str, Any]:
+    studio = member.studio
+    sections = [WAITING_ON_CLIENTS, RECENT_VISITS, UNVISITED_SITES, CHANGED_PROJECTS]
+    summaries = summarize_sections(studio, [*sections, FEES] if member.is_owner else sections)
+    return {
+        "today": studio.get_today(),
+        "project_count": studio.projects.count(),
+        "overdue_amount": calculate_overdue_amount(studio) if member.is_owner else None,
+        "waiting_on_clients": summaries[WAITING_ON_CLIENTS],
+        "recent_visits": summaries[RECENT_VISITS],
+        "unvisited_sites": summaries[UNVISITED_SITES],
+        "fees": summaries.get(FEES),
+        "changed_projects": summaries[CHANGED_PROJECTS],
+    }

@@ -1,0 +1,63 @@
+"""The records of each Overview section. Archived projects appear in none."""
+
+from datetime import timedelta
+from typing import Any
+
+from django.db.models import Exists, F, OuterRef, QuerySet
+from django.db.models.functions import Coalesce, TruncDate
+
+from plinth.approvals.item_types import MODEL_BY_ITEM_TYPE
+from plinth.approvals.models import ApprovalStatus
+from plinth.billing.entitlements import select_active_projects
+from plinth.drawings.models import Revision
+from plinth.fees.selectors import select_fee_stages
+from plinth.overview.merged_query_sets import MergedQuerySets
+from plinth.projects.models import Project
+from plinth.projects.selectors import select_last_visit_date
+from plinth.studios.models import Studio
+from plinth.visits.models import Visit
+
+RECENT_VISIT_PERIOD = timedelta(days=30)
+UNVISITED_PERIOD = timedelta(days=14)
+
+
+def restrict_to_active_projects(records: QuerySet[Any]) -> QuerySet[Any]:
+    return records.filter(project__status=Project.Status.ACTIVE).annotate(project_name=F("project__name"))
+
+
+def select_sent_items(model: Any) -> QuerySet[Any]:
+    items = restrict_to_active_projects(model.objects.filter(approval_status=ApprovalStatus.SENT))
+    return items.select_related("drawing") if model is Revision else items
+
+
+# Django takes longer to build these queries than PostgreSQL takes to run them, so they are built once.
+WAITING_ITEMS = MergedQuerySets([select_sent_items(model) for model in MODEL_BY_ITEM_TYPE.values()])
+VISITS = restrict_to_active_projects(Visit.objects.only("project_id", "date", "note", "verified"))
+UNPAID_FEES = restrict_to_active_projects(select_fee_stages().filter(balance__gt=0))
+
+
+def select_waiting_items(studio: Studio) -> MergedQuerySets:
+    return WAITING_ITEMS.filter(project__studio_id=studio.id)
+
+
+def select_recent_visits(studio: Studio) -> QuerySet[Visit]:
+    return VISITS.filter(project__studio_id=studio.id, date__gt=studio.get_today() - RECENT_VISIT_PERIOD)
+
+
+def select_unvisited_projects(studio: Studio) -> QuerySet[Any]:
+    """`unvisited_since` is the date of the last visit, or of the project's creation if it has none."""
+    later_visits = Visit.objects.filter(
+        project=OuterRef("id"), date__gt=studio.get_today() - UNVISITED_PERIOD
+    )
+    return (
+        select_active_projects(studio)
+        .filter(~Exists(later_visits))
+        .annotate(
+            last_visit_date=select_last_visit_date(),
+            unvisited_since=Coalesce("last_visit_date", TruncDate("created_at", tzinfo=studio.zone_info)),
+        )
+    )
+
+
+def select_unpaid_fees(studio: Studio) -> QuerySet[Any]:
+    return UNPAID_FEES.filter(project__studio_id=studio.id)
