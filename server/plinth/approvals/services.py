@@ -69,11 +69,15 @@ def send_item(member: Member, item: ApprovableRecord, item_version: int) -> None
     save_record(item, member.name)
 
 
-def build_snapshot(item: ApprovableRecord) -> dict[str, Any]:
-    values = {
+def serialize_snapshot_values(item: ApprovableRecord) -> dict[str, Any]:
+    return {
         convert_to_camel_case(name): str(value) if isinstance(value, Decimal | date) else value
         for name, value in item.get_snapshot_values().items()
     }
+
+
+def build_snapshot(item: ApprovableRecord) -> dict[str, Any]:
+    values = serialize_snapshot_values(item)
     studio_photos = select_photos_of(item).filter(uploaded_by=Media.Uploader.STUDIO)
     return {**values, "photos": [{"id": str(photo.id), "sha256": photo.sha256} for photo in studio_photos]}
 

@@ -15,6 +15,8 @@ Image.MAX_IMAGE_PIXELS = MAX_PHOTO_PIXELS
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 LONG_EDGE_BY_VARIANT = {"display": 2048, "medium": 960, "thumbnail": 400}
 JPEG_QUALITY = 78
+COVER_SIZE = (720, 300)
+COVER_QUALITY = 55
 
 
 def inspect_image(file: IO[bytes]) -> str:
@@ -59,4 +61,11 @@ def encode_jpeg(image: Image.Image, long_edge: int) -> bytes:
     copy.thumbnail((long_edge, long_edge), Image.Resampling.LANCZOS)
     output = BytesIO()
     copy.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    return output.getvalue()
+
+
+def encode_cover(image: Image.Image) -> bytes:
+    """Return the crop that heads the client page on a phone, where its size decides the load time."""
+    output = BytesIO()
+    ImageOps.fit(image, COVER_SIZE, Image.Resampling.LANCZOS).save(output, "WEBP", quality=COVER_QUALITY)
     return output.getvalue()

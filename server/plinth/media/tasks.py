@@ -7,7 +7,7 @@ from PIL.ImageCms import PyCMSError
 
 from plinth.core.jobs import define_job
 from plinth.core.live import publish_change
-from plinth.media.images import LONG_EDGE_BY_VARIANT, decode_image, encode_jpeg
+from plinth.media.images import LONG_EDGE_BY_VARIANT, decode_image, encode_cover, encode_jpeg
 from plinth.media.models import Media
 from plinth.projects.access import notify_change
 
@@ -77,4 +77,6 @@ def process_photo(media_id: str) -> None:
         return
     for variant, long_edge in LONG_EDGE_BY_VARIANT.items():
         default_storage.save(media.get_path(variant), ContentFile(encode_jpeg(image, long_edge)))
+    if media.parent_type == Media.ParentType.VISIT:
+        default_storage.save(media.get_path("cover"), ContentFile(encode_cover(image)))
     finish_processing(media, status=Media.Status.READY, width=image.width, height=image.height)

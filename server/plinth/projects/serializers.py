@@ -27,6 +27,22 @@ class CurrentStageSerializer(CamelCaseSerializer):
     is_complete = serializers.BooleanField()
 
 
+def describe_current_stage(stages: list[dict[str, str]]) -> dict[str, Any] | None:
+    """Return the `CurrentStageSerializer` data for the `select_stage_summaries` annotation."""
+    if not stages:
+        return None
+    open_indexes = [
+        i for i, stage in enumerate(stages) if stage["approval_status"] != ApprovalStatus.APPROVED
+    ]
+    index = open_indexes[0] if open_indexes else len(stages) - 1
+    return {
+        "title": stages[index]["title"],
+        "number": index + 1,
+        "stageCount": len(stages),
+        "isComplete": not open_indexes,
+    }
+
+
 class ProjectSerializer(RecordSerializer):
     client_whatsapp = serializers.CharField(max_length=40, allow_blank=True, allow_null=True, required=False)
     pin_lat = serializers.FloatField(min_value=-90, max_value=90, allow_null=True, required=False)
@@ -101,19 +117,7 @@ class ProjectSerializer(RecordSerializer):
 
     @extend_schema_field(CurrentStageSerializer(allow_null=True))
     def get_current_stage(self, project: Any) -> dict[str, Any] | None:
-        stages = project.stage_summaries
-        if not stages:
-            return None
-        open_indexes = [
-            i for i, stage in enumerate(stages) if stage["approval_status"] != ApprovalStatus.APPROVED
-        ]
-        index = open_indexes[0] if open_indexes else len(stages) - 1
-        return {
-            "title": stages[index]["title"],
-            "number": index + 1,
-            "stageCount": len(stages),
-            "isComplete": not open_indexes,
-        }
+        return describe_current_stage(project.stage_summaries)
 
 
 class NameConfirmationSerializer(CamelCaseSerializer):
