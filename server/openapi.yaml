@@ -555,6 +555,220 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /fees:
+    get:
+      operationId: fees_list
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - fees
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeeStageList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: fees_create
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - fees
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeeStageRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeStage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fees/{id}:
+    get:
+      operationId: fees_retrieve
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fees
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeStage'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: fees_partial_update
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fees
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFeeStageRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeStage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: fees_destroy
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fees
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /fees/summary:
+    get:
+      operationId: fees_summary_retrieve
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        description: Without it, the sums cover the studio.
+      tags:
+      - fees
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeSummary'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -895,6 +1109,160 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedOverviewRowList'
           description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payments:
+    get:
+      operationId: payments_list
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payments
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: payments_create
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payments/{id}:
+    get:
+      operationId: payments_retrieve
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payments/{id}/void:
+    post:
+      operationId: payments_void_create
+      description: The owner reads on any plan, and writes on a plan with fees.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoidPaymentRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
         4XX:
           description: The request is refused.
           content:
@@ -2831,6 +3199,119 @@ components:
       - waitingCost
       - waitingCount
       - waitingDays
+    FeeStage:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        dueDate:
+          type: string
+          format: date
+        paidAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        isOverdue:
+          type: boolean
+          readOnly: true
+        overdueDays:
+          type: integer
+          readOnly: true
+      required:
+      - amount
+      - balance
+      - createdAt
+      - createdByName
+      - dueDate
+      - id
+      - isOverdue
+      - overdueDays
+      - paidAmount
+      - projectId
+      - title
+      - updatedAt
+      - updatedByName
+    FeeStageRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        dueDate:
+          type: string
+          format: date
+      required:
+      - amount
+      - dueDate
+      - projectId
+      - title
+    FeeSummary:
+      type: object
+      description: Sums over fee stages. They can have more digits than one amount.
+      properties:
+        total:
+          type: string
+          format: decimal
+        paid:
+          type: string
+          format: decimal
+        balance:
+          type: string
+          format: decimal
+        overdue:
+          type: string
+          format: decimal
+      required:
+      - balance
+      - overdue
+      - paid
+      - total
     Health:
       type: object
       properties:
@@ -3045,6 +3526,19 @@ components:
       required:
       - next
       - results
+    PaginatedFeeStageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeeStage'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedOverviewRowList:
       type: object
       properties:
@@ -3052,6 +3546,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/OverviewRow'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedPaymentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
         next:
           type: string
           nullable: true
@@ -3176,6 +3683,28 @@ components:
           type: integer
           maximum: 3650
           minimum: 0
+    PatchedFeeStageRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        dueDate:
+          type: string
+          format: date
     PatchedProjectRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -3325,6 +3854,119 @@ components:
           maxLength: 10000
         showToClient:
           type: boolean
+    Payment:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        feeStageId:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        paidOn:
+          type: string
+          format: date
+        method:
+          enum:
+          - bank_transfer
+          - upi
+          - cheque
+          - cash
+          - card
+          - tax_deducted
+          - other
+          type: string
+          x-spec-enum-id: 21fc0d3d96881c4e
+        reference:
+          type: string
+          maxLength: 200
+        receiptNo:
+          type: string
+          readOnly: true
+        voidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        voidReason:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - createdAt
+      - createdByName
+      - feeStageId
+      - id
+      - method
+      - paidOn
+      - projectId
+      - receiptNo
+      - reference
+      - updatedAt
+      - updatedByName
+      - voidReason
+      - voidedAt
+    PaymentRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        feeStageId:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        paidOn:
+          type: string
+          format: date
+        method:
+          enum:
+          - bank_transfer
+          - upi
+          - cheque
+          - cash
+          - card
+          - tax_deducted
+          - other
+          type: string
+          x-spec-enum-id: 21fc0d3d96881c4e
+        reference:
+          type: string
+          maxLength: 200
+      required:
+      - amount
+      - feeStageId
+      - method
+      - paidOn
     Photo:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -4357,6 +4999,19 @@ components:
       - status
       - transcript
       - visitId
+    VoidPaymentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 10000
+      required:
+      - reason
   securitySchemes:
     session:
       type: http

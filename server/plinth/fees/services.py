@@ -1,6 +1,14 @@
+"""Writes to fees and payments. Each caller holds the project's lock."""
+
+from decimal import Decimal
 from uuid import UUID
 
-from plinth.fees.models import ReceiptCounter
+from django.utils import timezone
+
+from plinth.core.errors import ConflictError, InvalidFieldError
+from plinth.fees.models import FeeStage, Payment, ReceiptCounter
+from plinth.fees.selectors import select_fee_stages
+from plinth.projects.access import notify_change, save_record
 
 
 def take_receipt_number(studio_id: UUID) -> int:
@@ -9,3 +17,41 @@ def take_receipt_number(studio_id: UUID) -> int:
     counter.last_number += 1
     counter.save(update_fields=["last_number"])
     return counter.last_number
+
+
+def require_amount_covers_payments(fee_stage: FeeStage, amount: Decimal) -> None:
+    paid_amount = select_fee_stages().values_list("paid_amount", flat=True).get(id=fee_stage.id)
+    if amount < paid_amount:
+        raise InvalidFieldError("amount", "below_paid_amount", f"amount is below the {paid_amount} paid.")
+
+
+def require_no_payments(fee_stage: FeeStage) -> None:
+    """Refuse a fee stage with any payment. A voided one counts, because its receipt stays on record."""
+    if fee_stage.payments.exists():
+        raise ConflictError("fee_has_payments", f"Fee stage {fee_stage.id} has payments.")
+
+
+def save_payment(payment: Payment, author_name: str) -> None:
+    save_record(payment, author_name)
+    notify_change(payment.project, FeeStage.resource)
+
+
+def record_payment(payment: Payment, author_name: str) -> None:
+    studio = payment.project.studio
+    if payment.paid_on > studio.get_today():
+        raise InvalidFieldError(
+            "paidOn", "date_in_future", "paidOn is after today in the studio's time zone."
+        )
+    balance = select_fee_stages().values_list("balance", flat=True).get(id=payment.fee_stage_id)
+    if payment.amount > balance:
+        raise InvalidFieldError("amount", "exceeds_balance", f"amount exceeds the balance of {balance}.")
+    payment.receipt_number = take_receipt_number(studio.id)
+    save_payment(payment, author_name)
+
+
+def void_payment(payment: Payment, reason: str, author_name: str) -> None:
+    if payment.voided_at is not None:
+        raise ConflictError("payment_already_voided", f"Payment {payment.id} is already voided.")
+    payment.voided_at = timezone.now()
+    payment.void_reason = reason
+    save_payment(payment, author_name)

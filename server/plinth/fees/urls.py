@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.fees.views import FeeStageViewSet, PaymentViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("fees", FeeStageViewSet)
+router.register("payments", PaymentViewSet)
+
+urlpatterns = router.urls

@@ -28,3 +28,7 @@ class PaymentFactory(DjangoModelFactory):
     paid_on = date(2027, 1, 5)
     method = Payment.Method.UPI
     receipt_number = factory.Sequence(lambda index: index + 1)
+
+
+def build_payment_body(fee_stage, **fields):
+    return {"feeStageId": fee_stage.id, "amount": "4000", "paidOn": "2025-01-05", "method": "upi", **fields}
