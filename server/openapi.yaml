@@ -200,6 +200,111 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: events_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - events
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEventList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{id}/read:
+    post:
+      operationId: events_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/read-all:
+    post:
+      operationId: events_read_all_create
+      tags:
+      - events
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/unread-count:
+    get:
+      operationId: events_unread_count_retrieve
+      tags:
+      - events
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /extra-work:
     get:
       operationId: extra_work_list
@@ -2480,6 +2585,374 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /stages:
+    get:
+      operationId: stages_list
+      description: A collection whose items a client decides on.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - stages
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStageList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: stages_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - stages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StageRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stages/{id}:
+    get:
+      operationId: stages_retrieve
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: stages_partial_update
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStageRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: stages_destroy
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stages/{id}/record-decision:
+    post:
+      operationId: stages_record_decision_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordedDecisionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stages/{id}/revise:
+    post:
+      operationId: stages_revise_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stages/{id}/send:
+    post:
+      operationId: stages_send_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /stages/{id}/start:
+    post:
+      operationId: stages_start_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /studio:
     post:
       operationId: studio_create
@@ -2500,6 +2973,197 @@ paths:
               schema:
                 $ref: '#/components/schemas/Me'
           description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /todos:
+    get:
+      operationId: todos_list
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - todos
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTodoList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: todos_create
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - todos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TodoRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Todo'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /todos/{id}:
+    get:
+      operationId: todos_retrieve
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - todos
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Todo'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: todos_partial_update
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - todos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTodoRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Todo'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: todos_destroy
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - todos
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
         4XX:
           description: The request is refused.
           content:
@@ -2971,6 +3635,10 @@ components:
         snapshot:
           type: object
           additionalProperties: {}
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/SnapshotPhoto'
         createdAt:
           type: string
           format: date-time
@@ -2985,6 +3653,7 @@ components:
       - itemType
       - itemVersion
       - outcome
+      - photos
       - projectId
       - recordedByName
       - responderName
@@ -3050,6 +3719,74 @@ components:
       - code
       - fieldErrors
       - message
+    Event:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        type:
+          enum:
+          - approved
+          - change_requested
+          - comment_added
+          - photo_added
+          - todo_done
+          type: string
+          x-spec-enum-id: bd77103bbbbcf193
+        refType:
+          enum:
+          - revision
+          - spec
+          - extra_work
+          - stage
+          - visit
+          type: string
+          x-spec-enum-id: 8b6320c857844124
+        refId:
+          type: string
+          format: uuid
+        refTitle:
+          type: string
+        drawingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The drawing of the revision that `refId` names; null for other
+            items.
+        actor:
+          type: string
+          maxLength: 200
+        text:
+          type: string
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - actor
+      - createdAt
+      - drawingId
+      - id
+      - projectId
+      - projectName
+      - read
+      - refId
+      - refTitle
+      - refType
+      - text
+      - type
     ExtraWork:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -3513,6 +4250,19 @@ components:
       required:
       - next
       - results
+    PaginatedEventList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedExtraWorkList:
       type: object
       properties:
@@ -3611,6 +4361,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Spec'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedStageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stage'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedTodoList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Todo'
         next:
           type: string
           nullable: true
@@ -3802,6 +4578,55 @@ components:
         location:
           type: string
           maxLength: 200
+    PatchedStageRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        order:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+          description: Stages sort by `order`, then by `createdAt`. A new stage without
+            it goes last.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        area:
+          type: string
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+    PatchedTodoRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        stageId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        done:
+          type: boolean
     PatchedVisitRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -4492,6 +5317,30 @@ components:
       required:
       - projectId
       - title
+    SnapshotPhoto:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          readOnly: true
+        mediumUrl:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - mediumUrl
+      - thumbnailUrl
+      - url
     Spec:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -4603,6 +5452,135 @@ components:
       required:
       - projectId
       - title
+    Stage:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - planned
+          - in_progress
+          - awaiting_signoff
+          - signed_off
+          type: string
+          x-spec-enum-id: cf8aa0a4d83859fd
+          readOnly: true
+        approvalStatus:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          - superseded
+          type: string
+          x-spec-enum-id: 5336eef524de8168
+          readOnly: true
+        itemVersion:
+          type: integer
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        order:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+          description: Stages sort by `order`, then by `createdAt`. A new stage without
+            it goes last.
+        title:
+          type: string
+          maxLength: 200
+        area:
+          type: string
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - approvalStatus
+      - area
+      - createdAt
+      - createdByName
+      - endDate
+      - id
+      - itemVersion
+      - order
+      - photos
+      - projectId
+      - sentAt
+      - startDate
+      - status
+      - title
+      - updatedAt
+      - updatedByName
+    StageRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        order:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+          description: Stages sort by `order`, then by `createdAt`. A new stage without
+            it goes last.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        area:
+          type: string
+          maxLength: 200
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - projectId
+      - title
     Studio:
       type: object
       description: |-
@@ -4695,6 +5673,70 @@ components:
       - currency
       - name
       - timeZone
+    Todo:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        stageId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 500
+        done:
+          type: boolean
+      required:
+      - createdAt
+      - createdByName
+      - done
+      - id
+      - projectId
+      - stageId
+      - text
+      - updatedAt
+      - updatedByName
+    TodoRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        stageId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        done:
+          type: boolean
+      required:
+      - stageId
+      - text
     Token:
       type: object
       description: |-
@@ -4706,6 +5748,17 @@ components:
           type: string
       required:
       - token
+    UnreadCount:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     UploadRequest:
       type: object
       description: |-

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any, ClassVar
 
 from django.db import models
@@ -48,6 +49,9 @@ class ApprovableRecord(ProjectRecord):
     def get_title(self) -> str:
         """Return the item's name in events and decisions. It holds only the studio's own text."""
         raise NotImplementedError
+
+    def mark_sent(self, sent_at: datetime) -> None:
+        self.sent_at = sent_at
 
     def get_snapshot_values(self) -> dict[str, Any]:
         """Return what the client is shown, apart from photos, keyed in snake_case."""

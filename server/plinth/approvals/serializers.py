@@ -3,6 +3,7 @@ from rest_framework import serializers
 from plinth.approvals.models import Decision
 from plinth.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from plinth.core.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from plinth.media.serializers import MediaUrlField
 from plinth.projects.record_views import RECORD_FIELDS
 
 APPROVABLE_FIELDS = [*RECORD_FIELDS, "status", "approval_status", "item_version", "sent_at"]
@@ -22,9 +23,17 @@ class RecordedDecisionSerializer(DecisionInputSerializer):
     channel = serializers.ChoiceField([Decision.Channel.IN_PERSON.value, Decision.Channel.WHATSAPP.value])
 
 
+class SnapshotPhotoSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    url = MediaUrlField("display", source="id", allow_null=False)
+    medium_url = MediaUrlField("medium", source="id", allow_null=False)
+    thumbnail_url = MediaUrlField("thumbnail", source="id", allow_null=False)
+
+
 class DecisionSerializer(CamelCaseModelSerializer):
     project_id = serializers.UUIDField()
     snapshot = serializers.DictField()
+    photos = SnapshotPhotoSerializer(source="snapshot.photos", many=True, default=list)
 
     class Meta:
         model = Decision
@@ -42,5 +51,6 @@ class DecisionSerializer(CamelCaseModelSerializer):
             "recorded_by_name",
             "sent_at",
             "snapshot",
+            "photos",
             "created_at",
         ]

@@ -17,6 +17,10 @@ from plinth.projects.access import notify_change, save_record
 from plinth.studios.models import Member
 
 DECIDED_STATUSES = (ApprovalStatus.APPROVED, ApprovalStatus.CHANGE_REQUESTED)
+STATUS_BY_OUTCOME: dict[str, ApprovalStatus] = {
+    Decision.Outcome.APPROVE: ApprovalStatus.APPROVED,
+    Decision.Outcome.CHANGE: ApprovalStatus.CHANGE_REQUESTED,
+}
 
 
 def has_decisions(item: ApprovableRecord) -> bool:
@@ -48,6 +52,17 @@ def start_new_version(item: ApprovableRecord) -> None:
     withdraw_item(item)
 
 
+def reinstate_item(item: ApprovableRecord) -> None:
+    """Give a superseded item the status that it had before. The caller saves it."""
+    decision = Decision.objects.filter(
+        item_type=item.item_type, item_id=item.id, item_version=item.item_version
+    ).first()
+    if decision:
+        item.approval_status = STATUS_BY_OUTCOME[decision.outcome]
+    else:
+        item.approval_status = ApprovalStatus.SENT if item.sent_at else ApprovalStatus.DRAFT
+
+
 def revise_item(member: Member, item: ApprovableRecord, item_version: int) -> None:
     """Unlock a sent or decided item as a new draft. Its decisions stay as they are."""
     require_current_version(item, item_version)
@@ -65,7 +80,7 @@ def send_item(member: Member, item: ApprovableRecord, item_version: int) -> None
     if item.approval_status == ApprovalStatus.APPROVED:
         raise ConflictError("item_locked", f"Item {item.id} is approved and cannot be sent again.")
     item.approval_status = ApprovalStatus.SENT
-    item.sent_at = timezone.now()
+    item.mark_sent(timezone.now())
     save_record(item, member.name)
 
 
@@ -89,8 +104,7 @@ def save_decision(item: ApprovableRecord, decision: Decision) -> None:
         raise ConflictError(
             "already_decided", f"Version {item.item_version} of item {item.id} has a decision."
         )
-    is_approved = decision.outcome == Decision.Outcome.APPROVE
-    if not is_approved and not decision.comment:
+    if decision.outcome == Decision.Outcome.CHANGE and not decision.comment:
         raise InvalidFieldError("comment", "required", "A change request needs a comment.")
     decision.project = item.project
     decision.item_type = item.item_type
@@ -99,8 +113,8 @@ def save_decision(item: ApprovableRecord, decision: Decision) -> None:
     decision.sent_at = item.sent_at
     decision.snapshot = build_snapshot(item)
     decision.save()
-    item.approval_status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.CHANGE_REQUESTED
-    item.sent_at = item.sent_at or decision.created_at
+    item.approval_status = STATUS_BY_OUTCOME[decision.outcome]
+    item.mark_sent(item.sent_at or decision.created_at)
     save_record(item, decision.recorded_by_name or decision.responder_name)
     notify_change(item.project, "decisions")
 

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.notifications.views import EventViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("events", EventViewSet)
+
+urlpatterns = router.urls

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.db import models
 
 from plinth.approvals.models import ApprovableRecord, ApprovalStatus, ItemType
@@ -29,11 +31,15 @@ class Stage(ApprovableRecord):
             return self.Status.SIGNED_OFF
         if self.approval_status == ApprovalStatus.SENT:
             return self.Status.AWAITING_SIGNOFF
-        # A stage whose sign-off was once requested has evidently begun.
-        return self.Status.IN_PROGRESS if self.is_started or self.sent_at else self.Status.PLANNED
+        return self.Status.IN_PROGRESS if self.is_started else self.Status.PLANNED
 
     def get_title(self) -> str:
         return self.title
+
+    def mark_sent(self, sent_at: datetime) -> None:
+        super().mark_sent(sent_at)
+        # The work has begun, also if the request for sign-off is later withdrawn.
+        self.is_started = True
 
 
 class ClientTodo(ProjectRecord):

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.stages.views import StageViewSet, TodoViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("stages", StageViewSet)
+router.register("todos", TodoViewSet)
+
+urlpatterns = router.urls
