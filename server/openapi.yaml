@@ -200,6 +200,197 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /drawings:
+    get:
+      operationId: drawings_list
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - drawings
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDrawingList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: drawings_create
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - drawings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DrawingRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Drawing'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /drawings/{id}:
+    get:
+      operationId: drawings_retrieve
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drawings
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Drawing'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: drawings_partial_update
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drawings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDrawingRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Drawing'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: drawings_destroy
+      description: Scopes, locks, authorises and announces each write. Subclasses
+        add rules in the `*_record` hooks.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drawings
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events:
     get:
       operationId: events_list
@@ -1374,6 +1565,121 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /pin-comments:
+    get:
+      operationId: pin_comments_list
+      description: A client creates a pin comment on their link. The studio can only
+        answer it.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - pin-comments
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPinCommentList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pin-comments/{id}:
+    get:
+      operationId: pin_comments_retrieve
+      description: A client creates a pin comment on their link. The studio can only
+        answer it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pin-comments
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PinComment'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: pin_comments_partial_update
+      description: A client creates a pin comment on their link. The studio can only
+        answer it.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pin-comments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPinCommentRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PinComment'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /projects:
     get:
       operationId: projects_list
@@ -1938,6 +2244,418 @@ paths:
       responses:
         '200':
           description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /register-entries:
+    get:
+      operationId: register_entries_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - register-entries
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRegisterEntryList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /revisions:
+    get:
+      operationId: revisions_list
+      description: A collection whose items a client decides on.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - revisions
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRevisionList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: revisions_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - revisions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RevisionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Revision'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /revisions/{id}:
+    get:
+      operationId: revisions_retrieve
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Revision'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: revisions_partial_update
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRevisionRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Revision'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: revisions_destroy
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /revisions/{id}/record-decision:
+    post:
+      operationId: revisions_record_decision_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordedDecisionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Revision'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /revisions/{id}/release:
+    post:
+      operationId: revisions_release_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReleaseRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Revision'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /revisions/{id}/revise:
+    post:
+      operationId: revisions_revise_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Revision'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /revisions/{id}/send:
+    post:
+      operationId: revisions_send_create
+      description: A collection whose items a client decides on.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemVersionRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Revision'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
           content:
             application/json:
               schema:
@@ -3698,6 +4416,73 @@ components:
       - alertsOn
       - platform
       - token
+    Drawing:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 50
+        currentRevisionId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - createdAt
+      - createdByName
+      - currentRevisionId
+      - id
+      - number
+      - projectId
+      - title
+      - updatedAt
+      - updatedByName
+    DrawingRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 50
+      required:
+      - projectId
+      - title
     Error:
       type: object
       description: |-
@@ -4250,6 +5035,19 @@ components:
       required:
       - next
       - results
+    PaginatedDrawingList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Drawing'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedEventList:
       type: object
       properties:
@@ -4315,6 +5113,19 @@ components:
       required:
       - next
       - results
+    PaginatedPinCommentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PinComment'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedProjectList:
       type: object
       properties:
@@ -4322,6 +5133,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Project'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedRegisterEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RegisterEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedRevisionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Revision'
         next:
           type: string
           nullable: true
@@ -4434,6 +5271,24 @@ components:
       - email
       - method
       - password
+    PatchedDrawingRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        number:
+          type: string
+          maxLength: 50
     PatchedExtraWorkRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -4481,6 +5336,17 @@ components:
         dueDate:
           type: string
           format: date
+    PatchedPinCommentRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        answer:
+          type: string
+          maxLength: 10000
     PatchedProjectRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -4515,6 +5381,23 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    PatchedRevisionRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        drawingId:
+          type: string
+          format: uuid
+        mediaId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          maxLength: 10000
     PatchedSiteQueryRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -4872,6 +5755,85 @@ components:
         uploaderName:
           type: string
           maxLength: 200
+    PinComment:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        number:
+          type: integer
+          readOnly: true
+        pageIndex:
+          type: integer
+          readOnly: true
+        x:
+          type: number
+          format: double
+          readOnly: true
+        y:
+          type: number
+          format: double
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        author:
+          type: string
+          readOnly: true
+        revisionId:
+          type: string
+          format: uuid
+          readOnly: true
+        drawingId:
+          type: string
+          format: uuid
+          readOnly: true
+        answer:
+          type: string
+          maxLength: 10000
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - answer
+      - author
+      - createdAt
+      - createdByName
+      - drawingId
+      - id
+      - number
+      - pageIndex
+      - photos
+      - projectId
+      - revisionId
+      - text
+      - updatedAt
+      - updatedByName
+      - x
+      - y
     Plan:
       type: object
       description: |-
@@ -5075,6 +6037,23 @@ components:
       required:
       - purchaseToken
       - store
+    RecipientRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        company:
+          type: string
+          default: ''
+          maxLength: 200
+      required:
+      - name
     RecordedDecisionRequest:
       type: object
       description: |-
@@ -5134,6 +6113,289 @@ components:
       - file
       - id
       - projectId
+    RegisterEntry:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        revisionId:
+          type: string
+          format: uuid
+        revisionLabel:
+          type: string
+        drawingId:
+          type: string
+          format: uuid
+        drawingNumber:
+          type: string
+        drawingTitle:
+          type: string
+        recipient:
+          type: string
+          maxLength: 200
+        company:
+          type: string
+          maxLength: 200
+        issuedOn:
+          type: string
+          format: date
+        newerLabel:
+          type: string
+          nullable: true
+          description: The label of the revision on site, if that is a later one.
+        isOutdated:
+          type: boolean
+          description: A later revision is released, and this is the last one that
+            the recipient was issued.
+      required:
+      - company
+      - createdAt
+      - createdByName
+      - drawingId
+      - drawingNumber
+      - drawingTitle
+      - id
+      - isOutdated
+      - issuedOn
+      - newerLabel
+      - projectId
+      - recipient
+      - revisionId
+      - revisionLabel
+      - updatedAt
+      - updatedByName
+    ReleaseRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        itemVersion:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        recipients:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipientRequest'
+          maxItems: 50
+          minItems: 1
+        issuedOn:
+          type: string
+          format: date
+          description: Defaults to today in the studio's time zone.
+      required:
+      - itemVersion
+      - recipients
+    Revision:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdByName:
+          type: string
+          readOnly: true
+        updatedByName:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          - superseded
+          type: string
+          x-spec-enum-id: 5336eef524de8168
+          readOnly: true
+        approvalStatus:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          - superseded
+          type: string
+          x-spec-enum-id: 5336eef524de8168
+          readOnly: true
+        itemVersion:
+          type: integer
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        drawingId:
+          type: string
+          format: uuid
+        mediaId:
+          type: string
+          format: uuid
+        label:
+          type: string
+          readOnly: true
+        note:
+          type: string
+          maxLength: 10000
+        processingStatus:
+          enum:
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: d38f72457ef869fc
+          readOnly: true
+        failureCode:
+          type: string
+          readOnly: true
+          description: Empty unless processing has failed.
+        fileName:
+          type: string
+          readOnly: true
+        contentType:
+          type: string
+          readOnly: true
+        byteCount:
+          type: integer
+          readOnly: true
+        sha256:
+          type: string
+          readOnly: true
+        fileUrl:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        pages:
+          type: array
+          items:
+            $ref: '#/components/schemas/RevisionPage'
+          readOnly: true
+        releasedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isOnSite:
+          type: boolean
+          readOnly: true
+        canRelease:
+          type: boolean
+          readOnly: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+      required:
+      - approvalStatus
+      - byteCount
+      - canRelease
+      - contentType
+      - createdAt
+      - createdByName
+      - drawingId
+      - failureCode
+      - fileName
+      - fileUrl
+      - id
+      - isOnSite
+      - itemVersion
+      - label
+      - mediaId
+      - note
+      - pages
+      - photos
+      - processingStatus
+      - projectId
+      - releasedAt
+      - sentAt
+      - sha256
+      - status
+      - thumbnailUrl
+      - updatedAt
+      - updatedByName
+    RevisionPage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        width:
+          type: integer
+          description: Of the zoom image, in pixels.
+        height:
+          type: integer
+          description: Of the zoom image, in pixels.
+        previewUrl:
+          type: string
+        zoomUrl:
+          type: string
+      required:
+      - height
+      - previewUrl
+      - width
+      - zoomUrl
+    RevisionRequest:
+      type: object
+      description: A record whose id the app may generate. An update ignores `id`
+        and the `create_only_fields`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        drawingId:
+          type: string
+          format: uuid
+        mediaId:
+          type: string
+          format: uuid
+        note:
+          type: string
+          maxLength: 10000
+      required:
+      - drawingId
+      - mediaId
     SiteQuery:
       type: object
       description: A record whose id the app may generate. An update ignores `id`

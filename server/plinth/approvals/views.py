@@ -23,6 +23,9 @@ class ApprovableViewSet(ProjectRecordViewSet):
     def require_decidable(self, item: Any) -> None:
         """Refuse an item that cannot be sent or decided on yet."""
 
+    def require_revisable(self, item: Any) -> None:
+        """Refuse an item that cannot return to draft."""
+
     def get_item_version(self) -> int:
         return validate_input(ItemVersionSerializer, self.request.data)["item_version"]
 
@@ -48,9 +51,11 @@ class ApprovableViewSet(ProjectRecordViewSet):
     @extend_schema(request=ItemVersionSerializer)
     @action(detail=True, methods=["post"])
     def revise(self, request: Request, id: UUID) -> Response:
-        return self.change_record(
-            lambda item: services.revise_item(self.member, item, self.get_item_version())
-        )
+        def revise_item(item: Any) -> None:
+            self.require_revisable(item)
+            services.revise_item(self.member, item, self.get_item_version())
+
+        return self.change_record(revise_item)
 
     @extend_schema(request=RecordedDecisionSerializer)
     @action(detail=True, methods=["post"], url_path="record-decision")
