@@ -1221,6 +1221,195 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /members:
+    get:
+      operationId: members_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - members
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: members_create
+      description: Invite a teammate by mail.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}:
+    delete:
+      operationId: members_destroy
+      description: Cancel an invite or remove a teammate.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - session: []
+      responses:
+        '200':
+          description: The record is deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/resend-invite:
+    post:
+      operationId: members_resend_invite_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{id}/transfer-ownership:
+    post:
+      operationId: members_transfer_ownership_create
+      description: Make this teammate the owner, and the caller a teammate.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /overview:
     get:
       operationId: overview_retrieve
@@ -3697,6 +3886,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: studio_partial_update
+      tags:
+      - studio
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStudioRequest'
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /studio/join:
+    post:
+      operationId: studio_join_create
+      tags:
+      - studio
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinStudioRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /studio/logo:
+    delete:
+      operationId: studio_logo_destroy
+      description: Remove the logo. To set one, send `POST /media` with the `parentType`
+        studio.
+      tags:
+      - studio
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /todos:
     get:
       operationId: todos_list
@@ -4841,6 +5102,51 @@ components:
           type: string
       required:
       - status
+    Invite:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        expiresAt:
+          type: string
+          format: date-time
+        isExpired:
+          type: boolean
+        mailStatus:
+          enum:
+          - sending
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: 7df291210d30f7b2
+      required:
+      - expiresAt
+      - isExpired
+      - mailStatus
+    InviteRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        expiresAt:
+          type: string
+          format: date-time
+        isExpired:
+          type: boolean
+        mailStatus:
+          enum:
+          - sending
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: 7df291210d30f7b2
+      required:
+      - expiresAt
+      - isExpired
     ItemVersionRequest:
       type: object
       description: |-
@@ -4854,6 +5160,19 @@ components:
           minimum: 1
       required:
       - itemVersion
+    JoinStudioRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - code
     Me:
       type: object
       description: The signed-in account. All but `user` and `isReadOnly` are null
@@ -4890,6 +5209,77 @@ components:
       - role
       - studio
       - user
+    Member:
+      type: object
+      description: A member of the studio. Until an invite is accepted, `name` is
+        empty and `invite` is not null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          readOnly: true
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - teammate
+          type: string
+          x-spec-enum-id: 4ced6f4ae7442fbe
+          readOnly: true
+        status:
+          enum:
+          - invited
+          - active
+          - removed
+          type: string
+          x-spec-enum-id: c6276b47b99047c9
+          readOnly: true
+        invite:
+          allOf:
+          - $ref: '#/components/schemas/Invite'
+          readOnly: true
+          nullable: true
+        isReadOnly:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - email
+      - id
+      - invite
+      - isReadOnly
+      - name
+      - role
+      - status
+      - updatedAt
+    MemberRequest:
+      type: object
+      description: A member of the studio. Until an invite is accepted, `name` is
+        empty and `invite` is not null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Overview:
       type: object
       description: |-
@@ -5081,6 +5471,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FeeStage'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedMemberList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
         next:
           type: string
           nullable: true
@@ -5493,6 +5896,35 @@ components:
           type: string
           format: date
           nullable: true
+    PatchedStudioRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        language:
+          enum:
+          - en
+          - hi
+          type: string
+          x-spec-enum-id: 71abefaf1723c6a1
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        countryCode:
+          type: string
+          minLength: 1
+          maxLength: 2
     PatchedTodoRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -6860,6 +7292,10 @@ components:
         currency:
           type: string
           maxLength: 3
+        isCurrencyFixed:
+          type: boolean
+          readOnly: true
+          description: Always true for a teammate.
         language:
           enum:
           - en
@@ -6895,6 +7331,7 @@ components:
       - countryCode
       - currency
       - id
+      - isCurrencyFixed
       - language
       - logoUrl
       - name

@@ -48,12 +48,23 @@ def get_project_ids_over_limit(studio: Studio) -> set[UUID]:
     return set(select_active_projects(studio).values_list("id", flat=True)[limit:])
 
 
+def select_active_teammates(studio: Studio) -> QuerySet[Member]:
+    return select_teammates(studio).filter(status=Member.Status.ACTIVE)
+
+
+def get_member_ids_over_limit(studio: Studio) -> set[UUID]:
+    """Return the active teammates that a downgrade has made read-only: all but the oldest."""
+    teammate_ids = select_active_teammates(studio).values_list("id", flat=True)
+    return set(teammate_ids[get_plan(studio).teammate_limit :])
+
+
 def is_member_read_only(member: Member) -> bool:
-    """Return whether `member` is a teammate beyond the plan's limit. The oldest stay writable."""
-    if member.is_owner:
-        return False
-    active_teammates = select_teammates(member.studio).filter(status=Member.Status.ACTIVE)
-    return (
-        member.id
-        not in active_teammates.values_list("id", flat=True)[: get_plan(member.studio).teammate_limit]
-    )
+    return not member.is_owner and member.id in get_member_ids_over_limit(member.studio)
+
+
+def require_teammate_capacity(studio: Studio, teammates: QuerySet[Member]) -> None:
+    """Refuse one more teammate beside `teammates`. The caller holds the studio's lock."""
+    require_feature(studio, Feature.TEAMMATES)
+    limit = get_plan(studio).teammate_limit
+    if teammates.count() >= limit:
+        raise ForbiddenError("teammate_limit_reached", f"Plan {studio.plan} permits {limit} teammates.")

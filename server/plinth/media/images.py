@@ -15,6 +15,8 @@ Image.MAX_IMAGE_PIXELS = MAX_PHOTO_PIXELS
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 LONG_EDGE_BY_VARIANT = {"display": 2048, "medium": 960, "thumbnail": 400}
 JPEG_QUALITY = 78
+# What `decode_image` raises for a damaged file.
+DECODING_ERRORS = (OSError, ValueError, EOFError, SyntaxError, ImageCms.PyCMSError)
 COVER_SIZE = (720, 300)
 COVER_QUALITY = 55
 
@@ -35,8 +37,8 @@ def inspect_image(file: IO[bytes]) -> str:
     return image.get_format_mimetype() or ""
 
 
-def decode_image(file: IO[bytes], long_edge: int) -> Image.Image:
-    """Return the image upright, in sRGB, on white, without metadata and at most `long_edge` pixels long."""
+def decode_image(file: IO[bytes], long_edge: int, background: str = "white") -> Image.Image:
+    """Return the image upright, in sRGB, on `background`, without metadata and within `long_edge` pixels."""
     image: Image.Image = Image.open(file, formats=IMAGE_FORMATS)
     color_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
     if image.mode == "I;16":
@@ -46,7 +48,7 @@ def decode_image(file: IO[bytes], long_edge: int) -> Image.Image:
         image = image.convert("RGBA")
     image.thumbnail((long_edge, long_edge), Image.Resampling.LANCZOS)
     upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    result = Image.new("RGB", upright_image.size, "white")
+    result = Image.new("RGB", upright_image.size, background)
     result.paste(upright_image, mask=upright_image)
     if color_profile:
         ImageCms.profileToProfile(

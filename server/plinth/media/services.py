@@ -35,11 +35,16 @@ def store_upload(media: Media, file: UploadedFile) -> None:
     notify_media_change(media)
 
 
-def store_photo(media: Media, file: Any) -> None:
-    """Check and store a photo, and queue the job that makes its copies."""
+def inspect_photo(file: Any) -> str:
+    """Return the content type of an uploaded photo. Refuse one that is too large or not an image."""
     if file.size > MAX_PHOTO_BYTES:
         raise PayloadTooLargeError("photo_too_large", f"file exceeds {MAX_PHOTO_BYTES} bytes.")
-    media.content_type = inspect_image(file)
+    return inspect_image(file)
+
+
+def store_photo(media: Media, file: UploadedFile) -> None:
+    """Check and store a photo, and queue the job that makes its copies."""
+    media.content_type = inspect_photo(file)
     store_upload(media, file)
     process_photo.enqueue(media_id=str(media.id))
 

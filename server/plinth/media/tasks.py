@@ -3,11 +3,10 @@ from io import BytesIO
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
-from PIL.ImageCms import PyCMSError
 
 from plinth.core.jobs import define_job
 from plinth.core.live import publish_change
-from plinth.media.images import LONG_EDGE_BY_VARIANT, decode_image, encode_cover, encode_jpeg
+from plinth.media.images import DECODING_ERRORS, LONG_EDGE_BY_VARIANT, decode_image, encode_cover, encode_jpeg
 from plinth.media.models import Media
 from plinth.projects.access import notify_change
 
@@ -72,7 +71,7 @@ def process_photo(media_id: str) -> None:
         original = BytesIO(file.read())
     try:
         image = decode_image(original, LONG_EDGE_BY_VARIANT["display"])
-    except (OSError, ValueError, EOFError, SyntaxError, PyCMSError):
+    except DECODING_ERRORS:
         finish_processing(media, status=Media.Status.FAILED, failure_code="photo_damaged")
         return
     for variant, long_edge in LONG_EDGE_BY_VARIANT.items():

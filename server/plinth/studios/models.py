@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 from django.db import models
 from django.utils import timezone
 
-from plinth.billing.plans import PLANS
+from plinth.billing.plans import PLAN_CHOICES
 from plinth.core.limits import MAX_NAME_LENGTH
 from plinth.core.models import Record
 
@@ -22,8 +22,18 @@ class Studio(Record):
     logo = models.ForeignKey(
         "media.Media", null=True, blank=True, on_delete=models.SET_NULL, related_name="+"
     )
-    plan = models.CharField(max_length=10, choices=[(name, name) for name in PLANS], default="free")
+    # The plan in force: the highest of `granted_plan` and the plans of the active subscriptions.
+    plan = models.CharField(max_length=10, choices=PLAN_CHOICES, default="free")
     plan_renews_at = models.DateTimeField(null=True, blank=True)
+    granted_plan = models.CharField(
+        max_length=10,
+        choices=PLAN_CHOICES,
+        default="free",
+        help_text="The plan without a purchase. A higher purchased plan takes precedence.",
+    )
+
+    def __str__(self) -> str:
+        return self.name
 
     @property
     def zone_info(self) -> ZoneInfo:
@@ -55,3 +65,22 @@ class Member(Record):
     @property
     def is_owner(self) -> bool:
         return self.role == self.Role.OWNER
+
+
+class Invite(models.Model):
+    """The one-time code of an invited member. The row is deleted when the code is used."""
+
+    class MailStatus(models.TextChoices):
+        SENDING = "sending"
+        SENT = "sent"
+        FAILED = "failed"
+
+    member = models.OneToOneField(Member, primary_key=True, on_delete=models.CASCADE, related_name="invite")
+    # Null until the mail job has generated the code.
+    code_hash = models.CharField(max_length=64, null=True, unique=True)  # noqa: DJ001
+    expires_at = models.DateTimeField()
+    mail_status = models.CharField(max_length=10, choices=MailStatus, default=MailStatus.SENDING)
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= timezone.now()

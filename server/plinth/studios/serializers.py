@@ -8,11 +8,13 @@ from plinth.billing.serializers import PlanSerializer
 from plinth.core.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from plinth.media.links import get_media_url
 from plinth.studios.models import Member, Studio
+from plinth.studios.selectors import is_currency_fixed
 from plinth.studios.validators import validate_country_code, validate_currency, validate_time_zone
 
 
 class StudioSerializer(CamelCaseModelSerializer):
     logo_url = serializers.SerializerMethodField()
+    is_currency_fixed = serializers.SerializerMethodField(help_text="Always true for a teammate.")
 
     class Meta:
         model = Studio
@@ -20,6 +22,7 @@ class StudioSerializer(CamelCaseModelSerializer):
             "id",
             "name",
             "currency",
+            "is_currency_fixed",
             "language",
             "time_zone",
             "country_code",
@@ -36,6 +39,10 @@ class StudioSerializer(CamelCaseModelSerializer):
 
     def get_logo_url(self, studio: Studio) -> str | None:
         return get_media_url(studio.logo_id, "thumbnail") if studio.logo_id else None
+
+    def get_is_currency_fixed(self, studio: Studio) -> bool:
+        # The actual value would tell a teammate whether a payment exists.
+        return not self.context["member"].is_owner or is_currency_fixed(studio)
 
 
 class UserSerializer(CamelCaseModelSerializer):
@@ -67,4 +74,4 @@ def serialize_me(user: User) -> dict[str, Any]:
         "plan": get_plan(member.studio),
         "is_read_only": is_member_read_only(member),
     }
-    return MeSerializer(values).data
+    return MeSerializer(values, context={"member": member}).data

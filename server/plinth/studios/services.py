@@ -1,10 +1,13 @@
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
 
 from plinth.accounts.models import User
-from plinth.core.errors import ConflictError
+from plinth.core.errors import ConflictError, InvalidFieldError
+from plinth.core.live import publish_change
 from plinth.studios.models import Member, Studio
+from plinth.studios.selectors import is_currency_fixed
 
 
 def lock_studio(studio_id: UUID) -> Studio:
@@ -26,3 +29,17 @@ def create_studio(user: User, studio: Studio) -> Member:
     return Member.objects.create(
         studio=studio, user=user, name=user.name, email=user.email, role=Member.Role.OWNER
     )
+
+
+@transaction.atomic
+def update_studio(studio_id: UUID, changes: dict[str, Any]) -> Studio:
+    studio = lock_studio(studio_id)
+    if changes.get("currency", studio.currency) != studio.currency and is_currency_fixed(studio):
+        raise InvalidFieldError(
+            "currency", "currency_fixed", "currency cannot change once a payment or sent extra work exists."
+        )
+    for name, value in changes.items():
+        setattr(studio, name, value)
+    studio.save()
+    publish_change(studio.id, "studio")
+    return studio

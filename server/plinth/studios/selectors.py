@@ -1,0 +1,13 @@
+from plinth.approvals.models import Decision, ItemType
+from plinth.extra_work.models import ExtraWork
+from plinth.fees.models import Payment
+from plinth.studios.models import Studio
+
+
+def is_currency_fixed(studio: Studio) -> bool:
+    """Return whether an amount in the studio's currency is on a receipt or has reached a client."""
+    return (
+        Payment.objects.filter(project__studio=studio).exists()
+        or ExtraWork.objects.filter(project__studio=studio, sent_at__isnull=False).exists()
+        or Decision.objects.filter(project__studio=studio, item_type=ItemType.EXTRA_WORK).exists()
+    )

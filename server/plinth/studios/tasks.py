@@ -1,0 +1,51 @@
+from babel.dates import format_datetime
+from django.core.mail import send_mail
+from django.template.loader import render_to_string
+
+from plinth.core.jobs import define_job
+from plinth.core.live import publish_change
+from plinth.studios.invite_codes import generate_invite_code, hash_invite_code
+from plinth.studios.models import Invite
+
+
+def find_invite(member_id: str) -> Invite | None:
+    return Invite.objects.select_related("member__studio").filter(pk=member_id).first()
+
+
+def set_mail_status(invite: Invite, mail_status: str) -> None:
+    Invite.objects.filter(pk=invite.pk).update(mail_status=mail_status)
+    publish_change(invite.member.studio_id, "members")
+
+
+def mark_invite_mail_failed(member_id: str) -> None:
+    if invite := find_invite(member_id):
+        set_mail_status(invite, Invite.MailStatus.FAILED)
+
+
+def render_invite_mail(invite: Invite, code: str) -> tuple[str, str]:
+    """Return the subject and the body in the studio's language. A template's first line is the subject."""
+    studio = invite.member.studio
+    context = {
+        # A mail header cannot hold a line break.
+        "studio_name": " ".join(studio.name.split()),
+        "code": code,
+        "expires_at": format_datetime(
+            invite.expires_at, "d MMMM y, HH:mm", tzinfo=studio.zone_info, locale=studio.language
+        ),
+    }
+    text = render_to_string(f"studios/invite_mail.{studio.language}.txt", context)
+    subject, body = text.split("\n\n", maxsplit=1)
+    return subject, body
+
+
+@define_job("studios.send_invite_mail", max_attempts=8, on_failure=mark_invite_mail_failed)
+def send_invite_mail(member_id: str) -> None:
+    """Generate the code here, so that no job row or queue message holds it. Each attempt replaces it."""
+    invite = find_invite(member_id)
+    if invite is None or invite.mail_status == Invite.MailStatus.SENT:
+        return
+    code = generate_invite_code()
+    Invite.objects.filter(pk=invite.pk).update(code_hash=hash_invite_code(code))
+    subject, body = render_invite_mail(invite, code)
+    send_mail(subject, body, from_email=None, recipient_list=[invite.member.email])
+    set_mail_status(invite, Invite.MailStatus.SENT)
