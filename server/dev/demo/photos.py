@@ -1,0 +1,62 @@
+"""Stores artwork as processed photos, so that seeding needs no worker and encodes each file once."""
+
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from plinth.media.attachments import MODEL_BY_PARENT_TYPE
+from plinth.media.images import LONG_EDGE_BY_VARIANT, decode_image, encode_cover, encode_jpeg
+from plinth.media.models import Media
+from plinth.media.services import store_upload
+from plinth.projects.models import ProjectRecord
+
+ARTWORK_DIRECTORY = Path(__file__).parent / "artwork"
+PARENT_TYPE_BY_MODEL = {model: parent_type for parent_type, model in MODEL_BY_PARENT_TYPE.items()}
+
+
+@dataclass(frozen=True)
+class EncodedPhoto:
+    size: tuple[int, int]
+    content_by_variant: dict[str, bytes]
+
+
+def read_artwork(file_name: str) -> SimpleUploadedFile:
+    return SimpleUploadedFile(file_name, (ARTWORK_DIRECTORY / file_name).read_bytes())
+
+
+@cache
+def encode_photo(name: str) -> EncodedPhoto:
+    image = decode_image(read_artwork(f"{name}.jpg"), LONG_EDGE_BY_VARIANT["display"])
+    content_by_variant = {variant: encode_jpeg(image, edge) for variant, edge in LONG_EDGE_BY_VARIANT.items()}
+    return EncodedPhoto(image.size, {**content_by_variant, "cover": encode_cover(image)})
+
+
+def store_processed_photo(media: Media, name: str) -> None:
+    """Save `media` with the artwork file `<name>.jpg` and its copies."""
+    photo = encode_photo(name)
+    media.width, media.height = photo.size
+    media.content_type = "image/jpeg"
+    media.status = Media.Status.READY
+    store_upload(media, read_artwork(f"{name}.jpg"))
+    for variant, content in photo.content_by_variant.items():
+        default_storage.save(media.get_path(variant), ContentFile(content))
+
+
+def add_photo(
+    record: ProjectRecord, name: str, side: str = Media.Side.GENERAL, client_name: str = ""
+) -> None:
+    """Attach a photo to `record`: the client's if `client_name` is given, otherwise the studio's."""
+    media = Media(
+        studio_id=record.project.studio_id,
+        project=record.project,
+        parent_type=PARENT_TYPE_BY_MODEL[type(record)],
+        parent_id=record.id,
+        side=side,
+        uploaded_by=Media.Uploader.CLIENT if client_name else Media.Uploader.STUDIO,
+        uploader_name=client_name or record.updated_by_name,
+    )
+    store_processed_photo(media, name)
