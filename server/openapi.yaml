@@ -3,6 +3,257 @@ info:
   title: Plinth API
   version: 1.0.0
 paths:
+  /account/delete:
+    post:
+      operationId: account_delete_create
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+      security:
+      - session: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/identities:
+    post:
+      operationId: account_identities_create
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewIdentityRequest'
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInMethods'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/identities/{id}:
+    delete:
+      operationId: account_identities_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInMethods'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/passkey-options:
+    post:
+      operationId: account_passkey_options_create
+      description: Issue the options of a new passkey, with a single-use challenge.
+      tags:
+      - account
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyRegistrationOptions'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/passkeys:
+    post:
+      operationId: account_passkeys_create
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPasskeyRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInMethods'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/passkeys/{id}:
+    delete:
+      operationId: account_passkeys_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInMethods'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/password:
+    post:
+      operationId: account_password_create
+      description: Change the password or set a first one, and end the account's other
+        sessions.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInMethods'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/sessions:
+    get:
+      operationId: account_sessions_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - account
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSessionList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/sessions/{id}:
+    delete:
+      operationId: account_sessions_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - account
+      security:
+      - session: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/sign-in-methods:
+    get:
+      operationId: account_sign_in_methods_retrieve
+      tags:
+      - account
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInMethods'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/accounts:
     post:
       operationId: auth_accounts_create
@@ -28,6 +279,111 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/nonce:
+    post:
+      operationId: auth_nonce_create
+      description: Issue the single-use nonce of a Sign in with Apple request.
+      tags:
+      - auth
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Nonce'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/passkey-options:
+    post:
+      operationId: auth_passkey_options_create
+      description: Issue the options of a passkey sign-in, with a single-use challenge.
+      tags:
+      - auth
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeySignInOptions'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/providers:
+    get:
+      operationId: auth_providers_retrieve
+      description: Base of the routes that need no session.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Providers'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset-code:
+    post:
+      operationId: auth_reset_code_create
+      description: Mail a password reset code. The response is the same whether or
+        not the account exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset-password:
+    post:
+      operationId: auth_reset_password_create
+      description: Set a new password with a mailed code, end every session, and start
+        a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/session:
     post:
       operationId: auth_session_create
@@ -38,8 +394,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PasswordSignInRequest'
-        required: true
+              $ref: '#/components/schemas/SignInRequest'
       responses:
         '201':
           content:
@@ -4490,6 +4845,17 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccountDeletionRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        studioName:
+          type: string
+          description: Required of an owner, whose studio is deleted too.
+          maxLength: 200
     AccountRequest:
       type: object
       description: |-
@@ -4537,6 +4903,39 @@ components:
       required:
       - alertsOn
       - availablePlatforms
+    AppleSignInRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        deviceName:
+          type: string
+          maxLength: 200
+        method:
+          enum:
+          - apple
+          type: string
+          x-spec-enum-id: 0d671d0e1fd70878
+        identityToken:
+          type: string
+          minLength: 1
+          description: Requested with a nonce from `POST /auth/nonce`, unhashed.
+          maxLength: 10000
+        authorizationCode:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        name:
+          type: string
+          description: The full name, which Apple returns at the first authorization
+            only.
+          maxLength: 200
+      required:
+      - authorizationCode
+      - identityToken
+      - method
     CurrentStage:
       type: object
       description: The first stage that is not signed off, or the last one when `isComplete`.
@@ -5095,6 +5494,29 @@ components:
       - overdue
       - paid
       - total
+    GoogleSignInRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        deviceName:
+          type: string
+          maxLength: 200
+        method:
+          enum:
+          - google
+          type: string
+          x-spec-enum-id: 6ad05742f68a2748
+        identityToken:
+          type: string
+          minLength: 1
+          description: Google's `idToken`.
+          maxLength: 10000
+      required:
+      - identityToken
+      - method
     Health:
       type: object
       properties:
@@ -5102,6 +5524,38 @@ components:
           type: string
       required:
       - status
+    Identity:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        provider:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 760ca6bbaa2d822d
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - email
+      - id
+      - provider
     Invite:
       type: object
       description: |-
@@ -5280,6 +5734,43 @@ components:
           maxLength: 254
       required:
       - email
+    NewIdentityRequest:
+      oneOf:
+      - $ref: '#/components/schemas/AppleSignInRequest'
+      - $ref: '#/components/schemas/GoogleSignInRequest'
+      discriminator:
+        propertyName: method
+        mapping:
+          apple: '#/components/schemas/AppleSignInRequest'
+          google: '#/components/schemas/GoogleSignInRequest'
+    NewPasskeyRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        credential:
+          type: object
+          additionalProperties: {}
+          description: WebAuthn's RegistrationResponseJSON, unchanged.
+        name:
+          type: string
+          description: Defaults to the session's device name.
+          maxLength: 200
+      required:
+      - credential
+    Nonce:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        nonce:
+          type: string
+      required:
+      - nonce
     Overview:
       type: object
       description: |-
@@ -5568,6 +6059,19 @@ components:
       required:
       - next
       - results
+    PaginatedSessionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PaginatedSiteQueryList:
       type: object
       properties:
@@ -5646,6 +6150,210 @@ components:
       required:
       - next
       - results
+    Passkey:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+      - name
+    PasskeyAlgorithm:
+      type: object
+      properties:
+        type:
+          type: string
+        alg:
+          type: integer
+      required:
+      - alg
+      - type
+    PasskeyDescriptor:
+      type: object
+      properties:
+        type:
+          type: string
+        id:
+          type: string
+      required:
+      - id
+      - type
+    PasskeyRegistrationOptions:
+      type: object
+      properties:
+        challenge:
+          type: string
+        rp:
+          $ref: '#/components/schemas/PasskeyRelyingParty'
+        user:
+          $ref: '#/components/schemas/PasskeyUser'
+        pubKeyCredParams:
+          type: array
+          items:
+            $ref: '#/components/schemas/PasskeyAlgorithm'
+        excludeCredentials:
+          type: array
+          items:
+            $ref: '#/components/schemas/PasskeyDescriptor'
+        authenticatorSelection:
+          $ref: '#/components/schemas/PasskeySelection'
+        attestation:
+          type: string
+        timeout:
+          type: integer
+      required:
+      - attestation
+      - authenticatorSelection
+      - challenge
+      - excludeCredentials
+      - pubKeyCredParams
+      - rp
+      - timeout
+      - user
+    PasskeyRelyingParty:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
+    PasskeySelection:
+      type: object
+      properties:
+        residentKey:
+          type: string
+        requireResidentKey:
+          type: boolean
+        userVerification:
+          type: string
+      required:
+      - requireResidentKey
+      - residentKey
+      - userVerification
+    PasskeySignInOptions:
+      type: object
+      properties:
+        challenge:
+          type: string
+        rpId:
+          type: string
+        allowCredentials:
+          type: array
+          items:
+            type: object
+            additionalProperties: {}
+          maxItems: 0
+        userVerification:
+          type: string
+        timeout:
+          type: integer
+      required:
+      - allowCredentials
+      - challenge
+      - rpId
+      - timeout
+      - userVerification
+    PasskeySignInRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        deviceName:
+          type: string
+          maxLength: 200
+        method:
+          enum:
+          - passkey
+          type: string
+          x-spec-enum-id: 5bd8449d3477ce15
+        credential:
+          type: object
+          additionalProperties: {}
+          description: WebAuthn's AuthenticationResponseJSON, unchanged.
+      required:
+      - credential
+      - method
+    PasskeyUser:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+      - name
+    PasswordChangeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        currentPassword:
+          type: string
+          description: Required if `hasPassword`.
+          maxLength: 256
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - newPassword
+    PasswordResetRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        deviceName:
+          type: string
+          maxLength: 200
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: The eight digits from the mail.
+          maxLength: 200
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - code
+      - email
+      - password
     PasswordSignInRequest:
       type: object
       description: |-
@@ -6449,6 +7157,40 @@ components:
           nullable: true
       required:
       - name
+    Providers:
+      type: object
+      description: The sign-in methods to offer on each platform. A client id that
+        is not configured is empty.
+      properties:
+        ios:
+          type: array
+          items:
+            enum:
+            - password
+            - apple
+            - google
+            - passkey
+            type: string
+            x-spec-enum-id: 791cb02ee0a1b443
+        android:
+          type: array
+          items:
+            enum:
+            - password
+            - apple
+            - google
+            - passkey
+            type: string
+            x-spec-enum-id: 791cb02ee0a1b443
+        googleWebClientId:
+          type: string
+        googleIosClientId:
+          type: string
+      required:
+      - android
+      - googleIosClientId
+      - googleWebClientId
+      - ios
     PurchaseRequest:
       type: object
       description: |-
@@ -6640,6 +7382,27 @@ components:
       required:
       - itemVersion
       - recipients
+    ResetCodeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - hi
+          type: string
+          x-spec-enum-id: c5e3864592d25f0f
+          description: The mail's language if the account has no studio.
+      required:
+      - email
     Revision:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -6828,6 +7591,69 @@ components:
       required:
       - drawingId
       - mediaId
+    Session:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+          maxLength: 200
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
+          readOnly: true
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastUsedAt
+    SignInMethods:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        hasPassword:
+          type: boolean
+        identities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Identity'
+        passkeys:
+          type: array
+          items:
+            $ref: '#/components/schemas/Passkey'
+      required:
+      - hasPassword
+      - identities
+      - passkeys
+    SignInRequest:
+      oneOf:
+      - $ref: '#/components/schemas/PasswordSignInRequest'
+      - $ref: '#/components/schemas/AppleSignInRequest'
+      - $ref: '#/components/schemas/GoogleSignInRequest'
+      - $ref: '#/components/schemas/PasskeySignInRequest'
+      discriminator:
+        propertyName: method
+        mapping:
+          password: '#/components/schemas/PasswordSignInRequest'
+          apple: '#/components/schemas/AppleSignInRequest'
+          google: '#/components/schemas/GoogleSignInRequest'
+          passkey: '#/components/schemas/PasskeySignInRequest'
     SiteQuery:
       type: object
       description: A record whose id the app may generate. An update ignores `id`

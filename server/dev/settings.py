@@ -50,3 +50,13 @@ PURCHASE_VERIFIERS = {
 PUSH_SENDERS = {"ios": "dev.fakes.push.send_alert", "android": "dev.fakes.push.send_alert", **PUSH_SENDERS}
 LOGGING["loggers"]["dev.fakes.push"] = {"level": "INFO"}
 SPEECH_RECOGNISER = "dev.fakes.transcription.recognise_speech"
+
+IDENTITY_VERIFIERS = {
+    "apple": "dev.fakes.sign_in.verify_apple_identity",
+    "google": "dev.fakes.sign_in.verify_google_identity",
+}
+SIGN_IN_METHODS_BY_PLATFORM = {
+    "ios": ["password", "apple", "google", "passkey"],
+    "android": ["password", "google", "passkey"],
+}
+PASSKEY_ORIGIN_PATTERNS = [*PASSKEY_ORIGIN_PATTERNS, r"http://localhost(:\d+)?"]

@@ -34,6 +34,10 @@ def find_session(token: str) -> Session | None:
     return session
 
 
+def select_expired_sessions() -> QuerySet[Session]:
+    return Session.objects.filter(last_used_at__lt=timezone.now() - SESSION_IDLE_TIMEOUT)
+
+
 def get_session_group(session: Session) -> str:
     return f"session.{session.id}"
 
