@@ -1439,6 +1439,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /insights:
+    get:
+      operationId: insights_retrieve
+      parameters:
+      - in: query
+        name: days
+        schema:
+          enum:
+          - 30
+          - 90
+          - 365
+          type: integer
+          x-spec-enum-id: e9b2ed449ea4c0bb
+          default: 30
+      tags:
+      - insights
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Insights'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -3204,6 +3235,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /search:
+    get:
+      operationId: search_retrieve
+      parameters:
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        description: All words must match.
+        required: true
+      tags:
+      - search
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+          description: ''
         4XX:
           description: The request is refused.
           content:
@@ -5037,6 +5101,62 @@ components:
       - responderName
       - sentAt
       - snapshot
+    DecisionBucket:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        approvedCount:
+          type: integer
+        changeRequestedCount:
+          type: integer
+        signedOffCount:
+          type: integer
+          description: The approvals that signed off a stage.
+      required:
+      - approvedCount
+      - changeRequestedCount
+      - endDate
+      - signedOffCount
+      - startDate
+    DecisionInsights:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        approvedCount:
+          type: integer
+        changeRequestedCount:
+          type: integer
+        signedOffCount:
+          type: integer
+          description: The approvals that signed off a stage.
+        medianResponseHours:
+          type: number
+          format: double
+          nullable: true
+          description: From sending to the decision.
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/DecisionBucket'
+      required:
+      - approvedCount
+      - changeRequestedCount
+      - medianResponseHours
+      - series
+      - signedOffCount
     DeletedRecord:
       type: object
       description: |-
@@ -5381,6 +5501,70 @@ components:
       - waitingCost
       - waitingCount
       - waitingDays
+    FeeBucket:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        receivedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        dueAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          description: The fees that fell due, paid or not.
+      required:
+      - dueAmount
+      - endDate
+      - receivedAmount
+      - startDate
+    FeeInsights:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        receivedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        dueAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          description: The fees that fell due, paid or not.
+        outstandingAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          description: Today's balance of all active projects.
+        overdueAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          description: The overdue part of `outstandingAmount`.
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeeBucket'
+      required:
+      - dueAmount
+      - outstandingAmount
+      - overdueAmount
+      - receivedAmount
+      - series
     FeeStage:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -5556,6 +5740,60 @@ components:
       - email
       - id
       - provider
+    Insights:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        period:
+          $ref: '#/components/schemas/InsightsPeriod'
+        progress:
+          $ref: '#/components/schemas/ProgressInsights'
+        decisions:
+          $ref: '#/components/schemas/DecisionInsights'
+        visits:
+          $ref: '#/components/schemas/VisitInsights'
+        fees:
+          allOf:
+          - $ref: '#/components/schemas/FeeInsights'
+          nullable: true
+          description: Null for a teammate.
+      required:
+      - decisions
+      - fees
+      - period
+      - progress
+      - visits
+    InsightsPeriod:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        days:
+          type: integer
+        bucketSize:
+          enum:
+          - day
+          - week
+          - month
+          type: string
+          x-spec-enum-id: 079acb62755ca2a7
+      required:
+      - bucketSize
+      - days
+      - endDate
+      - startDate
     Invite:
       type: object
       description: |-
@@ -7011,6 +7249,35 @@ components:
       - name
       - projectLimit
       - teammateLimit
+    ProgressInsights:
+      type: object
+      description: Today's state of the active projects that have stages.
+      properties:
+        stageCount:
+          type: integer
+        signedOffCount:
+          type: integer
+        awaitingSignoffCount:
+          type: integer
+        signedOffShare:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1; null without stages.
+        projectCount:
+          type: integer
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectProgress'
+          description: The most recently changed ones.
+      required:
+      - awaitingSignoffCount
+      - projectCount
+      - projects
+      - signedOffCount
+      - signedOffShare
+      - stageCount
     Project:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -7121,6 +7388,36 @@ components:
       - status
       - updatedAt
       - waitingCount
+    ProjectProgress:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        stageCount:
+          type: integer
+        signedOffCount:
+          type: integer
+        awaitingSignoffCount:
+          type: integer
+        signedOffShare:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1; null without stages.
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - awaitingSignoffCount
+      - id
+      - name
+      - signedOffCount
+      - signedOffShare
+      - stageCount
     ProjectRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -7591,6 +7888,71 @@ components:
       required:
       - drawingId
       - mediaId
+    SearchResult:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        type:
+          enum:
+          - project
+          - drawing
+          - spec
+          - visit
+          - snag
+          - query
+          - extra_work
+          type: string
+          x-spec-enum-id: 2c7d46aecb448ead
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        excerpt:
+          type: string
+          description: Empty if `title` holds all the text.
+        projectId:
+          type: string
+          format: uuid
+        projectName:
+          type: string
+        date:
+          type: string
+          format: date
+          description: A visit's date, or the day on which another record was created.
+        thumbnailUrl:
+          type: string
+          nullable: true
+      required:
+      - date
+      - excerpt
+      - id
+      - projectId
+      - projectName
+      - thumbnailUrl
+      - title
+      - type
+    SearchResults:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+          description: Grouped by type; the newest of each type first.
+        hasMore:
+          type: boolean
+          description: A type has more matches, which a narrower search finds.
+      required:
+      - hasMore
+      - results
     Session:
       type: object
       description: |-
@@ -8430,6 +8792,54 @@ components:
       - updatedByName
       - verified
       - voiceNotes
+    VisitBucket:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        visitCount:
+          type: integer
+        verifiedCount:
+          type: integer
+      required:
+      - endDate
+      - startDate
+      - verifiedCount
+      - visitCount
+    VisitInsights:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        visitCount:
+          type: integer
+        verifiedCount:
+          type: integer
+        verifiedShare:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1; null without visits.
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitBucket'
+      required:
+      - series
+      - verifiedCount
+      - verifiedShare
+      - visitCount
     VisitRequest:
       type: object
       description: A record whose id the app may generate. An update ignores `id`

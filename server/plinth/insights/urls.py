@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plinth.insights.views import InsightsView
+
+urlpatterns = [path("insights", InsightsView.as_view())]

@@ -1,12 +1,8 @@
 from collections.abc import Callable
 from dataclasses import dataclass
-from decimal import Decimal
 from typing import Any
 
-from django.db.models import Sum
-
 from plinth.billing.entitlements import select_active_projects
-from plinth.fees.selectors import build_overdue_filter
 from plinth.overview import rows, selectors
 from plinth.overview.thumbnails import find_thumbnail_urls
 from plinth.studios.models import Member, Studio
@@ -55,11 +51,6 @@ def summarize_sections(studio: Studio, sections: list[Section]) -> dict[Section,
     }
 
 
-def calculate_overdue_amount(studio: Studio) -> Decimal:
-    overdue_fees = selectors.select_unpaid_fees(studio).filter(build_overdue_filter(studio.get_today()))
-    return overdue_fees.aggregate(total=Sum("balance", default=0))["total"]
-
-
 def build_overview(member: Member) -> dict[str, Any]:
     studio = member.studio
     sections = [WAITING_ON_CLIENTS, RECENT_VISITS, UNVISITED_SITES, CHANGED_PROJECTS]
@@ -67,7 +58,7 @@ def build_overview(member: Member) -> dict[str, Any]:
     return {
         "today": studio.get_today(),
         "project_count": studio.projects.count(),
-        "overdue_amount": calculate_overdue_amount(studio) if member.is_owner else None,
+        "overdue_amount": selectors.calculate_overdue_amount(studio) if member.is_owner else None,
         "waiting_on_clients": summaries[WAITING_ON_CLIENTS],
         "recent_visits": summaries[RECENT_VISITS],
         "unvisited_sites": summaries[UNVISITED_SITES],

@@ -1,16 +1,17 @@
 """The records of each Overview section. Archived projects appear in none."""
 
 from datetime import timedelta
+from decimal import Decimal
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, QuerySet
+from django.db.models import Exists, F, OuterRef, QuerySet, Sum
 from django.db.models.functions import Coalesce, TruncDate
 
 from plinth.approvals.item_types import MODEL_BY_ITEM_TYPE
 from plinth.approvals.models import ApprovalStatus
 from plinth.billing.entitlements import select_active_projects
 from plinth.drawings.models import Revision
-from plinth.fees.selectors import select_fee_stages
+from plinth.fees.selectors import build_overdue_filter, select_fee_stages
 from plinth.overview.merged_query_sets import MergedQuerySets
 from plinth.projects.models import Project
 from plinth.projects.selectors import select_last_visit_date
@@ -61,3 +62,8 @@ def select_unvisited_projects(studio: Studio) -> QuerySet[Any]:
 
 def select_unpaid_fees(studio: Studio) -> QuerySet[Any]:
     return UNPAID_FEES.filter(project__studio_id=studio.id)
+
+
+def calculate_overdue_amount(studio: Studio) -> Decimal:
+    overdue_fees = select_unpaid_fees(studio).filter(build_overdue_filter(studio.get_today()))
+    return overdue_fees.aggregate(total=Sum("balance", default=0))["total"]

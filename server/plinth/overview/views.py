@@ -8,13 +8,17 @@ from rest_framework.views import APIView
 
 from plinth.overview.sections import Section, build_overview, build_rows
 from plinth.overview.serializers import OverviewRowSerializer, OverviewSerializer
+from plinth.overview.summary_cache import get_or_build_summary
 from plinth.studios.permissions import get_member
 
 
 class OverviewView(APIView):
     @extend_schema(responses=OverviewSerializer)
     def get(self, request: Request) -> Response:
-        return Response(OverviewSerializer(build_overview(get_member(request))).data)
+        member = get_member(request)
+        return Response(
+            get_or_build_summary(member, "overview", lambda: OverviewSerializer(build_overview(member)).data)
+        )
 
 
 class SectionView(ListAPIView[Any]):

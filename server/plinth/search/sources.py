@@ -1,0 +1,93 @@
+"""The searchable types of record. Each `fields` list equals that of an index in this app's migrations."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Any
+
+from django.db.models import F, Func, QuerySet, TextChoices, TextField
+
+from plinth.drawings.models import Drawing
+from plinth.extra_work.models import ExtraWork
+from plinth.overview.rows import shorten_to_title
+from plinth.projects.models import Project
+from plinth.site_queries.models import SiteQuery
+from plinth.snags.models import Snag
+from plinth.specs.models import Spec
+from plinth.visits.models import Visit
+
+
+class ResultType(TextChoices):
+    PROJECT = "project"
+    DRAWING = "drawing"
+    SPEC = "spec"
+    VISIT = "visit"
+    SNAG = "snag"
+    QUERY = "query"
+    EXTRA_WORK = "extra_work"
+
+
+class SearchText(Func):
+    """The fields' text, each after a space, so that a pattern for a word's start also matches the first."""
+
+    template = "(' ' || %(expressions)s)"
+    arg_joiner = " || ' ' || "
+    output_field = TextField()
+
+
+@dataclass(frozen=True)
+class Source:
+    type: ResultType
+    records: QuerySet[Any]
+    fields: tuple[str, ...]
+    get_title: Callable[[Any], str]
+    # What a result reads besides `fields`.
+    other_fields: tuple[str, ...] = ("project_id",)
+    # The path from a record to its project's fields.
+    project_path: str = "project__"
+
+    @cached_property
+    def searchable_records(self) -> QuerySet[Any]:
+        return (
+            self.records.only("created_at", *self.fields, *self.other_fields)
+            .alias(search_text=SearchText(*self.fields))
+            .annotate(project_name=F(f"{self.project_path}name"))
+            .order_by("-created_at")
+        )
+
+
+SOURCES = [
+    Source(
+        ResultType.PROJECT,
+        Project.objects.annotate(project_id=F("id")),
+        ("name", "client_name", "address"),
+        lambda project: project.name,
+        other_fields=(),
+        project_path="",
+    ),
+    Source(
+        ResultType.DRAWING,
+        Drawing.objects.select_related("current_revision"),
+        ("number", "title"),
+        lambda drawing: f"{drawing.number} {drawing.title}".strip(),
+        other_fields=("project_id", "current_revision__pages", "current_revision__media_id"),
+    ),
+    Source(ResultType.SPEC, Spec.objects.all(), ("code", "title", "location", "description"), Spec.get_title),
+    Source(
+        ResultType.VISIT,
+        Visit.objects.all(),
+        ("note",),
+        lambda visit: shorten_to_title(visit.note),
+        other_fields=("project_id", "date"),
+    ),
+    Source(
+        ResultType.SNAG, Snag.objects.all(), ("title", "assignee"), lambda snag: shorten_to_title(snag.title)
+    ),
+    Source(
+        ResultType.QUERY,
+        SiteQuery.objects.all(),
+        ("question", "answer"),
+        lambda query: shorten_to_title(query.question),
+    ),
+    Source(ResultType.EXTRA_WORK, ExtraWork.objects.all(), ("description",), ExtraWork.get_title),
+]
