@@ -28,7 +28,8 @@ def get_http_client() -> httpx.Client:
 
 def sign_provider_token() -> str:
     claims = {"iss": settings.APNS_TEAM_ID, "iat": timezone.now()}
-    return jwt.encode(claims, settings.APNS_PRIVATE_KEY, "ES256", headers={"kid": settings.APNS_KEY_ID})
+    key = jwt.Key.load(settings.APNS_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, "ES256", headers={"kid": settings.APNS_KEY_ID})
 
 
 def get_token_cache_key() -> str:

@@ -33,7 +33,7 @@ class AudioInfo:
 
 def open_container(file: IO[bytes]) -> InputContainer:
     options = {"format_whitelist": ",".join(CONTENT_TYPE_BY_DEMUXER)}
-    return av.open(file, "r", container_options=options, metadata_errors="ignore")
+    return av.open(file, "r", container_options=options)
 
 
 def measure_duration(container: InputContainer) -> float:
