@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from operator import attrgetter
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 
 @dataclass(frozen=True)
@@ -15,8 +15,8 @@ class MergedQuerySets:
     query_sets: list[QuerySet[Any]]
     ordering: tuple[str, ...] = ()
 
-    def filter(self, **lookups: Any) -> "MergedQuerySets":
-        return MergedQuerySets([query_set.filter(**lookups) for query_set in self.query_sets], self.ordering)
+    def filter(self, condition: Q) -> "MergedQuerySets":
+        return MergedQuerySets([query_set.filter(condition) for query_set in self.query_sets], self.ordering)
 
     def order_by(self, *ordering: str) -> "MergedQuerySets":
         return MergedQuerySets([query_set.order_by(*ordering) for query_set in self.query_sets], ordering)
