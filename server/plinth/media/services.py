@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 
 from plinth.core.errors import ConflictError, PayloadTooLargeError
 from plinth.core.limits import MAX_PHOTO_BYTES, MAX_PHOTOS_PER_RECORD
-from plinth.media.images import inspect_image
+from plinth.media.images import inspect_image, require_intact_image
 from plinth.media.models import Media
 from plinth.media.tasks import delete_directories, notify_media_change, process_photo
 from plinth.projects.models import ProjectRecord
@@ -36,10 +36,12 @@ def store_upload(media: Media, file: UploadedFile) -> None:
 
 
 def inspect_photo(file: Any) -> str:
-    """Return the content type of an uploaded photo. Refuse one that is too large or not an image."""
+    """Return the content type of an uploaded photo. Refuse one that is too large, damaged or not an image."""
     if file.size > MAX_PHOTO_BYTES:
         raise PayloadTooLargeError("photo_too_large", f"file exceeds {MAX_PHOTO_BYTES} bytes.")
-    return inspect_image(file)
+    content_type = inspect_image(file)
+    require_intact_image(file)
+    return content_type
 
 
 def store_photo(media: Media, file: UploadedFile) -> None:

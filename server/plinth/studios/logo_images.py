@@ -5,8 +5,13 @@ from typing import IO
 
 from PIL import Image, ImageChops, ImageFilter
 
-from plinth.core.errors import InvalidRequestError
-from plinth.media.images import DECODING_ERRORS, IMAGE_FORMATS, LONG_EDGE_BY_VARIANT, decode_image
+from plinth.media.images import (
+    DECODING_ERRORS,
+    IMAGE_FORMATS,
+    LONG_EDGE_BY_VARIANT,
+    DamagedPhotoError,
+    decode_image,
+)
 
 DARK_BACKGROUND = "#1f1f1f"
 # A logo is shown small, so its largest copies have the size of a photo's medium one.
@@ -33,7 +38,7 @@ def decode_logo(file: IO[bytes]) -> Image.Image:
     try:
         return decode_image(file, MAX_LONG_EDGE, choose_background(file))
     except DECODING_ERRORS as error:
-        raise InvalidRequestError("photo_damaged", "file cannot be decoded.") from error
+        raise DamagedPhotoError from error
 
 
 def encode_logo(image: Image.Image, long_edge: int) -> bytes:

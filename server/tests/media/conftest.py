@@ -1,0 +1,8 @@
+import pytest
+
+from tests.factories import VisitFactory
+
+
+@pytest.fixture
+def visit(project):
+    return VisitFactory(project=project)
