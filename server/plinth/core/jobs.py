@@ -102,7 +102,10 @@ def record_failed_attempt(job: Job, error: Exception) -> None:
         job.status = Job.Status.FAILED
         if job_type.on_failure:
             job_type.on_failure(**job.arguments)
-    job.save()
+    # `save` would insert the row again if another worker has finished the job meanwhile.
+    Job.objects.filter(id=job.id).update(
+        status=job.status, run_at=job.run_at, last_error=job.last_error, updated_at=timezone.now()
+    )
 
 
 @shared_task
@@ -125,6 +128,9 @@ def run_job(job_id: str) -> None:
 
 @shared_task
 def requeue_due_jobs() -> None:
-    due_jobs = Job.objects.filter(status=Job.Status.PENDING, run_at__lte=timezone.now())
+    # During a deployment, a newer web process can store a job type that this worker does not have.
+    due_jobs = Job.objects.filter(
+        status=Job.Status.PENDING, run_at__lte=timezone.now(), name__in=type_by_name
+    )
     for job in due_jobs.order_by("run_at")[:REQUEUE_BATCH_SIZE]:
         publish_job(job)
