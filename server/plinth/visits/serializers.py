@@ -36,7 +36,7 @@ class VisitSerializer(ProjectRecordSerializer):
         extra_kwargs = {
             "lat": {"write_only": True, "min_value": -90, "max_value": 90},
             "lng": {"write_only": True, "min_value": -180, "max_value": 180},
-            "accuracy_m": {"write_only": True, "min_value": 0},
+            "accuracy_m": {"write_only": True},
             "located_at": {"write_only": True},
             "saved_at": {"write_only": True},
             "is_mocked": {"write_only": True},

@@ -33,7 +33,8 @@ def find_unverified_reason(visit: Visit, distance_m: float | None) -> Visit.Unve
         return Visit.UnverifiedReason.NO_FIX
     if visit.is_mocked:
         return Visit.UnverifiedReason.MOCKED
-    if visit.accuracy_m is None or visit.accuracy_m > MAX_ACCURACY_M:
+    # iOS reports an unknown accuracy as a negative number, and Android as zero.
+    if visit.accuracy_m is None or not 0 < visit.accuracy_m <= MAX_ACCURACY_M:
         return Visit.UnverifiedReason.INACCURATE
     if abs((visit.saved_at or visit.created_at) - visit.located_at) > MAX_FIX_AGE:
         return Visit.UnverifiedReason.STALE_FIX
