@@ -1,6 +1,7 @@
 import phonenumbers
 
 from plinth.core.errors import InvalidFieldError
+from plinth.core.text import normalize_typed_text
 
 
 def normalize_whatsapp_number(text: str, country_code: str) -> str:
@@ -9,7 +10,7 @@ def normalize_whatsapp_number(text: str, country_code: str) -> str:
         "clientWhatsapp", "invalid_phone_number", f"Not a phone number in {country_code}."
     )
     try:
-        number = phonenumbers.parse(text, country_code)
+        number = phonenumbers.parse(normalize_typed_text(text), country_code)
     except phonenumbers.NumberParseException as cause:
         raise error from cause
     if not phonenumbers.is_valid_number(number):

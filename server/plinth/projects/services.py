@@ -1,4 +1,3 @@
-import unicodedata
 from typing import Any
 
 from django.utils.crypto import get_random_string
@@ -7,6 +6,7 @@ from plinth.billing.entitlements import has_feature, require_feature, require_pr
 from plinth.billing.plans import Feature
 from plinth.core.errors import InvalidFieldError
 from plinth.core.live import publish_change
+from plinth.core.text import normalize_typed_text
 from plinth.media.services import delete_media
 from plinth.projects.access import require_write_access
 from plinth.projects.models import Project
@@ -15,6 +15,8 @@ from plinth.studios.permissions import require_owner
 from plinth.studios.services import lock_studio
 
 CLIENT_TOKEN_LENGTH = 32
+# An iPhone keyboard types curly quotes and long dashes where other keyboards type ASCII.
+SMART_PUNCTUATION_TO_ASCII = str.maketrans("‘’“”–—", "''\"\"--")
 
 
 def save_project(project: Project) -> None:
@@ -54,7 +56,7 @@ def restore_project(project: Project) -> None:
 
 
 def normalize_name(name: str) -> list[str]:
-    return unicodedata.normalize("NFKC", name).casefold().split()
+    return normalize_typed_text(name).translate(SMART_PUNCTUATION_TO_ASCII).casefold().split()
 
 
 def delete_project(project: Project, typed_name: str) -> None:
