@@ -6916,7 +6916,6 @@ components:
         accuracyM:
           type: number
           format: double
-          minimum: 0
           writeOnly: true
           nullable: true
         locatedAt:
@@ -8868,7 +8867,6 @@ components:
         accuracyM:
           type: number
           format: double
-          minimum: 0
           writeOnly: true
           nullable: true
         locatedAt:

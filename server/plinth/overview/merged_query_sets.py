@@ -15,8 +15,10 @@ class MergedQuerySets:
     query_sets: list[QuerySet[Any]]
     ordering: tuple[str, ...] = ()
 
-    def filter(self, condition: Q) -> "MergedQuerySets":
-        return MergedQuerySets([query_set.filter(condition) for query_set in self.query_sets], self.ordering)
+    def filter(self, *conditions: Q, **lookups: Any) -> "MergedQuerySets":
+        return MergedQuerySets(
+            [query_set.filter(*conditions, **lookups) for query_set in self.query_sets], self.ordering
+        )
 
     def order_by(self, *ordering: str) -> "MergedQuerySets":
         return MergedQuerySets([query_set.order_by(*ordering) for query_set in self.query_sets], ordering)
