@@ -424,6 +424,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /billing/plans:
+    get:
+      operationId: billing_plans_retrieve
+      tags:
+      - billing
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanTable'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /billing/purchases:
     post:
       operationId: billing_purchases_create
@@ -443,6 +463,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Me'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
           description: ''
         4XX:
           description: The request is refused.
@@ -7248,6 +7274,97 @@ components:
       - name
       - projectLimit
       - teammateLimit
+    PlanOffer:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        name:
+          enum:
+          - free
+          - solo
+          - pro
+          - studio
+          - firm
+          type: string
+          x-spec-enum-id: 9d4d8b562183182b
+        projectLimit:
+          type: integer
+          nullable: true
+        teammateLimit:
+          type: integer
+        features:
+          type: array
+          items:
+            enum:
+            - fees
+            - client_link
+            - branding
+            - teammates
+            - voice_notes
+            type: string
+            x-spec-enum-id: 4afc017d9e065ba4
+        productId:
+          type: string
+          nullable: true
+      required:
+      - features
+      - name
+      - productId
+      - projectLimit
+      - teammateLimit
+    PlanTable:
+      type: object
+      description: All plans in ascending order. `subscription` is null unless the
+        current plan was bought in a store.
+      properties:
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanOffer'
+        currentPlan:
+          enum:
+          - free
+          - solo
+          - pro
+          - studio
+          - firm
+          type: string
+          x-spec-enum-id: 9d4d8b562183182b
+        usage:
+          $ref: '#/components/schemas/PlanUsage'
+        subscription:
+          allOf:
+          - $ref: '#/components/schemas/Subscription'
+          nullable: true
+        availableStores:
+          type: array
+          items:
+            enum:
+            - app_store
+            - play_store
+            type: string
+            x-spec-enum-id: e966ac465f7841ea
+      required:
+      - availableStores
+      - currentPlan
+      - plans
+      - subscription
+      - usage
+    PlanUsage:
+      type: object
+      description: 'What counts against the limits: active projects, and teammates
+        with open invites.'
+      properties:
+        projectCount:
+          type: integer
+        teammateCount:
+          type: integer
+      required:
+      - projectCount
+      - teammateCount
     ProgressInsights:
       type: object
       description: Today's state of the active projects that have stages.
@@ -7499,7 +7616,7 @@ components:
           - app_store
           - play_store
           type: string
-          x-spec-enum-id: 07c156c51c7dc672
+          x-spec-enum-id: e966ac465f7841ea
         purchaseToken:
           type: string
           minLength: 1
@@ -8559,6 +8676,28 @@ components:
       - currency
       - name
       - timeZone
+    Subscription:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        store:
+          enum:
+          - app_store
+          - play_store
+          type: string
+          x-spec-enum-id: e966ac465f7841ea
+        expiresAt:
+          type: string
+          format: date-time
+        willRenew:
+          type: boolean
+      required:
+      - expiresAt
+      - store
+      - willRenew
     Todo:
       type: object
       description: A record whose id the app may generate. An update ignores `id`

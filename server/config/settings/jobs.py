@@ -15,6 +15,7 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1, "socket_timeout": 5}
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "purge_expired_credentials": {"task": "plinth.accounts.tasks.purge_expired_credentials", "schedule": 900},
+    "enqueue_due_rechecks": {"task": "plinth.billing.tasks.enqueue_due_rechecks", "schedule": 15 * 60},
     "requeue_due_jobs": {"task": "plinth.core.jobs.requeue_due_jobs", "schedule": 10},
 }
 

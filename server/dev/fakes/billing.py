@@ -2,14 +2,19 @@ from datetime import timedelta
 
 from django.utils import timezone
 
+from plinth.billing.errors import InvalidPurchaseError
 from plinth.billing.plans import PLANS
 from plinth.billing.verification import VerifiedPurchase
-from plinth.core.errors import InvalidRequestError
 from plinth.studios.models import Studio
 
 
 def verify_purchase(studio: Studio, purchase_token: str) -> VerifiedPurchase:
-    """Accept a plan name as `purchase_token`."""
+    """Accept a plan name as `purchase_token`. Each purchase replaces the studio's previous one."""
     if purchase_token not in PLANS:
-        raise InvalidRequestError("purchase_invalid", f"purchaseToken must be one of {list(PLANS)}.")
-    return VerifiedPurchase(plan=purchase_token, renews_at=timezone.now() + timedelta(days=30))
+        raise InvalidPurchaseError(f"purchaseToken must be one of {list(PLANS)}.")
+    return VerifiedPurchase(
+        purchase_id=str(studio.id),
+        plan=purchase_token,
+        expires_at=timezone.now() + timedelta(days=30),
+        will_renew=purchase_token != "free",
+    )
