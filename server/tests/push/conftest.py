@@ -2,7 +2,9 @@ import pytest
 from django.test import TestCase
 
 from plinth.notifications.services import create_event
-from tests.push.factories import ClientEventFactory
+from tests.notifications.factories import EventFactory
+
+SPEC_APPROVAL = {"type": "approved", "ref_type": "spec", "ref_title": "Teak veneer", "actor": "Asha"}
 
 
 @pytest.fixture
@@ -10,7 +12,7 @@ def record_event(project):
     """Return a function that saves a client's event and runs the jobs that it queues."""
 
     def save_event(**fields):
-        event = ClientEventFactory.build(project=project, **fields)
+        event = EventFactory.build(project=project, **(SPEC_APPROVAL | fields))
         with TestCase.captureOnCommitCallbacks(execute=True):
             create_event(event)
         return event

@@ -1,9 +1,6 @@
-import uuid
-
 import factory
 
 from plinth.accounts.models import Session
-from plinth.notifications.models import Event
 from plinth.push.alerts import Alert
 from plinth.push.models import Device
 
@@ -26,15 +23,3 @@ class DeviceFactory(factory.django.DjangoModelFactory):
     platform = Device.Platform.IOS
     token = factory.Sequence(lambda index: f"{index:064x}")
     alerts_on = True
-
-
-class ClientEventFactory(factory.django.DjangoModelFactory):
-    class Meta:
-        model = Event
-
-    studio = factory.SelfAttribute("project.studio")
-    type = Event.Type.APPROVED
-    ref_type = Event.RefType.SPEC
-    ref_id = factory.LazyFunction(uuid.uuid4)
-    ref_title = "Teak veneer"
-    actor = "Asha"
