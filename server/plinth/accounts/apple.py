@@ -67,9 +67,8 @@ def post_form(path: str, fields: dict[str, str]) -> httpx.Response:
         "iat": now,
         "exp": now + CLIENT_SECRET_LIFETIME,
     }
-    client_secret = jwt.encode(
-        secret_claims, settings.APPLE_SIGN_IN_PRIVATE_KEY, "ES256", {"kid": settings.APPLE_SIGN_IN_KEY_ID}
-    )
+    key = jwt.Key.load(settings.APPLE_SIGN_IN_PRIVATE_KEY, "ES256")
+    client_secret = jwt.encode(secret_claims, key, "ES256", {"kid": settings.APPLE_SIGN_IN_KEY_ID})
     return httpx.post(
         f"{settings.APPLE_ID_URL}{path}",
         data={"client_id": settings.APPLE_SIGN_IN_CLIENT_ID, "client_secret": client_secret, **fields},

@@ -5,11 +5,11 @@ from plinth.accounts.models import Session, User
 from plinth.accounts.services import lock_user
 from plinth.accounts.sessions import end_sessions
 from plinth.core.errors import InvalidFieldError
-from plinth.core.live import publish_change
 from plinth.media.services import delete_media
 from plinth.projects.services import normalize_name
 from plinth.studios.models import Member, Studio
 from plinth.studios.services import lock_studio
+from plinth.studios.team import remove_member
 
 
 def delete_studio(studio: Studio, typed_name: str) -> None:
@@ -23,23 +23,23 @@ def delete_studio(studio: Studio, typed_name: str) -> None:
     studio.delete()
 
 
-def leave_studio(member: Member) -> None:
-    """Keep only the name of `member`, for the records that they wrote."""
-    member.status = Member.Status.REMOVED
-    member.user = None
+def end_membership(member: Member, typed_studio_name: str) -> None:
+    studio = lock_studio(member.studio_id)
+    # A concurrent transfer of ownership may have changed the role.
+    member.refresh_from_db()
+    if member.is_owner:
+        delete_studio(studio, typed_studio_name)
+        return
+    # Only the name stays, for the records that the teammate wrote.
     member.email = ""
-    member.save()
-    publish_change(member.studio_id, "members")
+    remove_member(member)
 
 
 @transaction.atomic
 def delete_account(user: User, typed_studio_name: str) -> None:
     user = lock_user(user)
-    member = Member.objects.filter(user=user).first()
-    if member is not None and member.is_owner:
-        delete_studio(lock_studio(member.studio_id), typed_studio_name)
-    elif member is not None:
-        leave_studio(member)
+    if member := Member.objects.filter(user=user).first():
+        end_membership(member, typed_studio_name)
     delete_identities(user.identities.all())
     end_sessions(user.sessions.all())
     user.delete()
