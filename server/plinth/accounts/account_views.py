@@ -101,12 +101,13 @@ class PasskeyView(AccountView):
 
 
 class SessionsView(AccountView, ListAPIView[Session]):
-    queryset = Session.objects.all()
+    # Schema generation reads the model from here, because it has no user for `get_queryset`.
+    queryset = Session.objects.none()
     serializer_class = serializers.SessionSerializer
     ordering = ("-last_used_at", "id")
 
-    def filter_queryset(self, queryset: QuerySet[Session]) -> QuerySet[Session]:
-        return queryset.filter(user=self.user)
+    def get_queryset(self) -> QuerySet[Session]:
+        return self.user.sessions.all()
 
 
 class SessionView(AccountView):

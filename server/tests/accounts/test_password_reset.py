@@ -1,17 +1,16 @@
 import re
 import time
-from datetime import timedelta
 
 import pytest
 from django.core import mail
 
 from plinth.accounts.models import PasswordResetCode, User
-from plinth.core.jobs import requeue_due_jobs
 from plinth.core.models import Job
 from tests.accounts.api_calls import get_error, get_user, sign_in
 from tests.accounts.factories import IdentityFactory, PasskeyFactory
 from tests.api_client import ApiClient
 from tests.factories import UserFactory
+from tests.job_attempts import run_next_attempt
 
 pytestmark = pytest.mark.django_db
 
@@ -87,18 +86,16 @@ def test_code_is_not_stored_in_plain_text(owner):
     assert code not in str(PasswordResetCode.objects.values().get())
 
 
-def test_failed_mail_is_retried_from_a_job_without_the_code(owner, monkeypatch, time_machine):
+def test_failed_mail_is_retried_from_a_job_without_the_code(owner, monkeypatch):
     def refuse_connection(*args):
         raise ConnectionRefusedError
 
-    time_machine.move_to(time.time())
     with monkeypatch.context() as patch:
         patch.setattr("django.core.mail.backends.locmem.EmailBackend.send_messages", refuse_connection)
         request_code(owner.email)
     job_arguments = Job.objects.get().arguments
-    time_machine.shift(timedelta(seconds=10))
 
-    requeue_due_jobs()
+    run_next_attempt()
 
     assert job_arguments == {"email": owner.email, "default_language": "en"}
     assert len(mail.outbox) == 1
