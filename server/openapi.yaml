@@ -877,6 +877,146 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /exports:
+    get:
+      operationId: exports_list
+      description: A project's ZIP. The owner can export on every plan, also an archived
+        or read-only project.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExportList'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: exports_create
+      description: A project's ZIP. The owner can export on every plan, also an archived
+        or read-only project.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 200
+        description: A request that repeats a member's key succeeds without writing
+          again.
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportRequest'
+        required: true
+      security:
+      - session: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        '208':
+          description: The request is a replay, and the record has since been deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedRecord'
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{id}:
+    get:
+      operationId: exports_retrieve
+      description: A project's ZIP. The owner can export on every plan, also an archived
+        or read-only project.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{id}/download:
+    get:
+      operationId: exports_download_retrieve
+      description: A project's ZIP. The owner can export on every plan, also an archived
+        or read-only project.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - session: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /extra-work:
     get:
       operationId: extra_work_list
@@ -5378,6 +5518,68 @@ components:
       - refType
       - text
       - type
+    Export:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: d38f72457ef869fc
+          readOnly: true
+        fileName:
+          type: string
+          readOnly: true
+        byteCount:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        projectId:
+          type: string
+          format: uuid
+        downloadUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null until `status` is `ready`.
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - byteCount
+      - createdAt
+      - downloadUrl
+      - expiresAt
+      - fileName
+      - id
+      - projectId
+      - status
+    ExportRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        projectId:
+          type: string
+          format: uuid
+      required:
+      - projectId
     ExtraWork:
       type: object
       description: A record whose id the app may generate. An update ignores `id`
@@ -6200,6 +6402,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Event'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PaginatedExportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Export'
         next:
           type: string
           nullable: true

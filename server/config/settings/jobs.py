@@ -16,6 +16,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "purge_expired_credentials": {"task": "plinth.accounts.tasks.purge_expired_credentials", "schedule": 900},
     "enqueue_due_rechecks": {"task": "plinth.billing.tasks.enqueue_due_rechecks", "schedule": 15 * 60},
+    "purge_expired_exports": {"task": "plinth.exports.tasks.purge_expired_exports", "schedule": 3600},
     "requeue_due_jobs": {"task": "plinth.core.jobs.requeue_due_jobs", "schedule": 10},
 }
 

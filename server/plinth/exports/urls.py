@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from plinth.core.viewsets import create_router
+from plinth.exports.views import ExportViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("exports", ExportViewSet, basename="export")
+
+urlpatterns = router.urls

@@ -40,8 +40,10 @@ def summarize_progress(studio: Studio) -> dict[str, Any]:
             "stage_set", filter=Q(stage_set__approval_status=ApprovalStatus.SENT)
         ),
     }
-    active_projects = select_active_projects(studio).order_by("-updated_at", "id")
-    projects = list(active_projects.values("id", "name").annotate(**stage_counts).filter(stage_count__gt=0))
+    staged_projects = select_active_projects(studio).filter(stage_set__isnull=False)
+    projects = list(
+        staged_projects.values("id", "name").annotate(**stage_counts).order_by("-updated_at", "id")
+    )
     totals = {name: sum(project[name] for project in projects) for name in stage_counts}
 
     def add_share(counts: Any) -> dict[str, Any]:

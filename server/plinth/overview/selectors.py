@@ -34,7 +34,7 @@ def select_sent_items(model: Any) -> QuerySet[Any]:
 # Django takes longer to build these queries than PostgreSQL takes to run them, so they are built once.
 WAITING_ITEMS = MergedQuerySets([select_sent_items(model) for model in MODEL_BY_ITEM_TYPE.values()])
 VISITS = restrict_to_active_projects(Visit.objects.only("project_id", "date", "note", "verified"))
-UNPAID_FEES = restrict_to_active_projects(select_fee_stages().filter(balance__gt=0))
+UNPAID_FEES = restrict_to_active_projects(select_fee_stages()).filter(balance__gt=0)
 
 
 def select_waiting_items(studio: Studio) -> MergedQuerySets:

@@ -30,5 +30,5 @@ def find_thumbnail_urls(records: Sequence[Record]) -> dict[UUID, str]:
     for record in records:
         revision = record.current_revision if isinstance(record, Drawing) else record
         if isinstance(revision, Revision) and revision.pages:
-            urls[record.id] = get_media_url(revision.media_id, "page-0-preview")
+            urls[record.id] = get_media_url(revision.media_id, "thumbnail")
     return urls

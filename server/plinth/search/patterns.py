@@ -26,7 +26,7 @@ def split_terms(query: str) -> list[str]:
 
 
 def build_pattern(term: str) -> str:
-    """Match `term` anywhere. A term shorter than a trigram is indexed, and matched, only at a word's start."""
+    """Match `term` anywhere, or at a word's start if it is short: only there does it yield a trigram."""
     pattern = "".join(PATTERN_BY_BASE_LETTER.get(character, re.escape(character)) for character in term)
     is_short_word = len(term) < TRIGRAM_LENGTH and term[0].isalnum()
     return WORD_START + pattern if is_short_word else pattern

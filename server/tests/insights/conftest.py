@@ -1,0 +1,3 @@
+from tests.overview.conftest import set_clock
+
+__all__ = ["set_clock"]
