@@ -476,6 +476,226 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /c/{token}:
+    get:
+      operationId: c_retrieve
+      description: 'Return the client page: HTML, or its data when `Accept` prefers
+        JSON.'
+      parameters:
+      - in: query
+        name: decisionPage
+        schema:
+          type: integer
+      - in: query
+        name: item
+        schema:
+          type: string
+        description: '`<itemType>:<itemId>`. A hidden item gives the home page.'
+      - in: query
+        name: lang
+        schema:
+          type: string
+          enum:
+          - en
+          - hi
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: visitPage
+        schema:
+          type: integer
+      tags:
+      - c
+      responses:
+        '200':
+          content:
+            text/html:
+              schema:
+                type: string
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientPage'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /c/{token}/media/{id}/{variant}:
+    get:
+      operationId: c_media_retrieve
+      description: Return a copy of an image that the client page shows.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: variant
+        schema:
+          type: string
+        required: true
+      tags:
+      - c
+      responses:
+        '200':
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /c/{token}/photos:
+    post:
+      operationId: c_photos_create
+      description: Add a client's photo to an item or a visit.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - c
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ClientUploadRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientWriteResult'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /c/{token}/pin-comments:
+    post:
+      operationId: c_pin_comments_create
+      description: Pin a comment, with an optional photo, to a page of a revision.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - c
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientPinRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ClientPinRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientWriteResult'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /c/{token}/respond:
+    post:
+      operationId: c_respond_create
+      description: 'Approve an item or request a change. 409: `newer_version_exists`
+        or `already_decided`.'
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - c
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientResponseRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientWriteResult'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /c/{token}/todos/{id}:
+    post:
+      operationId: c_todos_create
+      description: Mark a to-do as done or not done.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - c
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientTodoChangeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientWriteResult'
+          description: ''
+        4XX:
+          description: The request is refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /decisions:
     get:
       operationId: decisions_list
@@ -5166,6 +5386,644 @@ components:
       - authorizationCode
       - identityToken
       - method
+    ClientDecision:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        itemType:
+          enum:
+          - revision
+          - spec
+          - extra_work
+          - stage
+          type: string
+          x-spec-enum-id: ea9910829052908c
+        itemId:
+          type: string
+          format: uuid
+        itemVersion:
+          type: integer
+        itemTitle:
+          type: string
+        outcome:
+          enum:
+          - approve
+          - change
+          type: string
+          x-spec-enum-id: 73565dac44904a12
+        comment:
+          type: string
+        responderName:
+          type: string
+        channel:
+          enum:
+          - client_link
+          - in_person
+          - whatsapp
+          type: string
+          x-spec-enum-id: 317dbef45de99015
+        recordedByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        content:
+          type: object
+          additionalProperties: {}
+          readOnly: true
+          description: The item as it was when the decision was made.
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientPhoto'
+          readOnly: true
+      required:
+      - channel
+      - comment
+      - content
+      - createdAt
+      - id
+      - itemId
+      - itemTitle
+      - itemType
+      - itemVersion
+      - outcome
+      - photos
+      - recordedByName
+      - responderName
+    ClientDrawingPage:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        width:
+          type: integer
+        height:
+          type: integer
+        previewUrl:
+          type: string
+          readOnly: true
+        zoomUrl:
+          type: string
+          readOnly: true
+      required:
+      - height
+      - previewUrl
+      - width
+      - zoomUrl
+    ClientHomePage:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        studio:
+          $ref: '#/components/schemas/ClientStudio'
+        project:
+          $ref: '#/components/schemas/ClientProject'
+        coverUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: A small crop for phones.
+        largeCoverUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        currentStage:
+          allOf:
+          - $ref: '#/components/schemas/CurrentStage'
+          nullable: true
+          readOnly: true
+        pendingItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientItem'
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientStage'
+        todos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientLinkTodo'
+        visits:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientVisit'
+        nextVisitPage:
+          type: integer
+          nullable: true
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientDecision'
+        nextDecisionPage:
+          type: integer
+          nullable: true
+      required:
+      - coverUrl
+      - currentStage
+      - decisions
+      - largeCoverUrl
+      - nextDecisionPage
+      - nextVisitPage
+      - pendingItems
+      - project
+      - stages
+      - studio
+      - todos
+      - visits
+    ClientItem:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientPhoto'
+          readOnly: true
+        itemType:
+          enum:
+          - revision
+          - spec
+          - extra_work
+          - stage
+          type: string
+          x-spec-enum-id: ea9910829052908c
+        itemVersion:
+          type: integer
+        itemTitle:
+          type: string
+        approvalStatus:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          - superseded
+          type: string
+          x-spec-enum-id: 5336eef524de8168
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        content:
+          type: object
+          additionalProperties: {}
+          readOnly: true
+          description: The values that a decision's snapshot stores.
+        previewUrl:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - approvalStatus
+      - content
+      - id
+      - itemTitle
+      - itemType
+      - itemVersion
+      - photos
+      - previewUrl
+      - sentAt
+    ClientItemPage:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        studio:
+          $ref: '#/components/schemas/ClientStudio'
+        project:
+          $ref: '#/components/schemas/ClientProject'
+        item:
+          $ref: '#/components/schemas/ClientItem'
+        decisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientDecision'
+        revisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientRevision'
+          description: The drawing's sent revisions, newest first.
+        pages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientDrawingPage'
+        pinComments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientPinComment'
+      required:
+      - decisions
+      - item
+      - pages
+      - pinComments
+      - project
+      - revisions
+      - studio
+    ClientLinkTodo:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        stageTitle:
+          type: string
+        text:
+          type: string
+        done:
+          type: boolean
+      required:
+      - done
+      - id
+      - stageTitle
+      - text
+    ClientPage:
+      oneOf:
+      - $ref: '#/components/schemas/ClientHomePage'
+      - $ref: '#/components/schemas/ClientItemPage'
+      - $ref: '#/components/schemas/ClientVisitPage'
+    ClientPhoto:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: d38f72457ef869fc
+        clientName:
+          type: string
+          description: Who added the photo on the link; empty for the studio's.
+        url:
+          type: string
+        mediumUrl:
+          type: string
+        thumbnailUrl:
+          type: string
+      required:
+      - clientName
+      - id
+      - mediumUrl
+      - status
+      - thumbnailUrl
+      - url
+    ClientPinComment:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientPhoto'
+          readOnly: true
+        number:
+          type: integer
+        pageIndex:
+          type: integer
+        x:
+          type: number
+          format: double
+        y:
+          type: number
+          format: double
+        text:
+          type: string
+        author:
+          type: string
+        answer:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - answer
+      - author
+      - createdAt
+      - id
+      - number
+      - pageIndex
+      - photos
+      - text
+      - x
+      - y
+    ClientPinRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        responderName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+          description: A request that repeats an id succeeds without writing again.
+        revisionId:
+          type: string
+          format: uuid
+        pageIndex:
+          type: integer
+          minimum: 0
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        text:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        file:
+          type: string
+          format: binary
+      required:
+      - pageIndex
+      - responderName
+      - revisionId
+      - text
+      - x
+      - y
+    ClientProject:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        name:
+          type: string
+        isReadOnly:
+          type: boolean
+          readOnly: true
+      required:
+      - isReadOnly
+      - name
+    ClientResponseRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        responderName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+          description: A request that repeats an id succeeds without writing again.
+        itemVersion:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        decision:
+          enum:
+          - approve
+          - change
+          type: string
+          x-spec-enum-id: 73565dac44904a12
+        comment:
+          type: string
+          maxLength: 10000
+        itemType:
+          enum:
+          - revision
+          - spec
+          - extra_work
+          - stage
+          type: string
+          x-spec-enum-id: ea9910829052908c
+        itemId:
+          type: string
+          format: uuid
+      required:
+      - decision
+      - itemId
+      - itemType
+      - itemVersion
+      - responderName
+    ClientRevision:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        approvalStatus:
+          enum:
+          - draft
+          - sent
+          - approved
+          - change_requested
+          - superseded
+          type: string
+          x-spec-enum-id: 5336eef524de8168
+      required:
+      - approvalStatus
+      - id
+      - label
+    ClientStage:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientPhoto'
+          readOnly: true
+        title:
+          type: string
+        area:
+          type: string
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        status:
+          enum:
+          - planned
+          - in_progress
+          - awaiting_signoff
+          - signed_off
+          type: string
+          x-spec-enum-id: cf8aa0a4d83859fd
+      required:
+      - area
+      - endDate
+      - id
+      - photos
+      - startDate
+      - status
+      - title
+    ClientStudio:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        name:
+          type: string
+        logoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        language:
+          enum:
+          - en
+          - hi
+          type: string
+          x-spec-enum-id: 71abefaf1723c6a1
+        timeZone:
+          type: string
+      required:
+      - language
+      - logoUrl
+      - name
+      - timeZone
+    ClientTodoChangeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        responderName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        done:
+          type: boolean
+      required:
+      - done
+      - responderName
+    ClientUploadRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        responderName:
+          type: string
+          minLength: 1
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+          description: A request that repeats an id succeeds without writing again.
+        itemType:
+          enum:
+          - revision
+          - spec
+          - extra_work
+          - stage
+          - visit
+          type: string
+          x-spec-enum-id: 8b6320c857844124
+        itemId:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - itemId
+      - itemType
+      - responderName
+    ClientVisit:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientPhoto'
+          readOnly: true
+        date:
+          type: string
+          format: date
+        note:
+          type: string
+        verified:
+          type: boolean
+        authorName:
+          type: string
+      required:
+      - authorName
+      - date
+      - id
+      - note
+      - photos
+      - verified
+    ClientVisitPage:
+      type: object
+      description: Needs the link's path, `/c/<token>`, as `link_path` in its context.
+      properties:
+        studio:
+          $ref: '#/components/schemas/ClientStudio'
+        project:
+          $ref: '#/components/schemas/ClientProject'
+        visit:
+          $ref: '#/components/schemas/ClientVisit'
+      required:
+      - project
+      - studio
+      - visit
+    ClientWriteResult:
+      type: object
+      description: |-
+        Declares fields in snake_case and exposes them in camelCase. `validated_data` stays in snake_case.
+
+        DRF finds `validate_<field>` methods by the exposed name, so use `validators` or `validate` instead.
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     CurrentStage:
       type: object
       description: The first stage that is not signed off, or the last one when `isComplete`.

@@ -5,7 +5,7 @@ from django.http import HttpResponseBase
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.negotiation import BaseContentNegotiation
+from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -44,7 +44,7 @@ class MediaViewSet(StudioViewSet):
         return self.write_record(write_removal)
 
 
-class FileNegotiation(BaseContentNegotiation):
+class FileNegotiation(DefaultContentNegotiation):
     """Ignores `Accept`: image loaders send `image/*`, which DRF would refuse with 406."""
 
     def select_renderer(self, request: Request, renderers: Any, format_suffix: str | None = None) -> Any:

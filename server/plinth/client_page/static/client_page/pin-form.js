@@ -1,0 +1,40 @@
+import { openForm } from './forms.js'
+import { getMessage } from './messages.js'
+import { getItemUrl, sendWrite, showSavedWrite } from './requests.js'
+
+/** Asks for the comment at `spot`, `{revisionId, pageIndex, x, y}`, and resolves when the form has closed. */
+export async function openPinForm(dialog, spot) {
+  const fileInput = dialog.querySelector('[type="file"]')
+  const removeButton = dialog.querySelector('[data-remove-file]')
+  const progress = dialog.querySelector('progress')
+  const showFileName = () => {
+    dialog.querySelector('[data-file-name]').textContent =
+      fileInput.files[0]?.name ?? getMessage('attach_photo')
+    removeButton.hidden = fileInput.files.length === 0
+  }
+  const removeFile = () => {
+    fileInput.value = ''
+    showFileName()
+  }
+  const saveComment = async (values) => {
+    const [file] = fileInput.files
+    progress.value = 0
+    progress.hidden = !file
+    try {
+      await sendWrite('pin-comments', { ...values, ...spot, file }, (fraction) => (progress.value = fraction))
+    } finally {
+      progress.hidden = true
+    }
+  }
+
+  fileInput.onchange = showFileName
+  removeButton.onclick = removeFile
+  const isSaved = await openForm(dialog, {
+    draftKey: `pin.${spot.revisionId}`,
+    itemUrl: getItemUrl('revision', spot.revisionId),
+    save: saveComment,
+  })
+  if (!isSaved) return
+  removeFile()
+  await showSavedWrite('comment_sent')
+}

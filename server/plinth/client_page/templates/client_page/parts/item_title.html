@@ -1,0 +1,1 @@
+{% load client_page %}{% if item.itemType == "revision" %}{{ item.content.number }} {{ item.content.title }} · {% t "drawing.revision" label=item.content.label %}{% else %}{% t "item_type" item.itemType %} · {{ item.itemTitle }}{% endif %}

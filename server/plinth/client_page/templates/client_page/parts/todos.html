@@ -1,0 +1,12 @@
+{% load client_page %}
+<section>
+  <h2>{% t "todos.title" %}</h2>
+  <div class="card rows">
+    {% for todo in todos %}
+    <label class="todo">
+      <input type="checkbox" autocomplete="off" data-todo-id="{{ todo.id }}"{{ todo.done|yesno:" checked," }}{{ project.isReadOnly|yesno:" disabled," }}>
+      <span><span class="todo-text">{{ todo.text }}</span><span class="muted">{{ todo.stageTitle }}</span></span>
+    </label>
+    {% endfor %}
+  </div>
+</section>

@@ -1,0 +1,65 @@
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from babel import dates, numbers
+from django.template import Context, Library
+from django.utils import timezone
+from django.utils.html import format_html
+
+from plinth.client_page.translations import translate_message
+
+register = Library()
+
+
+def get_date_locale(context: Context) -> str:
+    return f"{context['language']}_IN"
+
+
+def get_time_zone(context: Context) -> ZoneInfo:
+    return ZoneInfo(context["studio"]["timeZone"])
+
+
+@register.simple_tag(name="t", takes_context=True)
+def translate_key(context: Context, *key_parts: str, **values: Any) -> str:
+    return translate_message(context["language"], ".".join(key_parts), **values)
+
+
+@register.simple_tag(takes_context=True)
+def format_date(context: Context, iso_date: str, with_weekday: bool = False) -> str:
+    """Format a calendar date, with its year unless that is the studio's current year."""
+    value = date.fromisoformat(iso_date)
+    is_current_year = value.year == timezone.localdate(timezone=get_time_zone(context)).year
+    pattern = ("EEE, " if with_weekday else "") + ("d MMMM" if is_current_year else "d MMMM y")
+    return dates.format_date(value, pattern, get_date_locale(context))
+
+
+@register.simple_tag(takes_context=True)
+def format_timestamp(context: Context, iso_timestamp: str) -> str:
+    value = datetime.fromisoformat(iso_timestamp)
+    return dates.format_datetime(value, "d MMMM y, h:mm a", get_time_zone(context), get_date_locale(context))
+
+
+@register.simple_tag
+def format_money(amount_text: str, currency: str) -> str:
+    """Format an amount without a fraction of zero, and never round a fraction away."""
+    amount = Decimal(amount_text)
+    grouping = "#,##,##0" if currency == "INR" else "#,##0"
+    fraction = "" if amount == amount.to_integral_value() else ".00"
+    return numbers.format_currency(amount, currency, f"¤{grouping}{fraction}", "en", currency_digits=False)
+
+
+@register.simple_tag
+def render_icon(name: str) -> str:
+    return format_html('<svg class="icon" aria-hidden="true"><use href="#icon-{}"/></svg>', name)
+
+
+@register.filter
+def get_initials(name: str) -> str:
+    return "".join([word[0] for word in name.split() if word[0].isalnum()][:2]).upper()
+
+
+@register.filter
+def remove_prefix(text: str, prefix: str) -> str:
+    return text.removeprefix(prefix).strip()
