@@ -16,15 +16,17 @@ def encode_truncated_image(image_format):
     return content[: len(content) // 2]
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])
 def test_truncated_photo_is_refused_as_damaged(owner_client, visit, image_format):
     response = upload_photo(owner_client, "visit", visit, encode_truncated_image(image_format))
 
     assert (response.status_code, response.json()["code"]) == (400, "photo_damaged")
 
 
-def test_truncated_heic_fails_in_its_job_without_a_retry(owner_client, visit):
-    upload_photo(owner_client, "visit", visit, encode_truncated_image("HEIF"))
+def test_photo_that_cannot_be_decoded_fails_in_its_job_without_a_retry(owner_client, visit):
+    header, box_type, pixel_data = encode_image(None, "HEIF").rpartition(b"mdat")
+
+    upload_photo(owner_client, "visit", visit, header + box_type + b"\xff" * len(pixel_data))
 
     assert list(Media.objects.values_list("status", "failure_code")) == [("failed", "photo_damaged")]
     assert not Job.objects.exists()
