@@ -20,7 +20,8 @@ PARENT_TYPE_BY_MODEL = {model: parent_type for parent_type, model in MODEL_BY_PA
 
 @dataclass(frozen=True)
 class EncodedPhoto:
-    size: tuple[int, int]
+    width: int
+    height: int
     content_by_variant: dict[str, bytes]
 
 
@@ -32,17 +33,14 @@ def read_artwork(file_name: str) -> SimpleUploadedFile:
 def encode_photo(name: str) -> EncodedPhoto:
     image = decode_image(read_artwork(f"{name}.jpg"), LONG_EDGE_BY_VARIANT["display"])
     content_by_variant = {variant: encode_jpeg(image, edge) for variant, edge in LONG_EDGE_BY_VARIANT.items()}
-    return EncodedPhoto(image.size, {**content_by_variant, "cover": encode_cover(image)})
+    return EncodedPhoto(image.width, image.height, {**content_by_variant, "cover": encode_cover(image)})
 
 
-def store_processed_photo(media: Media, name: str) -> None:
-    """Save `media` with the artwork file `<name>.jpg` and its copies."""
-    photo = encode_photo(name)
-    media.width, media.height = photo.size
-    media.content_type = "image/jpeg"
+def store_artwork(media: Media, file_name: str, content_by_variant: dict[str, bytes]) -> None:
+    """Save `media` as ready, with the artwork `file_name` as its original."""
     media.status = Media.Status.READY
-    store_upload(media, read_artwork(f"{name}.jpg"))
-    for variant, content in photo.content_by_variant.items():
+    store_upload(media, read_artwork(file_name))
+    for variant, content in content_by_variant.items():
         default_storage.save(media.get_path(variant), ContentFile(content))
 
 
@@ -50,6 +48,7 @@ def add_photo(
     record: ProjectRecord, name: str, side: str = Media.Side.GENERAL, client_name: str = ""
 ) -> None:
     """Attach a photo to `record`: the client's if `client_name` is given, otherwise the studio's."""
+    photo = encode_photo(name)
     media = Media(
         studio_id=record.project.studio_id,
         project=record.project,
@@ -58,5 +57,8 @@ def add_photo(
         side=side,
         uploaded_by=Media.Uploader.CLIENT if client_name else Media.Uploader.STUDIO,
         uploader_name=client_name or record.updated_by_name,
+        content_type="image/jpeg",
+        width=photo.width,
+        height=photo.height,
     )
-    store_processed_photo(media, name)
+    store_artwork(media, f"{name}.jpg", photo.content_by_variant)
