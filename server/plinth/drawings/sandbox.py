@@ -5,6 +5,7 @@ prefork worker is a daemonic process.
 """
 
 import json
+import os
 import subprocess
 import sys
 from pathlib import Path
@@ -20,6 +21,8 @@ from plinth.core.limits import MAX_DRAWING_PAGES, MEGABYTE
 MEMORY_LIMIT_BYTES = 1536 * MEGABYTE
 PAGE_TIMEOUT_SECONDS = 60
 FILE_TIMEOUT_SECONDS = 10 * 60
+# What the interpreter needs to start. The rest of the environment holds the server's secrets.
+INHERITED_VARIABLES = ("HOME", "LD_LIBRARY_PATH", "PYTHONHOME", "PYTHONPATH")
 
 MESSAGE_BY_CODE = {
     "drawing_damaged": "file is truncated or damaged. Export it again.",
@@ -52,8 +55,7 @@ def run_renderer(file: File, content_type: str, output_directory: Path | None) -
             process = subprocess.run(
                 [sys.executable, "-m", "plinth.drawings.renderer", json.dumps(request)],
                 cwd=settings.BASE_DIR,
-                # The server's environment holds its secrets.
-                env={},
+                env={name: os.environ[name] for name in INHERITED_VARIABLES if name in os.environ},
                 capture_output=True,
                 timeout=FILE_TIMEOUT_SECONDS,
             )

@@ -40,6 +40,9 @@ class EventViewSet(mixins.ListModelMixin, StudioViewSet):
     def select_unread_events(self) -> QuerySet[Event]:
         return self.get_queryset().filter(read=False)
 
+    def respond_with_unread_count(self) -> Response:
+        return Response({"unreadCount": self.select_unread_events().count()})
+
     def mark_as_read(self, events: QuerySet[Event]) -> None:
         event_ids = events.values_list("id", flat=True)
         rows = [EventRead(event_id=event_id, member=self.member) for event_id in event_ids]
@@ -50,7 +53,7 @@ class EventViewSet(mixins.ListModelMixin, StudioViewSet):
     @extend_schema(responses=UnreadCountSerializer)
     @action(detail=False, url_path="unread-count")
     def unread_count(self, request: Request) -> Response:
-        return Response(UnreadCountSerializer({"unread_count": self.select_unread_events().count()}).data)
+        return self.respond_with_unread_count()
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])
@@ -62,4 +65,4 @@ class EventViewSet(mixins.ListModelMixin, StudioViewSet):
     @action(detail=False, methods=["post"], url_path="read-all")
     def read_all(self, request: Request) -> Response:
         self.mark_as_read(self.select_unread_events())
-        return self.unread_count(request)
+        return self.respond_with_unread_count()
