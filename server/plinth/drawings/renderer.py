@@ -13,7 +13,6 @@ from typing import Any
 
 import pypdfium2
 from PIL import Image
-from PIL.ImageCms import PyCMSError
 
 from plinth.core.limits import MAX_DRAWING_PAGES
 from plinth.drawings import pages
@@ -122,7 +121,7 @@ def main() -> None:
         result = {"error_code": error.args[0]}
     except MemoryError:
         result = {"error_code": "drawing_too_complex"}
-    except (pypdfium2.PdfiumError, PyCMSError, OSError, ValueError, EOFError, SyntaxError) as error:
+    except (pypdfium2.PdfiumError, OSError, ValueError, EOFError, SyntaxError) as error:
         # An OSError with an errno, such as a full disk, is the server's fault and is retried.
         if getattr(error, "errno", None):
             raise

@@ -5,7 +5,8 @@ from plinth.core.limits import MAX_DRAWING_BYTES
 from plinth.drawings.models import Drawing
 from plinth.drawings.pages import PDF_CONTENT_TYPE
 from plinth.drawings.sandbox import DrawingFileError, check_file
-from plinth.media.images import inspect_image
+from plinth.media.heif import is_heif_truncated
+from plinth.media.images import DamagedPhotoError, inspect_image
 from plinth.media.models import Media
 from plinth.media.services import store_upload
 from plinth.projects.access import lock_record, require_write_access
@@ -23,9 +24,14 @@ def detect_content_type(file: UploadedFile) -> str:
     if b"%PDF-" in header:
         return PDF_CONTENT_TYPE
     try:
-        return inspect_image(file)
+        content_type = inspect_image(file)
+    except DamagedPhotoError as error:
+        raise DrawingFileError("drawing_damaged") from error
     except InvalidRequestError as error:
         raise DrawingFileError("drawing_unsupported") from error
+    if content_type.startswith("image/hei") and is_heif_truncated(file):
+        raise DrawingFileError("drawing_damaged")
+    return content_type
 
 
 def store_drawing_file(member: Member, media: Media, file: UploadedFile) -> None:
