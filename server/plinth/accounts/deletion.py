@@ -29,10 +29,8 @@ def end_membership(member: Member, typed_studio_name: str) -> None:
     member.refresh_from_db()
     if member.is_owner:
         delete_studio(studio, typed_studio_name)
-        return
-    # Only the name stays, for the records that the teammate wrote.
-    member.email = ""
-    remove_member(member)
+    else:
+        remove_member(member)
 
 
 @transaction.atomic
@@ -40,6 +38,8 @@ def delete_account(user: User, typed_studio_name: str) -> None:
     user = lock_user(user)
     if member := Member.objects.filter(user=user).first():
         end_membership(member, typed_studio_name)
+    # Each studio that the user has left keeps only their name, for the records that they wrote.
+    Member.objects.filter(email=user.email, status=Member.Status.REMOVED).update(email="")
     delete_identities(user.identities.all())
     end_sessions(user.sessions.all())
     user.delete()

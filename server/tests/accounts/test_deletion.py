@@ -80,6 +80,14 @@ def test_teammate_deletion_removes_the_account_and_its_email(teammate, teammate_
     assert Member.objects.values_list("status", "email").get(id=teammate.id) == ("removed", "")
 
 
+def test_deletion_erases_the_email_in_a_former_studio(owner_client, teammate):
+    owner_client.delete(f"/members/{teammate.id}")
+
+    create_session_client(sign_in(teammate.email)).post("/account/delete")
+
+    assert Member.objects.get(id=teammate.id).email == ""
+
+
 def test_account_without_a_studio_is_deleted(db):
     create_session_client(sign_in(UserFactory().email)).post("/account/delete")
 
