@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 from dev.demo.approvals import ANJALI, FARAH, ROHAN, Approval, apply_approval
 from dev.demo.clock import backdate
 from dev.demo.drawing_files import add_drawing_file, encode_drawing
 from dev.demo.projects import Projects
+from plinth.client_page.services import add_pin_comment
 from plinth.drawings.models import Drawing, Revision
 from plinth.drawings.releases import release_revision
 from plinth.drawings.services import create_revision
@@ -35,6 +38,12 @@ def add_revision(
     return revision
 
 
+def add_comment(revision: Revision, day_offset: int, author: str, text: str, *, x: float, y: float) -> None:
+    values = {"id": uuid4(), "revision_id": revision.id, "page_index": 0, "x": x, "y": y, "text": text}
+    with backdate(day_offset, hour=17):
+        add_pin_comment(revision.project, {**values, "responder_name": author})
+
+
 def add_release(
     member: Member, revision: Revision, day_offset: int, recipients: list[dict[str, str]]
 ) -> None:
@@ -49,7 +58,11 @@ def seed_floor_plan(member: Member, project: Project) -> None:
         member, drawing, "ground-floor-plan-a.pdf", "First issue.", Approval(-298, -296, ROHAN)
     )
     add_release(member, first, -295, [CONTRACTOR])
-    add_revision(member, drawing, "ground-floor-plan-b.pdf", "Pantry widened by 600 mm.", Approval(-9))
+    second = add_revision(
+        member, drawing, "ground-floor-plan-b.pdf", "Pantry widened by 600 mm.", Approval(-9)
+    )
+    add_comment(second, -2, ROHAN, "Can this door open outwards?", x=0.31, y=0.38)
+    add_comment(second, -1, ANJALI, "Happy with the larger pantry.", x=0.69, y=0.27)
 
 
 def seed_kitchen_elevation(member: Member, project: Project) -> None:
@@ -59,6 +72,7 @@ def seed_kitchen_elevation(member: Member, project: Project) -> None:
         member, drawing, "kitchen-elevation-a.pdf", "First issue.", Approval(-70, -67, ANJALI)
     )
     add_release(member, first, -65, [CARPENTER, STONE_SUPPLIER])
+    add_comment(first, -43, ANJALI, "Drawers here would be easier for the big pots.", x=0.21, y=0.68)
     second = add_revision(
         member, drawing, "kitchen-elevation-b.pdf", "Drawers in three base units.", Approval(-41, -38, ANJALI)
     )
@@ -80,7 +94,8 @@ def seed_drawings(member: Member, projects: Projects) -> None:
 
     interior = add_drawing(member, projects.lakeview, -14, "V-01", "Living room view")
     change_request = Approval(-14, -9, FARAH, "We love the sofa. Can the table be smaller?", "change")
-    add_revision(member, interior, "lounge.jpg", "With the sage walls.", change_request)
+    view = add_revision(member, interior, "lounge.jpg", "With the sage walls.", change_request)
+    add_comment(view, -9, FARAH, "The children need room to play here.", x=0.41, y=0.75)
 
     exterior = add_drawing(member, projects.hillside, -12, "V-01", "View from the gate")
     add_revision(member, exterior, "facade.jpg", "Brick screen on the first floor.", approval=None)

@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from django.db import transaction
 
+from dev.demo.client_activity import seed_client_activity
 from dev.demo.drawing_files import encode_drawing
 from dev.demo.drawings import seed_drawings
 from dev.demo.extra_work import seed_extra_work
@@ -40,4 +41,5 @@ def seed_demo_studio() -> None:
     seed_queries(team, projects)
     seed_extra_work(team.owner, projects)
     seed_fees(team.owner, projects)
+    seed_client_activity(team, projects)
     finish_projects(projects)
