@@ -30,12 +30,15 @@ def select_register_entries() -> QuerySet[RegisterEntry]:
     later_releases = Revision.objects.filter(
         drawing=OuterRef("revision__drawing_id"), released_at__gt=OuterRef("revision__released_at")
     )
-    later_issues_to_holder = RegisterEntry.objects.filter(
-        revision__drawing=OuterRef("revision__drawing_id"),
-        revision__released_at__gt=OuterRef("revision__released_at"),
-        recipient__iexact=OuterRef("recipient"),
-        company__iexact=OuterRef("company"),
+    entries_of_holder = RegisterEntry.objects.filter(
+        revision=OuterRef("id"),
+        recipient__iexact=OuterRef(OuterRef("recipient")),
+        company__iexact=OuterRef(OuterRef("company")),
     )
+    # A scalar subquery, because PostgreSQL starts a join from the names and scans all of a holder's entries.
+    later_issues_to_holder = later_releases.alias(
+        entry_id=Subquery(entries_of_holder.values("id")[:1])
+    ).filter(entry_id__isnull=False)
     return RegisterEntry.objects.annotate(
         drawing_id=F("revision__drawing_id"),
         drawing_number=F("revision__drawing__number"),
