@@ -35,6 +35,9 @@ def refresh_plan(studio: Studio) -> None:
         studio.plan, studio.plan_renews_at = plan, renews_at
         studio.save(update_fields=["plan", "plan_renews_at", "updated_at"])
         publish_change(studio.id, "studio")
+        # The plan decides which projects and members are read-only.
+        publish_change(studio.id, "projects")
+        publish_change(studio.id, "members")
 
 
 def save_check_result(

@@ -87,16 +87,16 @@ def remove_member(member: Member) -> None:
     """Cancel an invite, or end a teammate's access. A teammate's row stays, as the author of their visits."""
     if member.is_owner:
         raise ConflictError("owner_not_removable", "The owner must transfer ownership before leaving.")
-    publish_change(member.studio_id, "members")
     if member.status == Member.Status.INVITED:
         member.delete()
-        return
-    end_sessions(Session.objects.filter(user__member=member))
-    member.user = None
-    member.status = Member.Status.REMOVED
-    member.save()
-    # A read-only teammate may have moved within the plan's limit.
-    publish_change(member.studio_id, "studio")
+    else:
+        end_sessions(Session.objects.filter(user__member=member))
+        member.user = None
+        member.status = Member.Status.REMOVED
+        member.save()
+        # A read-only teammate may have moved within the plan's limit.
+        publish_change(member.studio_id, "studio")
+    publish_change(member.studio_id, "members")
 
 
 def transfer_ownership(owner: Member, teammate: Member) -> None:
