@@ -1788,7 +1788,7 @@ paths:
         schema:
           type: string
           format: uuid
-        description: Without it, the sums cover the studio.
+        required: true
       tags:
       - fees
       security:

@@ -10,7 +10,8 @@ from plinth.studios.models import Studio
 
 class SubscriptionInline(admin.TabularInline):
     model = Subscription
-    fields = readonly_fields = ["store", "plan", "is_active", "will_renew", "expires_at", "checked_at"]
+    readonly_fields = ("store", "plan", "is_active", "will_renew", "expires_at", "checked_at")
+    fields = readonly_fields
     can_delete = False
     max_num = 0
 

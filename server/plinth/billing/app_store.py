@@ -31,7 +31,8 @@ def sign_api_token() -> str:
         "aud": "appstoreconnect-v1",
         "bid": settings.APP_STORE_BUNDLE_ID,
     }
-    return jwt.encode(claims, settings.APP_STORE_PRIVATE_KEY, "ES256", {"kid": settings.APP_STORE_KEY_ID})
+    key = jwt.Key.load(settings.APP_STORE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, "ES256", {"kid": settings.APP_STORE_KEY_ID})
 
 
 def decode_payload(signed_payload: str) -> dict[str, Any]:

@@ -13,7 +13,8 @@ class JobAdmin(admin.ModelAdmin):
     list_display = ["name", "status", "attempt_count", "run_at", "last_error"]
     list_filter = ["status", "name"]
     ordering = ["-run_at"]
-    fields = readonly_fields = ["id", "created_at", *list_display]
+    readonly_fields = ("id", "created_at", "name", "status", "attempt_count", "run_at", "last_error")
+    fields = readonly_fields
     actions = ["retry_failed_jobs"]
 
     def has_add_permission(self, request: HttpRequest) -> bool:

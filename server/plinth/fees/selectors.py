@@ -13,6 +13,12 @@ def select_valid_payments() -> QuerySet[Payment]:
     return Payment.objects.filter(voided_at__isnull=True)
 
 
+def get_paid_amount(fee_stage: FeeStage) -> Decimal:
+    return (
+        select_valid_payments().filter(fee_stage=fee_stage).aggregate(total=Sum("amount", default=0))["total"]
+    )
+
+
 def select_fee_stages() -> QuerySet[FeeStage]:
     """Return fee stages with `paid_amount`, which omits voided payments, and `balance`."""
     payments = select_valid_payments().filter(fee_stage=OuterRef("id"))

@@ -73,7 +73,7 @@ class VoidPaymentSerializer(CamelCaseSerializer):
 
 
 class FeeSummaryQuerySerializer(CamelCaseSerializer):
-    project_id = serializers.UUIDField(required=False, help_text="Without it, the sums cover the studio.")
+    project_id = serializers.UUIDField()
 
 
 class FeeSummarySerializer(CamelCaseSerializer):

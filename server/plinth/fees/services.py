@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from plinth.core.errors import ConflictError, InvalidFieldError
 from plinth.fees.models import FeeStage, Payment, ReceiptCounter
-from plinth.fees.selectors import select_fee_stages
+from plinth.fees.selectors import get_paid_amount
 from plinth.projects.access import notify_change, save_record
 
 
@@ -20,7 +20,7 @@ def take_receipt_number(studio_id: UUID) -> int:
 
 
 def require_amount_covers_payments(fee_stage: FeeStage, amount: Decimal) -> None:
-    paid_amount = select_fee_stages().values_list("paid_amount", flat=True).get(id=fee_stage.id)
+    paid_amount = get_paid_amount(fee_stage)
     if amount < paid_amount:
         raise InvalidFieldError("amount", "below_paid_amount", f"amount is below the {paid_amount} paid.")
 
@@ -42,7 +42,7 @@ def record_payment(payment: Payment, author_name: str) -> None:
         raise InvalidFieldError(
             "paidOn", "date_in_future", "paidOn is after today in the studio's time zone."
         )
-    balance = select_fee_stages().values_list("balance", flat=True).get(id=payment.fee_stage_id)
+    balance = payment.fee_stage.amount - get_paid_amount(payment.fee_stage)
     if payment.amount > balance:
         raise InvalidFieldError("amount", "exceeds_balance", f"amount exceeds the balance of {balance}.")
     payment.receipt_number = take_receipt_number(studio.id)

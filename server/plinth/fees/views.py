@@ -54,9 +54,8 @@ class FeeStageViewSet(FeeRecordViewSet):
     @action(detail=False)
     def summary(self, request: Request) -> Response:
         studio = self.member.studio
-        fee_stages = self.get_queryset()
-        if project_id := validate_input(FeeSummaryQuerySerializer, request.query_params).get("project_id"):
-            fee_stages = fee_stages.filter(project=get_object_or_404(studio.projects, id=project_id))
+        project_id = validate_input(FeeSummaryQuerySerializer, request.query_params)["project_id"]
+        fee_stages = select_fee_stages().filter(project=get_object_or_404(studio.projects, id=project_id))
         return Response(FeeSummarySerializer(sum_fee_stages(fee_stages, studio.get_today())).data)
 
 

@@ -9,7 +9,7 @@ from plinth.studios.models import Invite
 
 
 def find_invite(member_id: str) -> Invite | None:
-    return Invite.objects.select_related("member__studio").filter(pk=member_id).first()
+    return Invite.objects.select_related("member__studio").filter(member__id=member_id).first()
 
 
 def set_mail_status(invite: Invite, mail_status: str) -> None:

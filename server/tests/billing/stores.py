@@ -84,7 +84,7 @@ class AppStore(Store):
     def is_authorized(self):
         token = jwt.decode_complete(
             request.authorization.token,
-            self.key.public_key(),
+            jwt.Key.load(self.key.public_key(), "ES256"),
             ["ES256"],
             audience="appstoreconnect-v1",
             issuer="issuer",
@@ -114,8 +114,8 @@ class AppStore(Store):
         item = {
             "originalTransactionId": token,
             "status": self.STATUS_BY_STATE["expired" if has_run_out else purchase.state],
-            "signedTransactionInfo": jwt.encode(transaction, self.key, "ES256"),
-            "signedRenewalInfo": jwt.encode(renewal, self.key, "ES256"),
+            "signedTransactionInfo": jwt.encode(transaction, jwt.Key.load(self.key, "ES256"), "ES256"),
+            "signedRenewalInfo": jwt.encode(renewal, jwt.Key.load(self.key, "ES256"), "ES256"),
         }
         return {
             "bundleId": APP_ID,
@@ -155,7 +155,7 @@ class PlayStore(Store):
         }
 
     def issue_access_token(self):
-        public_key = generate_rsa_key().public_key()
+        public_key = jwt.Key.load(generate_rsa_key().public_key(), "RS256")
         claims = jwt.decode(request.form["assertion"], public_key, ["RS256"], options={"verify_aud": False})
         if claims["scope"] != "https://www.googleapis.com/auth/androidpublisher":
             return {"error": "invalid_scope"}, 400
