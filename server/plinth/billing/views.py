@@ -11,9 +11,9 @@ from plinth.billing.serializers import PlanTableSerializer, PurchaseSerializer
 from plinth.billing.services import apply_purchase
 from plinth.billing.subscriptions import find_current_subscription
 from plinth.core.serializers import ErrorSerializer, validate_input
+from plinth.core.throttling import AccountRateLimit
 from plinth.studios.permissions import IsOwner, get_member
 from plinth.studios.serializers import MeSerializer, serialize_me
-from plinth.studios.throttling import AccountRateLimit
 
 
 class PurchaseRateLimit(AccountRateLimit):

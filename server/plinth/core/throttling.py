@@ -16,3 +16,8 @@ class RateLimit(SimpleRateThrottle):
         if not settings.RATE_LIMITS_ENABLED:
             return None
         return f"{type(self).__name__}:{hash_token(self.get_subject(request, view))}"
+
+
+class AccountRateLimit(RateLimit):
+    def get_subject(self, request: Request, view: APIView) -> str:
+        return str(request.user.pk)

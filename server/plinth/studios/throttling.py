@@ -1,12 +1,4 @@
-from rest_framework.request import Request
-from rest_framework.views import APIView
-
-from plinth.core.throttling import RateLimit
-
-
-class AccountRateLimit(RateLimit):
-    def get_subject(self, request: Request, view: APIView) -> str:
-        return str(request.user.pk)
+from plinth.core.throttling import AccountRateLimit, RateLimit
 
 
 class InviteMailRateLimit(AccountRateLimit):
