@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponseBase
@@ -29,12 +28,6 @@ class ExportViewSet(mixins.ListModelMixin, mixins.RetrieveModelMixin, StudioView
     permission_classes = [IsOwner]
     filter_backends = [ProjectFilterBackend]
     ordering = ("-created_at", "id")
-
-    def filter_queryset(self, queryset: Any) -> Any:
-        # The index on `parent_id` finds the exports without reading the studio's photos.
-        return (
-            super().filter_queryset(queryset).filter(parent_id__in=self.member.studio.projects.values("id"))
-        )
 
     def create(self, request: Request) -> Response:
         def write_export() -> UUID:

@@ -8,7 +8,6 @@ from uuid import UUID
 
 from django.db.models import TextChoices
 from django.utils import timezone
-from django.utils.text import Truncator
 
 from plinth.drawings.models import Revision
 from plinth.fees.selectors import get_overdue_days
@@ -43,8 +42,10 @@ class Row:
     is_overdue: bool = False
 
 
-def shorten_to_title(text: str) -> str:
-    return Truncator(" ".join(text.split())).chars(TITLE_LENGTH)
+def shorten_text(text: str, max_length: int = TITLE_LENGTH) -> str:
+    """Return `text` on one line. A longer one ends at a space, so that no letter loses its vowel sign."""
+    line = " ".join(text.split())
+    return line if len(line) <= max_length else f"{line[:max_length].rsplit(' ', 1)[0]}…"
 
 
 def build_record_row(record: Any, row_type: str, title: str, date: datetime.date, studio: Studio) -> Row:
@@ -60,7 +61,7 @@ def build_waiting_row(item: Any, studio: Studio) -> Row:
 
 
 def build_visit_row(visit: Any, studio: Studio) -> Row:
-    row = build_record_row(visit, RowType.VISIT, shorten_to_title(visit.note), visit.date, studio)
+    row = build_record_row(visit, RowType.VISIT, shorten_text(visit.note), visit.date, studio)
     row.verified = visit.verified
     return row
 

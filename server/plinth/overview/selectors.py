@@ -28,7 +28,10 @@ def restrict_to_active_projects(records: QuerySet[Any]) -> QuerySet[Any]:
 
 def select_sent_items(model: Any) -> QuerySet[Any]:
     items = restrict_to_active_projects(model.objects.filter(approval_status=ApprovalStatus.SENT))
-    return items.select_related("drawing") if model is Revision else items
+    if model is Revision:
+        revision_fields = ("label", "pages", "media_id", "drawing__number", "drawing__title")
+        return items.select_related("drawing").only("project_id", "sent_at", *revision_fields)
+    return items.only("project_id", "sent_at", *model.snapshot_fields)
 
 
 # Django takes longer to build these queries than PostgreSQL takes to run them, so they are built once.

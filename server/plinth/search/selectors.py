@@ -1,13 +1,14 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
 from plinth.overview.thumbnails import find_thumbnail_urls
 from plinth.search.excerpts import build_excerpt
-from plinth.search.patterns import build_patterns
+from plinth.search.expressions import ContainsAny
 from plinth.search.sources import SOURCES, Source
+from plinth.search.terms import parse_terms
 from plinth.studios.models import Studio
 from plinth.visits.models import Visit
 
@@ -15,23 +16,23 @@ RESULTS_PER_TYPE = 10
 
 
 def select_matches(
-    source: Source, studio: Studio, patterns: list[str], project_id: UUID | None = None
+    source: Source, studio: Studio, terms: list[list[str]], project_id: UUID | None = None
 ) -> QuerySet[Any]:
-    """Return the records that match all `patterns`, newest first."""
-    conditions = [Q(search_text__iregex=pattern) for pattern in patterns]
+    """Return the records that match all `terms`, newest first."""
+    conditions = [Q(ContainsAny(F("search_text"), term)) for term in terms]
     if project_id:
         conditions.append(Q(project_id=project_id))
     return source.searchable_records.filter(*conditions, **{f"{source.project_path}studio_id": studio.id})
 
 
-def build_result(source: Source, record: Any, studio: Studio, patterns: list[str]) -> dict[str, Any]:
+def build_result(source: Source, record: Any, studio: Studio, terms: list[list[str]]) -> dict[str, Any]:
     title = source.get_title(record)
     is_visit = isinstance(record, Visit)
     return {
         "type": source.type,
         "id": record.id,
         "title": title,
-        "excerpt": build_excerpt([getattr(record, name) for name in source.fields], title, patterns),
+        "excerpt": build_excerpt([getattr(record, name) for name in source.fields], title, terms),
         "project_id": record.project_id,
         "project_name": record.project_name,
         "date": record.date if is_visit else timezone.localdate(record.created_at, studio.zone_info),
@@ -39,18 +40,18 @@ def build_result(source: Source, record: Any, studio: Studio, patterns: list[str
 
 
 def search_studio(studio: Studio, query: str, project_id: UUID | None) -> dict[str, Any]:
-    patterns = build_patterns(query)
-    if not patterns:
+    terms = parse_terms(query)
+    if not terms:
         return {"results": [], "has_more": False}
     matches = []
     has_more = False
     for source in SOURCES:
-        records = list(select_matches(source, studio, patterns, project_id)[: RESULTS_PER_TYPE + 1])
+        records = list(select_matches(source, studio, terms, project_id)[: RESULTS_PER_TYPE + 1])
         has_more = has_more or len(records) > RESULTS_PER_TYPE
         matches += [(source, record) for record in records[:RESULTS_PER_TYPE]]
     url_by_id = find_thumbnail_urls([record for _, record in matches])
     results = [
-        {**build_result(source, record, studio, patterns), "thumbnail_url": url_by_id.get(record.id)}
+        {**build_result(source, record, studio, terms), "thumbnail_url": url_by_id.get(record.id)}
         for source, record in matches
     ]
     return {"results": results, "has_more": has_more}

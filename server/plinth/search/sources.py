@@ -5,12 +5,13 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import Any
 
-from django.db.models import F, Func, QuerySet, TextChoices, TextField
+from django.db.models import F, QuerySet, TextChoices
 
 from plinth.drawings.models import Drawing
 from plinth.extra_work.models import ExtraWork
-from plinth.overview.rows import shorten_to_title
+from plinth.overview.rows import shorten_text
 from plinth.projects.models import Project
+from plinth.search.expressions import SearchText
 from plinth.site_queries.models import SiteQuery
 from plinth.snags.models import Snag
 from plinth.specs.models import Spec
@@ -25,14 +26,6 @@ class ResultType(TextChoices):
     SNAG = "snag"
     QUERY = "query"
     EXTRA_WORK = "extra_work"
-
-
-class SearchText(Func):
-    """The fields' text, each after a space, so that a pattern for a word's start also matches the first."""
-
-    template = "(' ' || %(expressions)s)"
-    arg_joiner = " || ' ' || "
-    output_field = TextField()
 
 
 @dataclass(frozen=True)
@@ -77,17 +70,15 @@ SOURCES = [
         ResultType.VISIT,
         Visit.objects.all(),
         ("note",),
-        lambda visit: shorten_to_title(visit.note),
+        lambda visit: shorten_text(visit.note),
         other_fields=("project_id", "date"),
     ),
-    Source(
-        ResultType.SNAG, Snag.objects.all(), ("title", "assignee"), lambda snag: shorten_to_title(snag.title)
-    ),
+    Source(ResultType.SNAG, Snag.objects.all(), ("title", "assignee"), lambda snag: shorten_text(snag.title)),
     Source(
         ResultType.QUERY,
         SiteQuery.objects.all(),
         ("question", "answer"),
-        lambda query: shorten_to_title(query.question),
+        lambda query: shorten_text(query.question),
     ),
     Source(ResultType.EXTRA_WORK, ExtraWork.objects.all(), ("description",), ExtraWork.get_title),
 ]

@@ -1,6 +1,11 @@
 from django.contrib.postgres.operations import TrigramExtension
 from django.db import migrations
 
+REPLACEMENT_BY_CHARACTER = {
+    **dict(zip("\u0958\u0959\u095a\u095b\u095c\u095d\u095e\u095f", "कखगजडढफय", strict=True)),
+    **dict.fromkeys("\u093c\u200c\u200d", ""),
+}
+
 COLUMNS_BY_TABLE = {
     "projects_project": ["name", "client_name", "address"],
     "drawings_drawing": ["number", "title"],
@@ -14,10 +19,12 @@ COLUMNS_BY_TABLE = {
 
 def build_index_operation(table: str, columns: list[str]) -> migrations.RunSQL:
     """The trigram index finds a rare term. The newest matches of a common one are found sooner by date."""
-    search_text = " || ' ' || ".join(columns)
+    search_text = " || ".join(f"' ' || {column}" for column in columns)
+    for character, replacement in REPLACEMENT_BY_CHARACTER.items():
+        search_text = f"replace({search_text}, '{character}', '{replacement}')"
     return migrations.RunSQL(
         [
-            f"CREATE INDEX {table}_search ON {table} USING gin ((' ' || {search_text}) gin_trgm_ops)",
+            f"CREATE INDEX {table}_search ON {table} USING gin (lower({search_text}) gin_trgm_ops)",
             f"CREATE INDEX {table}_newest ON {table} (created_at)",
         ],
         reverse_sql=[f"DROP INDEX {table}_search", f"DROP INDEX {table}_newest"],
