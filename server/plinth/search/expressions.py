@@ -1,7 +1,8 @@
 from typing import Any
 
-from django.db.models import Func, Lookup, TextField
+from django.db.models import BooleanField, Func, Lookup, TextField
 
+from plinth.projects.models import Project
 from plinth.search.terms import REPLACEMENT_BY_CHARACTER
 
 
@@ -29,3 +30,13 @@ class ContainsAny(Lookup):
         text_sql, text_parameters = self.process_lhs(compiler, connection)
         patterns = [f"%{connection.ops.prep_for_like_query(substring)}%" for substring in self.rhs]
         return f"{text_sql} LIKE ANY(%s)", (*text_parameters, patterns)
+
+
+class IsProjectOfStudio(Func):
+    """Takes a project id and a studio id. PostgreSQL applies a join only after it has matched the text
+    of every studio's rows; `IS TRUE` keeps this a row filter, which it applies first.
+    """
+
+    template = "(%(expressions)s)) IS TRUE"
+    arg_joiner = f" IN (SELECT id FROM {Project._meta.db_table} WHERE studio_id = "
+    output_field = BooleanField()

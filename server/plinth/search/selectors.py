@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from plinth.overview.thumbnails import find_thumbnail_urls
 from plinth.search.excerpts import build_excerpt
-from plinth.search.expressions import ContainsAny
+from plinth.search.expressions import ContainsAny, IsProjectOfStudio
 from plinth.search.sources import SOURCES, Source
 from plinth.search.terms import parse_terms
 from plinth.studios.models import Studio
@@ -20,6 +20,7 @@ def select_matches(
 ) -> QuerySet[Any]:
     """Return the records that match all `terms`, newest first."""
     conditions = [Q(ContainsAny(F("search_text"), term)) for term in terms]
+    conditions.append(Q(IsProjectOfStudio("project_id", studio.id)))
     if project_id:
         conditions.append(Q(project_id=project_id))
     return source.searchable_records.filter(*conditions, **{f"{source.project_path}studio_id": studio.id})
