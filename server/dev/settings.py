@@ -10,7 +10,7 @@ _DEFAULT_ENVIRONMENT = {
     "EMAIL_URL": "consolemail://",
     "PROXY_COUNT": "0",
     "PUBLIC_URL": "http://localhost:8000",
-    "REDIS_URL": "memory://",
+    "REDIS_URL": "memory://localhost",
     "SECRET_KEY": "development-only",
 }
 _missing_variables = {name: value for name, value in _DEFAULT_ENVIRONMENT.items() if not os.environ.get(name)}

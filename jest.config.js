@@ -1,0 +1,20 @@
+// Keeps Node's fetch classes, which the API fake uses, instead of Expo's native ones.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1'
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|lucide-react-native|standard-navigation))',
+    ],
+  }
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 }
