@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query'
+import { useAdapters, useMemberServices } from '../services/contexts'
+import { planAction, planCreate, planDelete, planUpdate } from '../services/outbox/changes'
+import { useMe } from './session'
+
+const TITLE_LENGTH = 80
+
+const describeTarget = (resource, record) => ({
+  resource: resource.name,
+  projectId: record.projectId ?? record.id,
+  recordId: record.id,
+  title: [...resource.getTitle(record)].slice(0, TITLE_LENGTH).join(''),
+  photoParentType: resource.photoParentType,
+})
+
+/**
+ * Returns the writes that go through the outbox. Each resolves once it is stored on the phone.
+ * @param {import('./records').Resource} resource
+ */
+export function useRecordWrites(resource) {
+  const { outbox } = useMemberServices()
+  const { device } = useAdapters()
+  const { user } = useMe()
+
+  return {
+    /** Returns the new record's id. `options` may hold `photos` and the optional fields of an Operation. */
+    async createRecord(values, { localValues, ...options } = {}) {
+      const body = { id: device.createId(), ...values }
+      const shownValues = {
+        ...(resource.photoParentType && { photos: [] }),
+        ...resource.defaults,
+        ...localValues,
+        ...body,
+        createdAt: new Date().toISOString(),
+        createdByName: user.name,
+      }
+      const target = describeTarget(resource, shownValues)
+      await outbox.commit(() => planCreate(target, { body, localValues: shownValues, ...options }))
+      return body.id
+    },
+
+    /** `changes` holds only the changed fields. `photoChanges` is `{ addedPhotos, removedPhotoIds }`. */
+    updateRecord(record, changes, photoChanges) {
+      const target = describeTarget(resource, { ...record, ...changes })
+      return outbox.commit((operations) => planUpdate(operations, target, { changes, ...photoChanges }))
+    },
+
+    /** Queues `POST /<resource>/<id>/<action>`. `options` may hold its `body` and `localValues`. */
+    queueAction: (record, action, options) =>
+      outbox.commit(() => planAction(describeTarget(resource, record), { action, ...options })),
+
+    deleteRecord: (record) =>
+      outbox.commit((operations) => planDelete(operations, describeTarget(resource, record))),
+  }
+}
+
+/**
+ * Returns the mutation of an action that needs a connection: `mutate({ record, action, body })`.
+ * The cache is refreshed after a refusal too, because that usually means the record has changed.
+ */
+export function useServerAction(resource) {
+  const { api, recordCache } = useMemberServices()
+  return useMutation({
+    mutationFn: ({ record, action, body }) => api.post(`/${resource.name}/${record.id}/${action}`, { body }),
+    onSuccess: (record) => recordCache.writeRecord(resource.name, record),
+    onSettled: (response, error, { record }) =>
+      recordCache.invalidateChange({ resource: resource.name, projectId: record.projectId ?? record.id }),
+  })
+}

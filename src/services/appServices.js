@@ -1,0 +1,38 @@
+import { createI18n } from '../locales'
+import { createPreferencesStore } from '../store/preferences'
+import { createApiClient } from './api/client'
+import { createConnection } from './connection'
+import { createSession } from './session'
+
+/** Creates what lives as long as the app does. `start` returns the function that stops it. */
+export function createAppServices(adapters) {
+  const connection = createConnection(adapters)
+  const session = createSession({ adapters, connection })
+  const preferences = createPreferencesStore(adapters.storage)
+  const i18n = createI18n()
+  const publicApi = createApiClient({ adapters, onReachability: connection.setOnline })
+
+  function applyLanguage() {
+    const studioLanguage = session.store.getState().me?.studio?.language
+    const language = preferences.getState().language ?? studioLanguage ?? adapters.device.getLocale().language
+    if (language !== i18n.language) i18n.changeLanguage(language)
+  }
+
+  async function restoreState() {
+    await preferences.persist.rehydrate()
+    await session.restore()
+  }
+
+  function start() {
+    const stopFunctions = [
+      connection.start(),
+      connection.subscribeToReconnect(session.revokeEndedSessions),
+      preferences.subscribe(applyLanguage),
+      session.store.subscribe(applyLanguage),
+    ]
+    restoreState()
+    return () => stopFunctions.forEach((stop) => stop())
+  }
+
+  return { adapters, publicApi, connection, session, preferences, i18n, start }
+}

@@ -1,0 +1,94 @@
+// A query key is `[resource, projectId, ...details]`. A query that reads from every project has
+// ALL_PROJECTS in place of the id, and one that reads from none has neither.
+export const ALL_PROJECTS = null
+
+const INVALIDATION_INTERVAL_MS = 300
+const EMPTY_LIST = { pages: [{ results: [], next: null }], pageParams: [null] }
+
+const getScope = (resource, projectId) => (resource === 'projects' ? ALL_PROJECTS : projectId)
+export const getListKey = (resource, projectId) => [resource, getScope(resource, projectId), 'list']
+export const getRecordKey = (resource, projectId, id) => [
+  resource,
+  getScope(resource, projectId),
+  'record',
+  id,
+]
+
+function isAffected({ queryKey: [keyResource, keyProjectId] }, { resource, projectId }) {
+  if (resource === 'studio') return true
+  if (!projectId) return keyResource === resource
+  return keyProjectId === projectId || keyProjectId === ALL_PROJECTS
+}
+
+const mapPages = (list, mapResults) => ({
+  ...list,
+  pages: list.pages.map((page, pageIndex) => ({ ...page, results: mapResults(page.results, pageIndex) })),
+})
+
+/** Writes the server's answers into the cached lists, and invalidates what a change makes stale. */
+export function createRecordCache(queryClient) {
+  let pendingChanges = []
+  let invalidationTimer = null
+
+  /** Replaces the cached record by `update(record)`, or removes it if that is null. */
+  async function updateRecord({ resource, projectId, recordId }, update) {
+    const listKey = getListKey(resource, projectId)
+    const recordKey = getRecordKey(resource, projectId, recordId)
+    // A fetch that began before the write would bring the old record back.
+    await Promise.all([listKey, recordKey].map((queryKey) => queryClient.cancelQueries({ queryKey })))
+    const isTarget = (record) => record.id === recordId
+    const updateResults = (results) => results.map((record) => (isTarget(record) ? update(record) : record))
+    queryClient.setQueryData(
+      listKey,
+      (list) => list && mapPages(list, (results) => updateResults(results).filter(Boolean)),
+    )
+    queryClient.setQueryData(recordKey, (record) => record && update(record))
+  }
+
+  async function writeRecord(resource, record) {
+    const { id: recordId, projectId } = record
+    await updateRecord({ resource, projectId, recordId }, () => record)
+    const listKey = getListKey(resource, projectId)
+    const list = queryClient.getQueryData(listKey) ?? EMPTY_LIST
+    if (list.pages.some((page) => page.results.some(({ id }) => id === recordId))) return
+    const lastPageIndex = list.pages.length - 1
+    queryClient.setQueryData(
+      listKey,
+      mapPages(list, (results, pageIndex) => (pageIndex === lastPageIndex ? [...results, record] : results)),
+    )
+  }
+
+  const removeRecord = (resource, projectId, recordId) =>
+    updateRecord({ resource, projectId, recordId }, () => null)
+
+  function applyResponse(operation, response) {
+    const { type, resource, projectId, recordId, photo } = operation
+    if (type === 'addPhoto' || type === 'removePhoto') {
+      const addedPhotos = response.isDeleted ? [] : [response]
+      return updateRecord(operation, (record) => ({
+        ...record,
+        photos: [...record.photos.filter(({ id }) => id !== photo.id), ...addedPhotos],
+      }))
+    }
+    return response.isDeleted ? removeRecord(resource, projectId, recordId) : writeRecord(resource, response)
+  }
+
+  function flushChanges() {
+    const changes = pendingChanges
+    pendingChanges = []
+    invalidationTimer = changes.length > 0 ? setTimeout(flushChanges, INVALIDATION_INTERVAL_MS) : null
+    queryClient.invalidateQueries({
+      predicate: (query) => changes.some((change) => isAffected(query, change)),
+    })
+  }
+
+  /** Refetches what `{ resource, projectId }` affects. A burst of changes shares its refetches. */
+  function invalidateChange(change) {
+    pendingChanges.push(change)
+    if (!invalidationTimer) flushChanges()
+  }
+
+  const stop = () => clearTimeout(invalidationTimer)
+
+  return { writeRecord, removeRecord, applyResponse, invalidateChange, stop }
+}

@@ -1,0 +1,46 @@
+/**
+ * One unsent write, stored as it is described here. A change to this shape needs a new FORMAT_VERSION
+ * and a migration in `storage.js`.
+ *
+ * @typedef {object} Operation
+ * @property {string} id Also the request's `Idempotency-Key`.
+ * @property {number} sequence Position in the outbox.
+ * @property {string} createdAt
+ * @property {'create'|'update'|'action'|'delete'|'addPhoto'|'removePhoto'} type
+ * @property {string} resource The collection's name in routes, such as `extra-work`.
+ * @property {string} projectId
+ * @property {string} recordId For a photo operation, the record that has the photo.
+ * @property {string} title Names the record on the Sync screen.
+ * @property {string[]} [parentIds] Records, besides the project, that must be created first.
+ * @property {object} [body] The JSON body. A `create` without one consists of its upload alone.
+ * @property {object} [localValues] Fields that are shown until the server answers, and never sent.
+ * @property {string} [action] The last path segment of an `action`.
+ * @property {{id: string, side: string}} [photo]
+ * @property {{path: string, fields: object, localName: string}} [upload] A file that is sent first.
+ * @property {boolean} [isUploaded] The file has arrived, and only `body` remains to be sent.
+ * @property {boolean} [isHeld] Not sent until `release`, or until the app restarts.
+ * @property {{code: string, fieldErrors: object}} [failure] Why the server refused it.
+ */
+export const FORMAT_VERSION = 1
+
+export const isPhotoOperation = ({ type }) => type === 'addPhoto' || type === 'removePhoto'
+
+/** Returns whether `operation` must wait for `earlierOperation`. */
+export function dependsOn(operation, earlierOperation) {
+  if (operation.recordId === earlierOperation.recordId) {
+    const areBothPhotos = isPhotoOperation(operation) && isPhotoOperation(earlierOperation)
+    return !areBothPhotos || operation.photo.id === earlierOperation.photo.id
+  }
+  const parentIds = [operation.projectId, ...(operation.parentIds ?? [])]
+  return earlierOperation.type === 'create' && parentIds.includes(earlierOperation.recordId)
+}
+
+/** Returns `operation` and, if it is a create, everything that cannot succeed without its record. */
+export function collectDiscardedOperations(operations, operation) {
+  const discarded = [operation]
+  for (const candidate of operations.filter(({ sequence }) => sequence > operation.sequence)) {
+    if (discarded.some((earlier) => earlier.type === 'create' && dependsOn(candidate, earlier)))
+      discarded.push(candidate)
+  }
+  return discarded
+}

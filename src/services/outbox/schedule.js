@@ -1,0 +1,36 @@
+import { computeBackoffMs } from '../../utils/async'
+import { dependsOn } from './operation'
+
+const MAX_RETRY_DELAY_MS = 60_000
+// After this many server errors or timeouts, the fault is presumed to be the operation's own.
+const SKIP_THRESHOLD = 3
+
+/** Returns the retry state of an operation after one more transient failure with the error `code`. */
+export function scheduleRetry({ attemptCount = 0, serverFailureCount = 0 } = {}, code, now) {
+  return {
+    code,
+    attemptCount: attemptCount + 1,
+    serverFailureCount: serverFailureCount + (code === 'server_error' || code === 'timeout' ? 1 : 0),
+    retryAt: now + computeBackoffMs(attemptCount + 1, MAX_RETRY_DELAY_MS),
+  }
+}
+
+/** Returns `{ operation }` to send now, or `{ retryAt }`, which is Infinity when no retry is scheduled. */
+export function selectNextOperation(operations, retryById, now) {
+  const blockedOperations = []
+  let retryAt = Infinity
+  for (const operation of operations) {
+    const isBlocked =
+      operation.failure ||
+      operation.isHeld ||
+      blockedOperations.some((earlier) => dependsOn(operation, earlier))
+    if (!isBlocked) {
+      const retry = retryById[operation.id]
+      if (!retry || retry.retryAt <= now) return { operation }
+      retryAt = Math.min(retryAt, retry.retryAt)
+      if (retry.serverFailureCount < SKIP_THRESHOLD) break
+    }
+    blockedOperations.push(operation)
+  }
+  return { retryAt }
+}

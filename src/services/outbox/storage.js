@@ -1,0 +1,25 @@
+import { FORMAT_VERSION } from './operation'
+
+/** Stores one row per operation, so that no row grows with the outbox. */
+export function createOutboxStorage(storage, memberId) {
+  const keyPrefix = `outbox:${memberId}:`
+  const getKey = (operation) => keyPrefix + operation.id
+
+  return {
+    async readAll() {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix))
+      const rows = keys.length > 0 ? await storage.multiGet(keys) : []
+      return rows.map(([, value]) => JSON.parse(value).operation)
+    },
+
+    async write(operations) {
+      const serialize = (operation) => JSON.stringify({ formatVersion: FORMAT_VERSION, operation })
+      if (operations.length > 0)
+        await storage.multiSet(operations.map((each) => [getKey(each), serialize(each)]))
+    },
+
+    async remove(operations) {
+      if (operations.length > 0) await storage.multiRemove(operations.map(getKey))
+    },
+  }
+}

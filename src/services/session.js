@@ -1,0 +1,87 @@
+import { createStore } from 'zustand'
+import { createTaskQueue } from '../utils/async'
+import { createApiClient } from './api/client'
+import { TransientError } from './api/errors'
+import { clearCaches } from './cache/clearCaches'
+
+const TOKEN_KEY = 'session.token'
+const ENDED_TOKENS_KEY = 'session.endedTokens'
+const ME_KEY = 'session.me'
+
+/** Identifies whose data the caches hold. A teammate must not inherit an owner's, even their own. */
+export const getCacheOwner = (me) => `${me?.memberId}:${me?.role}`
+
+/** The signed-in account. `store` holds `{ isRestored, token, api, me }`, where `me` is the body of `GET /me`. */
+export function createSession({ adapters, connection }) {
+  const { secrets, storage } = adapters
+  const store = createStore(() => ({ isRestored: false, token: null, api: null, me: null }))
+  const runInOrder = createTaskQueue()
+
+  const createSessionApi = (token) =>
+    createApiClient({
+      adapters,
+      token,
+      onReachability: connection.setOnline,
+      onUnauthorized: () => store.getState().token === token && clearSession(),
+    })
+
+  async function clearSession() {
+    store.setState({ token: null, api: null, me: null })
+    await secrets.removeItem(TOKEN_KEY)
+    await storage.removeItem(ME_KEY)
+    await clearCaches(adapters)
+  }
+
+  async function restore() {
+    const [token, storedMe] = await Promise.all([secrets.getItem(TOKEN_KEY), storage.getItem(ME_KEY)])
+    // The iOS keychain outlives an uninstall and `storedMe` does not, so a new install starts signed out.
+    if (token && storedMe) store.setState({ token, api: createSessionApi(token), me: JSON.parse(storedMe) })
+    store.setState({ isRestored: true })
+    revokeEndedSessions()
+  }
+
+  async function signIn(token) {
+    const api = createSessionApi(token)
+    const me = await api.get('/me')
+    await secrets.setItem(TOKEN_KEY, token)
+    await storage.setItem(ME_KEY, JSON.stringify(me))
+    store.setState({ token, api, me })
+  }
+
+  /** Stores a newer body of `GET /me`. One that arrives after its account has signed out is ignored. */
+  async function updateMe(me) {
+    const previousMe = store.getState().me
+    if (previousMe?.user.id !== me.user.id) return
+    if (getCacheOwner(me) !== getCacheOwner(previousMe)) await clearCaches(adapters)
+    store.setState({ me })
+    await storage.setItem(ME_KEY, JSON.stringify(me))
+  }
+
+  const updateEndedTokens = (update) =>
+    runInOrder(async () => {
+      const tokens = update(JSON.parse((await secrets.getItem(ENDED_TOKENS_KEY)) ?? '[]'))
+      await secrets.setItem(ENDED_TOKENS_KEY, JSON.stringify(tokens))
+      return tokens
+    })
+
+  /** Ends on the server the sessions, and so the alerts, of sign-outs that happened offline. */
+  async function revokeEndedSessions() {
+    for (const token of await updateEndedTokens((tokens) => tokens)) {
+      const error = await createSessionApi(token)
+        .post('/auth/sign-out')
+        .catch((requestError) => requestError)
+      if (error instanceof TransientError) return
+      await updateEndedTokens((tokens) => tokens.filter((endedToken) => endedToken !== token))
+    }
+  }
+
+  /** Works offline. The member's outbox and drafts stay stored for their next sign-in. */
+  async function signOut() {
+    const { token } = store.getState()
+    await updateEndedTokens((tokens) => [...tokens, token])
+    await clearSession()
+    revokeEndedSessions()
+  }
+
+  return { store, restore, signIn, updateMe, signOut, revokeEndedSessions }
+}

@@ -1,0 +1,21 @@
+import { createStore } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
+
+const DEFAULT_PREFERENCES = {
+  // 'dark', 'light' or 'system'
+  appearance: 'dark',
+  // null follows the studio's language
+  language: null,
+  isAppLockOn: false,
+}
+
+/** This phone's settings. They are kept across sign-outs. */
+export const createPreferencesStore = (storage) =>
+  createStore(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: 'preferences',
+      version: 1,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  )

@@ -1,0 +1,36 @@
+// A calendar date is a `YYYY-MM-DD` string. It is converted through UTC, so the phone's zone never shifts it.
+
+const DAY_MS = 24 * 60 * 60 * 1000
+
+const padNumber = (number, length) => String(number).padStart(length, '0')
+const joinDate = (year, month, day) => `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`
+const parseUtcDate = (date) => new Date(`${date}T00:00:00Z`)
+
+/** Returns the calendar date in `timeZone` at `instant`, which is a Date or an ISO timestamp. */
+export function getDateInZone(instant, timeZone) {
+  const options = { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' }
+  const [month, day, year] = new Date(instant).toLocaleDateString('en-US', options).match(/\d+/g)
+  return joinDate(year, month, day)
+}
+
+export const addDays = (date, dayCount) =>
+  new Date(parseUtcDate(date).getTime() + dayCount * DAY_MS).toISOString().slice(0, 10)
+
+export const countDaysBetween = (startDate, endDate) =>
+  Math.round((parseUtcDate(endDate) - parseUtcDate(startDate)) / DAY_MS)
+
+/** Native date pickers work in the phone's zone. Noon exists on every day, unlike midnight. */
+export function convertToPickerDate(date) {
+  const [year, month, day] = date.split('-').map(Number)
+  return new Date(year, month - 1, day, 12)
+}
+
+export const convertFromPickerDate = (pickerDate) =>
+  joinDate(pickerDate.getFullYear(), pickerDate.getMonth() + 1, pickerDate.getDate())
+
+/** Formats a calendar date with the `Intl.DateTimeFormat` `options`. */
+export const formatCalendarDate = (date, locale, options) =>
+  parseUtcDate(date).toLocaleDateString(locale, { ...options, timeZone: 'UTC' })
+
+export const formatClockTime = (instant, locale, timeZone) =>
+  new Date(instant).toLocaleTimeString(locale, { timeZone, hour: 'numeric', minute: '2-digit' })
