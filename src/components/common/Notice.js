@@ -1,0 +1,33 @@
+import Info from 'lucide-react-native/icons/info'
+import { StyleSheet, View } from 'react-native'
+import { getTint } from '../../constants/colors'
+import { radius, spacing } from '../../constants/spacing'
+import { useTheme } from '../../hooks/useTheme'
+import AppText from './AppText'
+import Button from './Button'
+
+/** Explains a state: pending, failed, read-only or plan-locked. `action` is `{ label, onPress }`. */
+export default function Notice({ message, tone = 'info', icon: Icon = Info, action, style }) {
+  const { colors } = useTheme()
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: getTint(colors[tone]) }, style]}>
+      <Icon size={18} color={colors[tone]} />
+      <AppText variant="secondary" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button variant="link" isCompact style={styles.action} {...action} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radius.button,
+  },
+  message: { flex: 1, paddingVertical: spacing.medium },
+  action: { maxWidth: '40%', marginRight: -spacing.medium },
+})

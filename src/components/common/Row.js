@@ -1,0 +1,56 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '../../constants/spacing'
+import { useTheme } from '../../hooks/useTheme'
+import AppText from './AppText'
+import Touchable from './Touchable'
+
+/**
+ * A list row: `icon` or `leading`, then `title` over `subtitle`, then `trailing`.
+ * A pressable row without `trailing` shows a chevron; pass null to hide it.
+ */
+export default function Row({
+  title,
+  subtitle,
+  icon: Icon,
+  leading,
+  trailing,
+  isDestructive,
+  style,
+  ...props
+}) {
+  const { colors } = useTheme()
+  const Container = props.onPress ? Touchable : View
+  const showsChevron = props.onPress && trailing === undefined
+
+  return (
+    <Container style={[styles.row, style]} {...props}>
+      {Icon ? <Icon size={20} color={isDestructive ? colors.danger : colors.textMuted} /> : leading}
+      <View style={styles.texts}>
+        <AppText variant="strong" color={isDestructive ? 'danger' : 'text'} numberOfLines={3}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" color="textMuted" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {showsChevron && <ChevronRight size={18} color={colors.textMuted} />}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </Container>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.medium,
+  },
+  texts: { flex: 1 },
+  trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: spacing.tiny },
+})

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsTablet } from '../../hooks/useIsTablet'
+import { useTheme } from '../../hooks/useTheme'
+import { DetailPaneContext } from '../../navigation/detailPane'
+
+/**
+ * On a tablet, shows the list `children` beside the `DetailScreen` of the record that `openDetail` chose,
+ * or beside `placeholder`. On a phone it shows the list alone.
+ */
+export default function SplitView({ DetailScreen, placeholder, children }) {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const isTablet = useIsTablet()
+  const [selection, setSelection] = useState(null)
+  const listContext = useMemo(() => ({ selection, setSelection, isInPane: false }), [selection])
+  if (!isTablet) return children
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.list, { borderRightColor: colors.border }]}>
+        <DetailPaneContext value={listContext}>{children}</DetailPaneContext>
+      </View>
+      <View style={styles.detail}>
+        <DetailPaneContext value={{ ...listContext, isInPane: true }}>
+          <SafeAreaInsetsContext value={{ ...insets, top: 0, left: 0 }}>
+            {selection ? <DetailScreen key={selection.params.id} route={selection} /> : placeholder}
+          </SafeAreaInsetsContext>
+        </DetailPaneContext>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  list: { width: '45%', maxWidth: 420, borderRightWidth: StyleSheet.hairlineWidth },
+  detail: { flex: 1 },
+})

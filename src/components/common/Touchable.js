@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native'
+
+/** The one pressable. Without `label`, a screen reader reads its text. */
+export default function Touchable({ label, role = 'button', disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+})

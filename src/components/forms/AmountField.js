@@ -1,0 +1,37 @@
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+import { useFormat } from '../../hooks/useFormat'
+import { useMe } from '../../queries/session'
+import { parseAmount } from '../../utils/money'
+import TextField from './TextField'
+
+/**
+ * Holds the amount as typed, and shows back how it is read; call `parseAmount` on submit.
+ * `validateAmount(amount)` returns an error message or undefined.
+ */
+export default function AmountField({ control, name, hint, validateAmount, ...props }) {
+  const { t } = useTranslation()
+  const { formatMoney } = useFormat()
+  const { currency } = useMe().studio
+  const amount = parseAmount(useWatch({ control, name }) ?? '', currency)
+
+  function validate(text) {
+    const parsedAmount = parseAmount(text, currency)
+    return parsedAmount === null ? t('common.invalidAmount') : validateAmount?.(parsedAmount)
+  }
+
+  return (
+    <TextField
+      control={control}
+      name={name}
+      isRequired
+      validate={validate}
+      hint={amount === null ? hint : formatMoney(amount, { showsDecimals: true })}
+      // A decimal pad has no letters for "1.5L" or "2 lakh".
+      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+      autoCorrect={false}
+      {...props}
+    />
+  )
+}

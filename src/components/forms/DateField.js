@@ -1,0 +1,102 @@
+import Calendar from 'lucide-react-native/icons/calendar'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { spacing } from '../../constants/spacing'
+import { useFormat } from '../../hooks/useFormat'
+import { useTheme } from '../../hooks/useTheme'
+import { useAdapters } from '../../services/contexts'
+import AppText from '../common/AppText'
+import IconButton from '../common/IconButton'
+import Touchable from '../common/Touchable'
+import Field, { getInputBoxStyle } from './Field'
+
+/** A calendar date, or null. `validate(date)` returns an error message or undefined. */
+export default function DateField({
+  control,
+  name,
+  label,
+  hint,
+  isRequired,
+  validate,
+  minDate,
+  maxDate,
+  disabled,
+}) {
+  const { t } = useTranslation()
+  const theme = useTheme()
+  const { locale, formatDate, getToday } = useFormat()
+  const { DatePicker } = useAdapters()
+  const [isOpen, setIsOpen] = useState(false)
+  const rules = {
+    required: isRequired && t('common.chooseDate'),
+    validate: (date) => (date ? validate?.(date) : true),
+  }
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules })
+
+  function describeValue() {
+    if (!value) return t('common.chooseDate')
+    return value === getToday()
+      ? `${t('common.today')}, ${formatDate(value)}`
+      : formatDate(value, { weekday: 'short' })
+  }
+
+  function togglePicker() {
+    Keyboard.dismiss()
+    setIsOpen(!isOpen)
+  }
+
+  function chooseDate(date) {
+    setIsOpen(false)
+    onChange(date)
+  }
+
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <View style={getInputBoxStyle(theme.colors, { hasError: Boolean(error), isFocused: isOpen })}>
+        <Touchable
+          label={`${label}: ${describeValue()}`}
+          disabled={disabled}
+          onPress={togglePicker}
+          style={styles.value}
+        >
+          <Calendar size={18} color={theme.colors.text} />
+          <AppText color={value ? 'text' : 'textMuted'} style={styles.text}>
+            {describeValue()}
+          </AppText>
+        </Touchable>
+        {Boolean(value) && !isRequired && (
+          <IconButton icon={X} label={`${t('common.clear')}: ${label}`} onPress={() => chooseDate(null)} />
+        )}
+      </View>
+      {isOpen && (
+        <DatePicker
+          value={value || minDate || getToday()}
+          minDate={minDate}
+          maxDate={maxDate}
+          locale={locale}
+          theme={theme}
+          onChange={chooseDate}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.medium,
+  },
+  text: { flex: 1 },
+})

@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CloudUpload from 'lucide-react-native/icons/cloud-upload'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '../../constants/spacing'
+import { useErrorText } from '../../hooks/useErrorText'
+import { useFormat } from '../../hooks/useFormat'
+import { useProject } from '../../queries/projects'
+import { useOutboxState } from '../../queries/records'
+import { dependsOn } from '../../services/outbox/operation'
+import { joinWithDots } from '../../utils/text'
+import AppText from '../common/AppText'
+import Badge from '../common/Badge'
+import Button from '../common/Button'
+import Card from '../common/Card'
+import MenuButton from '../common/MenuButton'
+import ProgressBar from '../common/ProgressBar'
+import Row from '../common/Row'
+import Thumbnail from '../photos/Thumbnail'
+import { useOperationActions } from './useOperationActions'
+
+/** One unsent write: what it is, why it waits, and what the user can do about it. */
+export default function OperationCard({ operation }) {
+  const { t } = useTranslation()
+  const { formatTimestamp } = useFormat()
+  const getErrorText = useErrorText()
+  const project = useProject(operation.projectId).data
+  const actions = useOperationActions(operation)
+  const { retryCode, fraction, isBehindFailure } = useOutboxState(({ operations, retryById, progress }) => ({
+    retryCode: retryById[operation.id]?.code,
+    fraction: progress?.operationId === operation.id ? progress.fraction : null,
+    isBehindFailure: operations.some(
+      (each) => each.failure && each.sequence < operation.sequence && dependsOn(operation, each),
+    ),
+  }))
+  const { type, resource, title, failure, upload } = operation
+
+  function describeReason() {
+    if (failure) return getErrorText(failure)
+    if (operation.isHeld) return t('sync.waitingForLocation')
+    if (isBehindFailure) return t('sync.waitingForEarlier')
+    return t([`sync.retryReasons.${retryCode}`, 'sync.queued'])
+  }
+
+  return (
+    <Card isFlush>
+      <Row
+        leading={
+          <Thumbnail
+            photo={type === 'addPhoto' ? upload : null}
+            icon={failure ? CircleAlert : CloudUpload}
+            tone={failure ? 'danger' : 'warning'}
+          />
+        }
+        title={joinWithDots(t(`sync.resources.${resource}`), title)}
+        subtitle={joinWithDots(t(`sync.types.${type}`), project?.name, formatTimestamp(operation.createdAt))}
+        trailing={!failure && <MenuButton variant="raised" items={actions} />}
+      />
+      <View style={styles.details}>
+        <View style={styles.row}>
+          <Badge tone={failure ? 'danger' : 'warning'} label={t(failure ? 'sync.failed' : 'sync.pending')} />
+          <AppText variant="secondary" color={failure ? 'text' : 'textMuted'} style={styles.reason}>
+            {describeReason()}
+          </AppText>
+        </View>
+        {fraction !== null && <ProgressBar fraction={fraction} label={t('sync.uploading')} />}
+        {failure && (
+          <View style={styles.row}>
+            {actions.map(({ title: label, isDestructive, onPress }) => (
+              <Button
+                key={label}
+                label={label}
+                variant={isDestructive ? 'danger' : 'raised'}
+                isCompact
+                onPress={onPress}
+                style={styles.action}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.medium, paddingHorizontal: 14, paddingBottom: 14 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
+  reason: { flexGrow: 1, flexBasis: 180 },
+  action: { flexGrow: 1 },
+})

@@ -1,0 +1,31 @@
+import { useNavigationContainerRef } from '@react-navigation/native'
+import { useIsTablet } from '../hooks/useIsTablet'
+import { useProjectPrefetch } from '../queries/prefetch'
+import { useMeRefresh } from '../queries/session'
+import { createLinking } from './linking'
+import MainTabs from './MainTabs'
+import { memberRoutes } from './memberRoutes'
+import { ROUTES } from './routeNames'
+import SideMenu from './SideMenu'
+import StackContainer from './StackContainer'
+
+const routes = [{ name: ROUTES.tabs, component: MainTabs }, ...memberRoutes]
+const linking = createLinking(memberRoutes)
+
+/** Work that runs whichever screen is open. It is a component so that its updates redraw nothing else. */
+function BackgroundTasks() {
+  useMeRefresh()
+  useProjectPrefetch()
+  return null
+}
+
+export default function MemberNavigator() {
+  const navigationRef = useNavigationContainerRef()
+  const sideMenu = useIsTablet() && <SideMenu navigationRef={navigationRef} />
+
+  return (
+    <StackContainer routes={routes} linking={linking} navigationRef={navigationRef} sideMenu={sideMenu}>
+      <BackgroundTasks />
+    </StackContainer>
+  )
+}

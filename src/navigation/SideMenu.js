@@ -1,0 +1,31 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useCallback, useSyncExternalStore } from 'react'
+import MainMenu from './MainMenu'
+import { ROUTES } from './routeNames'
+
+function getActiveTab(rootState) {
+  const tabState = rootState?.routes[0].state
+  return tabState?.routes[tabState.index].name ?? ROUTES.overview
+}
+
+/** A tablet's navigation. It stands beside the whole stack, so it stays on pushed screens too. */
+export default function SideMenu({ navigationRef }) {
+  const navigation = useNavigation()
+  const subscribe = useCallback((listener) => navigationRef.addListener('state', listener), [navigationRef])
+  const activeTab = useSyncExternalStore(subscribe, () =>
+    getActiveTab(navigationRef.isReady() ? navigationRef.getRootState() : undefined),
+  )
+
+  return (
+    <MainMenu
+      isVertical
+      activeTab={activeTab}
+      onOpenTab={(screen) => navigation.dispatch(StackActions.popTo(ROUTES.tabs, { screen }))}
+      onLogVisit={() =>
+        navigation.navigate(ROUTES.visitForm, {
+          projectId: navigationRef.getCurrentRoute().params?.projectId,
+        })
+      }
+    />
+  )
+}

@@ -1,0 +1,2 @@
+// Forms slide up but stay ordinary stack screens: a native modal would cover sheets, toasts and the app lock.
+export const FORM_OPTIONS = { animation: 'slide_from_bottom' }

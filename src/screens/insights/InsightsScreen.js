@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next'
+import Screen from '../../components/common/Screen'
+import TabHeader from '../../components/common/TabHeader'
+
+export default function InsightsScreen() {
+  const { t } = useTranslation()
+  return (
+    <Screen>
+      <TabHeader title={t('navigation.insights')} />
+    </Screen>
+  )
+}
