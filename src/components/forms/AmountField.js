@@ -7,17 +7,17 @@ import { parseAmount } from '../../utils/money'
 import TextField from './TextField'
 
 /**
- * Holds the amount as typed, and shows back how it is read; call `parseAmount` on submit.
- * `validateAmount(amount)` returns an error message or undefined.
+ * Holds the amount as typed, and shows back how it is read; call `parseAmount` on submit,
+ * with the same `allowsNegative`. `validateAmount(amount)` returns an error message or undefined.
  */
-export default function AmountField({ control, name, hint, validateAmount, ...props }) {
+export default function AmountField({ control, name, hint, allowsNegative, validateAmount, ...props }) {
   const { t } = useTranslation()
   const { formatMoney } = useFormat()
   const { currency } = useMe().studio
-  const amount = parseAmount(useWatch({ control, name }) ?? '', currency)
+  const amount = parseAmount(useWatch({ control, name }) ?? '', currency, { allowsNegative })
 
   function validate(text) {
-    const parsedAmount = parseAmount(text, currency)
+    const parsedAmount = parseAmount(text, currency, { allowsNegative })
     return parsedAmount === null ? t('common.invalidAmount') : validateAmount?.(parsedAmount)
   }
 
