@@ -1,4 +1,6 @@
 import { useRecord, useRecords } from './records'
+import { useRecordWrites } from './recordWrites'
+import { useMe } from './session'
 
 /** @type {import('./records').Resource} */
 export const visitResource = {
@@ -6,7 +8,7 @@ export const visitResource = {
   photoParentType: 'visit',
   isPaged: true,
   getTitle: (visit) => visit.note,
-  defaults: { verified: false, unverifiedReason: '' },
+  defaults: { verified: false, unverifiedReason: '', distanceM: null, voiceNotes: [] },
   compare: (first, second) =>
     second.date.localeCompare(first.date) || Date.parse(second.createdAt) - Date.parse(first.createdAt),
 }
@@ -14,3 +16,15 @@ export const visitResource = {
 export const useVisits = (projectId) => useRecords(visitResource, projectId)
 
 export const useVisit = (projectId, id) => useRecord(visitResource, projectId, id)
+
+export const useVisitWrites = () => useRecordWrites(visitResource)
+
+/** Returns whether the signed-in member is the author of `visit` or the owner. */
+export function useIsVisitEditor(visit) {
+  const { role, memberId } = useMe()
+  return role === 'owner' || visit.authorId === memberId
+}
+
+/** Returns the note, or else the first transcript. */
+export const getVisitSummary = (visit) =>
+  visit.note || (visit.voiceNotes.find(({ transcript }) => transcript)?.transcript ?? '')

@@ -1,1 +1,4 @@
-export const visitsRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import VisitScreen from './VisitScreen'
+
+export const visitsRoutes = [{ name: ROUTES.visit, component: VisitScreen }]

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native'
+import FileText from 'lucide-react-native/icons/file-text'
+import Pencil from 'lucide-react-native/icons/pencil'
+import { useTranslation } from 'react-i18next'
+import AppText from '../../components/common/AppText'
+import Button from '../../components/common/Button'
+import Card from '../../components/common/Card'
+import PhotoGallery from '../../components/photos/PhotoGallery'
+import DetailLayout from '../../components/records/DetailLayout'
+import RecordLoader from '../../components/records/RecordLoader'
+import { useDeleteItem } from '../../components/records/useDeleteItem'
+import VisitFacts from '../../components/visits/VisitFacts'
+import { useFormat } from '../../hooks/useFormat'
+import { ROUTES } from '../../navigation/routeNames'
+import { useIsVisitEditor, useVisit, visitResource } from '../../queries/visits'
+
+function VisitDetail({ visit, project, onRefresh }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatDate } = useFormat()
+  const canEdit = useIsVisitEditor(visit) && !project.readOnlyReason
+  const params = { projectId: project.id, id: visit.id }
+  const editItem = {
+    title: t('common.edit'),
+    icon: Pencil,
+    onPress: () => navigation.navigate(ROUTES.visitForm, params),
+  }
+  const deleteItem = useDeleteItem(visitResource, visit, t('visits.deleteQuestion'))
+
+  return (
+    <DetailLayout
+      title={formatDate(visit.date, { weekday: 'long' })}
+      record={visit}
+      project={project}
+      menuItems={canEdit ? [editItem, deleteItem] : []}
+      onRefresh={onRefresh}
+      footer={
+        <Button
+          label={t('common.sharePdf')}
+          icon={FileText}
+          onPress={() => navigation.navigate(ROUTES.report, { type: 'visit', ...params })}
+        />
+      }
+    >
+      <PhotoGallery photos={visit.photos} />
+      {Boolean(visit.note) && (
+        <Card>
+          <AppText variant="label" color="textMuted">
+            {t('visits.note')}
+          </AppText>
+          <AppText selectable>{visit.note}</AppText>
+        </Card>
+      )}
+      <VisitFacts visit={visit} project={project} />
+    </DetailLayout>
+  )
+}
+
+export default function VisitScreen({ route }) {
+  const { t } = useTranslation()
+  const { projectId, id } = route.params
+  const query = useVisit(projectId, id)
+  return (
+    <RecordLoader title={t('visits.title')} projectId={projectId} query={query}>
+      {(visit, project) => <VisitDetail visit={visit} project={project} onRefresh={query.refetch} />}
+    </RecordLoader>
+  )
+}
