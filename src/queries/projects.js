@@ -1,5 +1,6 @@
 import { useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
+import { useIsOwner, useMe } from './session'
 
 const getChangeTime = (project) => Date.parse(project.updatedAt ?? project.createdAt)
 
@@ -17,3 +18,12 @@ export const useProjects = () => useRecords(projectResource)
 export const useProject = (id) => useRecord(projectResource, undefined, id)
 
 export const useProjectWrites = () => useRecordWrites(projectResource)
+
+/** Returns whether the plan has no room for another active project. Unsent projects count. */
+export function useIsAtProjectLimit() {
+  const { projectLimit } = useMe().plan
+  const { data: projects = [] } = useProjects()
+  return projectLimit !== null && projects.filter(({ status }) => status === 'active').length >= projectLimit
+}
+
+export const useCanSetPin = (project) => useIsOwner() && !project.readOnlyReason

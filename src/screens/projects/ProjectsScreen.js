@@ -31,7 +31,7 @@ export default function ProjectsScreen({ navigation }) {
         query={query}
         empty={<EmptyState title={t('projects.emptyTitle')} message={t('projects.empty')} />}
         renderRecord={(project) => (
-          <Card isFlush onPress={() => navigation.navigate(ROUTES.projectForm, { id: project.id })}>
+          <Card isFlush onPress={() => navigation.navigate(ROUTES.project, { projectId: project.id })}>
             <Row
               title={project.name}
               subtitle={project.clientName}
