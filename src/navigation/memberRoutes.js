@@ -1,4 +1,5 @@
 import { accountRoutes } from '../screens/account/routes'
+import { approvalsRoutes } from '../screens/approvals/routes'
 import { bellRoutes } from '../screens/bell/routes'
 import { drawingsRoutes } from '../screens/drawings/routes'
 import { extraWorkRoutes } from '../screens/extraWork/routes'
@@ -21,6 +22,7 @@ import { visitsRoutes } from '../screens/visits/routes'
 /** The `{ name, component, options }` of every screen that is pushed over the main tabs. */
 export const memberRoutes = [
   ...accountRoutes,
+  ...approvalsRoutes,
   ...bellRoutes,
   ...drawingsRoutes,
   ...extraWorkRoutes,

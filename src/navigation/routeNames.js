@@ -37,6 +37,7 @@ export const ROUTES = {
   fee: 'fee',
   feeForm: 'fee-form',
   paymentForm: 'payment-form',
+  decision: 'decision',
   // Others
   account: 'account',
   bell: 'bell',

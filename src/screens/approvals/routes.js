@@ -1,0 +1,4 @@
+import { ROUTES } from '../../navigation/routeNames'
+import DecisionScreen from './DecisionScreen'
+
+export const approvalsRoutes = [{ name: ROUTES.decision, component: DecisionScreen }]
