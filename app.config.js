@@ -16,6 +16,7 @@ module.exports = {
       backgroundColor: BACKGROUND_COLOR,
     },
   },
+  extra: { hasFirebase: false },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [

@@ -1,1 +1,4 @@
-export const biometrics = {}
+export const biometrics = {
+  hasScreenLock: async () => true,
+  authenticate: async (promptMessage) => window.confirm(promptMessage),
+}

@@ -1,1 +1,4 @@
-export const createFakeBiometrics = () => ({})
+export const createFakeBiometrics = () => ({
+  hasScreenLock: jest.fn().mockResolvedValue(true),
+  authenticate: jest.fn().mockResolvedValue(true),
+})

@@ -1,0 +1,50 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import { useState } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { spacing } from '../../constants/spacing'
+import { useTheme } from '../../hooks/useTheme'
+import { joinWithDots } from '../../utils/text'
+import AppText from '../common/AppText'
+import Touchable from '../common/Touchable'
+import Field, { getInputBoxStyle } from '../forms/Field'
+import CurrencySheet from './CurrencySheet'
+
+/** An ISO 4217 code of the react-hook-form `control`, chosen in a searchable sheet. */
+export default function CurrencyField({ control, name = 'currency', label, hint, disabled }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const [isOpen, setIsOpen] = useState(false)
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name })
+  const fieldLabel = label ?? t('currencies.label')
+  const description = joinWithDots(t(`currencies.names.${value}`, ''), value)
+
+  function chooseCurrency(code) {
+    setIsOpen(false)
+    onChange(code)
+  }
+
+  return (
+    <Field label={fieldLabel} hint={hint} error={error?.message}>
+      <Touchable
+        label={`${fieldLabel}: ${description}`}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+        style={[getInputBoxStyle(colors, { hasError: Boolean(error), isFocused: isOpen }), styles.box]}
+      >
+        <AppText style={styles.text}>{description}</AppText>
+        <ChevronDown size={18} color={colors.textMuted} />
+      </Touchable>
+      {isOpen && <CurrencySheet value={value} onChoose={chooseCurrency} onClose={() => setIsOpen(false)} />}
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: 14, paddingVertical: spacing.medium },
+  text: { flex: 1 },
+})
