@@ -36,8 +36,10 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    0.9375rem/1.45 system-ui,
+    0.9375rem/1.45 -apple-system,
+    BlinkMacSystemFont,
     Roboto,
+    system-ui,
     'Noto Sans Devanagari',
     sans-serif;
   overflow-wrap: anywhere;

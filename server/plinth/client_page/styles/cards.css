@@ -39,6 +39,10 @@
   font-size: 0.9375rem;
 }
 
+.date-range {
+  display: inline-block;
+}
+
 .prominent .facts {
   font-size: 1em;
 }

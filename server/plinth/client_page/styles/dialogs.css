@@ -20,7 +20,7 @@ html:has(dialog[open]) {
 }
 
 .sheet.beside-drawing::backdrop {
-  background: #1112;
+  background: #1111;
 }
 
 .sheet form {
@@ -113,6 +113,21 @@ html:has(dialog[open]) {
   color: var(--danger);
 }
 
+.conflict .form-error {
+  background: var(--warning-tint);
+}
+
+.conflict .form-error > strong {
+  color: var(--text);
+  font-size: 1.0625rem;
+}
+
+.conflict .form-error :is(blockquote, .outcome-icon) {
+  background: var(--card);
+}
+
+.conflict form > .muted,
+.conflict [type='submit'],
 .form-error:empty {
   display: none;
 }

@@ -134,6 +134,11 @@
   text-decoration: line-through;
 }
 
+.columns [data-list] > .card {
+  content-visibility: auto;
+  contain-intrinsic-size: auto 260px;
+}
+
 .more {
   display: flex;
   margin-top: 10px;
@@ -180,6 +185,11 @@
   .card-grid,
   .main-column [data-list] {
     gap: 16px;
+  }
+
+  .card-grid .facts strong {
+    font-size: 1.75rem;
+    font-weight: 900;
   }
 
   .columns {

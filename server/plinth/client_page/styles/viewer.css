@@ -24,6 +24,10 @@
   margin-bottom: 12px;
 }
 
+.revision-note {
+  margin-bottom: 12px;
+}
+
 .chips {
   display: flex;
   flex-wrap: wrap;
@@ -45,11 +49,14 @@
   background: var(--accent);
 }
 
+.item-details {
+  padding-bottom: 3rem;
+}
+
 .action-bar {
-  position: sticky;
-  bottom: 0;
+  position: fixed;
+  inset: auto 0 0;
   z-index: 2;
-  margin: 16px -16px -48px;
   padding: 12px 16px max(12px, env(safe-area-inset-bottom));
   border-top: 1px solid var(--border);
   background: var(--background);
@@ -226,7 +233,13 @@
     border-radius: 16px;
   }
 
+  .narrow .item-details {
+    padding: 0;
+  }
+
   .narrow .action-bar {
+    position: static;
+    padding: 16px 0;
     border: 0;
   }
 }

@@ -10,11 +10,13 @@ from django.utils.html import format_html
 
 from plinth.client_page.translations import translate_message
 
+LOCALE_BY_LANGUAGE = {"en": "en_GB", "hi": "hi_IN"}
+
 register = Library()
 
 
 def get_date_locale(context: Context) -> str:
-    return f"{context['language']}_IN"
+    return LOCALE_BY_LANGUAGE[context["language"]]
 
 
 def get_time_zone(context: Context) -> ZoneInfo:
@@ -33,6 +35,18 @@ def format_date(context: Context, iso_date: str, with_weekday: bool = False) -> 
     is_current_year = value.year == timezone.localdate(timezone=get_time_zone(context)).year
     pattern = ("EEE, " if with_weekday else "") + ("d MMMM" if is_current_year else "d MMMM y")
     return dates.format_date(value, pattern, get_date_locale(context))
+
+
+@register.simple_tag(takes_context=True)
+def format_date_range(context: Context, iso_start: str, iso_end: str) -> str:
+    start, end = date.fromisoformat(iso_start), date.fromisoformat(iso_end)
+    return dates.format_interval(start, end, "yMMMd", locale=get_date_locale(context))
+
+
+@register.simple_tag(takes_context=True)
+def format_timestamp_date(context: Context, iso_timestamp: str) -> str:
+    local_date = datetime.fromisoformat(iso_timestamp).astimezone(get_time_zone(context)).date()
+    return format_date(context, local_date.isoformat())
 
 
 @register.simple_tag(takes_context=True)

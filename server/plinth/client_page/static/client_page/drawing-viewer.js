@@ -2,7 +2,6 @@ import { showToast } from './messages.js'
 import { clamp, PanZoom, updatePager } from './pan-zoom.js'
 import { openPinForm } from './pin-form.js'
 
-const PIN_SIZE_PX = 36
 const KEY_STEP = 0.02
 const DIRECTION_BY_KEY = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, -1], ArrowDown: [0, 1] }
 
@@ -14,7 +13,7 @@ const zoomImage = root.querySelector('[data-zoom-image]')
 const newPin = root.querySelector('.new-pin')
 const crosshair = root.querySelector('.crosshair')
 const state = { pageIndex: 0, selectedNumber: null, keyboardSpot: { x: 0.5, y: 0.5 } }
-const panZoom = new PanZoom(root, { onTap: addComment, onChange: loadZoomImage, margin: PIN_SIZE_PX })
+const panZoom = new PanZoom(root, { onTap: addComment, onChange: loadZoomImage })
 
 function setPosition(element, { x, y }) {
   element.style.left = `${x * 100}%`

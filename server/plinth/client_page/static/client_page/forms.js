@@ -66,7 +66,7 @@ function prepareNameField(form) {
 
 /** Shows who decided, or the link to the newer version, as the item's current page describes it. */
 async function showConflict(dialog, itemUrl) {
-  dialog.querySelector('[type="submit"]').hidden = true
+  dialog.classList.add('conflict')
   dialog.addEventListener('close', () => location.reload(), { once: true })
   // The error's message is already shown, and closing the dialog reloads the page, so a failure loses nothing.
   const itemDocument = await fetchDocument(itemUrl).catch(() => null)

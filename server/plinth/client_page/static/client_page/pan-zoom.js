@@ -1,3 +1,5 @@
+// Leaves room for a pin on the edge of the content.
+const EDGE_MARGIN_PX = 36
 const ZOOM_STEP = 1.6
 const TAP_TOLERANCE_PX = 8
 const WHEEL_ZOOM_RATE = 0.003
@@ -9,16 +11,16 @@ export function clamp(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum)
 }
 
-/** Centres content that fits, and otherwise keeps the viewport covered, apart from `margin`. */
-function clampOffset(offset, contentLength, viewportLength, margin) {
-  const slack = viewportLength - contentLength
-  return slack >= 0 ? slack / 2 : clamp(offset, slack - margin, margin)
+/** Lets zoomed content move within the viewport, or over it, so that a pinch stays under the fingers. */
+function clampOffset(offset, slack, scale) {
+  if (scale === 1) return slack / 2
+  return clamp(offset, Math.min(slack, 0) - EDGE_MARGIN_PX, Math.max(slack, 0) + EDGE_MARGIN_PX)
 }
 
 /** Pinch, wheel, drag and button control of the `.canvas` in the `.viewport` of `root`. */
 export class PanZoom {
-  constructor(root, { onTap, onChange, onSwipe, margin = 0 }) {
-    Object.assign(this, { onTap, onChange, onSwipe, margin })
+  constructor(root, { onTap, onChange, onSwipe }) {
+    Object.assign(this, { onTap, onChange, onSwipe })
     this.viewport = root.querySelector('.viewport')
     this.canvas = root.querySelector('.canvas')
     this.pointers = new Map()
@@ -30,6 +32,8 @@ export class PanZoom {
     window.addEventListener('pointercancel', (event) => this.pointers.delete(event.pointerId))
     this.viewport.addEventListener('click', (event) => this.handleClick(event))
     this.viewport.addEventListener('wheel', (event) => this.handleWheel(event), { passive: false })
+    // Otherwise Chrome starts an invisible fling after a drag, and drops the tap that follows it.
+    this.viewport.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false })
     // Focusing a pin outside the viewport would scroll it and offset every coordinate.
     this.viewport.addEventListener('scroll', () => this.viewport.scrollTo(0, 0))
     root.querySelector('[data-zoom="in"]').onclick = () => this.zoomIn()
@@ -52,11 +56,10 @@ export class PanZoom {
 
   render() {
     const ratio = this.getFitRatio() * this.scale
-    const margin = this.scale > 1 ? this.margin : 0
     this.width = this.size.width * ratio
     this.height = this.size.height * ratio
-    this.left = clampOffset(this.left, this.width, this.viewport.clientWidth, margin)
-    this.top = clampOffset(this.top, this.height, this.viewport.clientHeight, margin)
+    this.left = clampOffset(this.left, this.viewport.clientWidth - this.width, this.scale)
+    this.top = clampOffset(this.top, this.viewport.clientHeight - this.height, this.scale)
     Object.assign(this.canvas.style, {
       width: `${this.width}px`,
       height: `${this.height}px`,

@@ -7,7 +7,7 @@
     {% include "client_page/parts/back_link.html" %}
     <div>
       <h1 data-summary>{% include "client_page/parts/item_title.html" %}</h1>
-      <p class="muted">{{ project.name }}{% if item.sentAt %} · {% format_timestamp item.sentAt as time %}{% t "item.sent" time=time %}{% endif %}</p>
+      <p class="muted">{{ project.name }}{% if item.sentAt %} · {% format_timestamp_date item.sentAt as date %}{% t "item.sent" date=date %}{% endif %}</p>
     </div>
   </div>
   <div class="item-status" data-region="status">{% include "client_page/parts/item_status.html" %}</div>
@@ -15,11 +15,11 @@
   <div class="item-details">
     {% if pages %}{% include "client_page/parts/pin_comments.html" %}{% endif %}
     <div data-region="details">
-      {% if item.content.note or item.photos or not pages or not project.isReadOnly and item.approvalStatus != "superseded" %}
-      {% if pages %}<h2>{% t "drawing.details" %}</h2>{% endif %}
+      {% if item.photos or not pages or not project.isReadOnly and item.approvalStatus != "superseded" %}
+      {% if pages %}<h2>{% t "photos.title" %}</h2>{% endif %}
       <div class="card prominent">
         {% include "client_page/parts/item_facts.html" %}
-        {% include "client_page/parts/item_text.html" %}
+        {% if not pages %}{% include "client_page/parts/item_text.html" %}{% endif %}
         {% include "client_page/parts/photos.html" with record=item %}
         {% if item.approvalStatus != "superseded" %}{% include "client_page/parts/add_photo.html" with record=item item_type=item.itemType %}{% endif %}
       </div>

@@ -6,14 +6,14 @@
   <meta property="og:site_name" content="{{ studio.name }}">
   <meta property="og:title" content="{% block preview_title %}{{ project.name }} · {{ studio.name }}{% endblock %}">
   <meta property="og:description" content="{% t 'page.description' studio=studio.name project=project.name %}">
-  <script type="module" src="{% static 'client_page/page.js' %}"></script>
+  <script type="module" src="{% static 'client_page/page.js' %}" fetchpriority="low"></script>
 {% endblock %}
 {% block body %}
 <body data-link-path="{{ link_path }}" data-max-photo-bytes="{{ limits.photo_bytes }}">
   {% include "client_page/parts/icons.html" %}
   <header class="masthead">
     <a class="studio" href="{{ link_path }}">
-      {% if studio.logoUrl %}<img class="logo" src="{{ studio.logoUrl }}" alt="" height="40">
+      {% if studio.logoUrl %}<img class="logo" src="{{ studio.logoUrl }}" alt="" height="40" fetchpriority="low">
       {% else %}<span class="monogram" aria-hidden="true" data-initials="{{ studio.name|get_initials }}"></span>{% endif %}
       {{ studio.name }}
     </a>

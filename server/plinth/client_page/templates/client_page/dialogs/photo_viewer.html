@@ -1,5 +1,5 @@
 {% load client_page %}
-<dialog id="photo-viewer" class="photo-viewer" aria-label="{% t 'photos.viewer' %}">
+<dialog id="photo-viewer" class="photo-viewer" aria-label="{% t 'photos.title' %}">
   <div class="viewer-controls">
     <button class="icon-button" data-action="close-dialog" aria-label="{% t 'page.close' %}">{% render_icon "x" %}</button>
     <span data-caption></span>

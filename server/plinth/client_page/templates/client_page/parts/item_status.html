@@ -13,12 +13,11 @@
   <div class="notice-body"><strong>{% t "script.newer_version_exists" %}</strong>{% include "client_page/parts/newer_revision.html" %}</div>
 </div>
 {% endif %}
+{% if item.content.note %}<p class="user-text revision-note">{{ item.content.note }}</p>{% endif %}
 {# The script shows this in the dialog of a write that got a 409. #}
 <template id="conflict-help">
   {% if item.approvalStatus == "superseded" %}{% include "client_page/parts/newer_revision.html" %}
   {% elif item.approvalStatus == "draft" %}<p>{% t "item.withdrawn" studio=studio.name %}</p>
-  {% else %}
-    {% if item.approvalStatus != "sent" %}{% include "client_page/parts/decision_outcome.html" with decision=decisions.0 %}{% endif %}
-    <a class="button primary" href="?item={{ item.itemType }}:{{ item.id }}">{% t "item.open_latest" %}</a>
-  {% endif %}
+  {% elif item.approvalStatus == "sent" %}<a class="button primary" href="?item={{ item.itemType }}:{{ item.id }}">{% t "item.open_latest" %}</a>
+  {% elif decisions %}{% include "client_page/parts/decision_outcome.html" with decision=decisions.0 %}{% endif %}
 </template>
