@@ -1,3 +1,51 @@
-export default function QueriesTab() {
-  return null
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark'
+import { useTranslation } from 'react-i18next'
+import EmptyState from '../../components/common/EmptyState'
+import RecordList from '../../components/common/RecordList'
+import SplitView from '../../components/common/SplitView'
+import ListFooter from '../../components/lists/ListFooter'
+import StatusFilter, { useStatusFilter } from '../../components/lists/StatusFilter'
+import QueryCard from '../../components/siteQueries/QueryCard'
+import { ROUTES } from '../../navigation/routeNames'
+import { useSiteQueries } from '../../queries/siteQueries'
+import QueryScreen from './QueryScreen'
+
+const STATUSES = ['overdue', 'open', 'answered']
+
+const getStatus = ({ isOverdue, status }) => (isOverdue ? 'overdue' : status)
+
+export default function QueriesTab({ project }) {
+  const { t } = useTranslation()
+  const query = useSiteQueries(project.id)
+  const statuses = STATUSES.map((value) => ({ value, label: t(`queries.statuses.${value}`) }))
+  const filter = useStatusFilter(query.data, statuses, getStatus)
+
+  return (
+    <SplitView
+      DetailScreen={QueryScreen}
+      placeholder={
+        <EmptyState
+          icon={MessageCircleQuestionMark}
+          tone="textMuted"
+          title={t('queries.chooseTitle')}
+          message={t('queries.choose')}
+        />
+      }
+    >
+      <RecordList
+        query={query}
+        records={filter.records}
+        header={<StatusFilter filter={filter} />}
+        empty={
+          <EmptyState
+            icon={MessageCircleQuestionMark}
+            title={t('queries.emptyTitle')}
+            message={t('queries.empty')}
+          />
+        }
+        renderRecord={(siteQuery) => <QueryCard siteQuery={siteQuery} />}
+      />
+      <ListFooter project={project} addLabel={t('queries.add')} formRouteName={ROUTES.queryForm} />
+    </SplitView>
+  )
 }
