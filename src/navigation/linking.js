@@ -11,7 +11,7 @@ export const createLinking = (routes) => ({
     initialRouteName: ROUTES.tabs,
     screens: {
       [ROUTES.tabs]: { screens: mapToPaths(TAB_NAMES) },
-      ...mapToPaths(routes.map(({ name }) => name)),
+      ...mapToPaths(routes.filter(({ hasDeepLink = true }) => hasDeepLink).map(({ name }) => name)),
     },
   },
 })
