@@ -36,7 +36,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'dev/**', 'test/**', 'benchmarks/**'],
+    files: ['*.config.js', '.ci/**', 'dev/**', 'test/**', 'benchmarks/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
