@@ -1,1 +1,4 @@
-export const bellRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import BellScreen from './BellScreen'
+
+export const bellRoutes = [{ name: ROUTES.bell, component: BellScreen }]

@@ -1,3 +1,80 @@
-export default function StagesTab() {
-  return null
+import { useNavigation } from '@react-navigation/native'
+import Check from 'lucide-react-native/icons/check'
+import Milestone from 'lucide-react-native/icons/milestone'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import Button from '../../components/common/Button'
+import EmptyState from '../../components/common/EmptyState'
+import Footer from '../../components/common/Footer'
+import RecordList from '../../components/common/RecordList'
+import Section from '../../components/common/Section'
+import SplitView from '../../components/common/SplitView'
+import NoStages from '../../components/stages/NoStages'
+import StageCard from '../../components/stages/StageCard'
+import StageReorderCard from '../../components/stages/StageReorderCard'
+import TimelineRow from '../../components/stages/TimelineRow'
+import { ROUTES } from '../../navigation/routeNames'
+import { useStages } from '../../queries/stages'
+import StageScreen from './StageScreen'
+
+export default function StagesTab({ project }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const query = useStages(project.id)
+  const stages = query.data ?? []
+  const [isReorderChosen, setIsReorderChosen] = useState(false)
+  const canReorder = stages.length > 1 && !project.readOnlyReason
+  const isReordering = canReorder && isReorderChosen
+  const signedOffCount = stages.filter(({ status }) => status === 'signed_off').length
+
+  const header = stages.length > 0 && (
+    <Section
+      title={
+        isReordering
+          ? t('stages.reorderTitle')
+          : t('stages.progress', { signedOffCount, count: stages.length })
+      }
+      action={
+        canReorder && !isReordering && { label: t('stages.reorder'), onPress: () => setIsReorderChosen(true) }
+      }
+    />
+  )
+  const placeholder = stages.length > 0 && (
+    <EmptyState
+      icon={Milestone}
+      tone="textMuted"
+      title={t('stages.chooseTitle')}
+      message={t('stages.choose')}
+    />
+  )
+  const primaryAction = isReordering
+    ? { label: t('stages.reorderDone'), icon: Check, onPress: () => setIsReorderChosen(false) }
+    : {
+        label: t('stages.add'),
+        icon: Plus,
+        onPress: () => navigation.navigate(ROUTES.stageForm, { projectId: project.id }),
+      }
+
+  const renderStage = (stage, index) => (
+    <TimelineRow stages={stages} index={index}>
+      {isReordering ? <StageReorderCard stages={stages} index={index} /> : <StageCard stage={stage} />}
+    </TimelineRow>
+  )
+
+  return (
+    <SplitView DetailScreen={StageScreen} placeholder={placeholder}>
+      <RecordList
+        query={query}
+        header={header}
+        renderRecord={renderStage}
+        empty={<NoStages project={project} />}
+      />
+      {!project.readOnlyReason && (
+        <Footer>
+          <Button {...primaryAction} />
+        </Footer>
+      )}
+    </SplitView>
+  )
 }

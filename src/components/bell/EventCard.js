@@ -1,0 +1,68 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import MessageSquareText from 'lucide-react-native/icons/message-square-text'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { getTint } from '../../constants/colors'
+import { radius, spacing } from '../../constants/spacing'
+import { useFormat } from '../../hooks/useFormat'
+import { useTheme } from '../../hooks/useTheme'
+import { joinWithDots } from '../../utils/text'
+import { APPEARANCE_BY_STATUS } from '../approvals/approvalStatus'
+import AppText from '../common/AppText'
+import Card from '../common/Card'
+import IconTile from '../common/IconTile'
+
+const APPEARANCE_BY_TYPE = {
+  approved: APPEARANCE_BY_STATUS.approved,
+  change_requested: APPEARANCE_BY_STATUS.change_requested,
+  comment_added: { icon: MessageSquareText, tone: 'accentText' },
+  photo_added: { icon: ImagePlus, tone: 'info' },
+  todo_done: { icon: ListChecks, tone: 'success' },
+}
+
+export default function EventCard({ event, onPress }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const { formatTime } = useFormat()
+  const headline = t(`bell.events.${event.type}`, { name: event.actor, context: event.refType })
+  const itemName = joinWithDots(t(`bell.itemTypes.${event.refType}`), event.refTitle)
+  const origin = joinWithDots(event.projectName, formatTime(event.createdAt))
+  const label = [!event.read && t('bell.unread'), headline, itemName, event.text, origin]
+    .filter(Boolean)
+    .join('. ')
+
+  return (
+    <Card
+      label={label}
+      onPress={onPress}
+      style={[styles.card, !event.read && { backgroundColor: getTint(colors.accent) }]}
+    >
+      <IconTile {...APPEARANCE_BY_TYPE[event.type]} size={44} />
+      <View style={styles.texts}>
+        <AppText variant="strong">{headline}</AppText>
+        <AppText numberOfLines={2}>{itemName}</AppText>
+        {Boolean(event.text) && (
+          <AppText
+            variant="secondary"
+            numberOfLines={3}
+            style={[styles.quote, { borderLeftColor: colors.textMuted }]}
+          >
+            {event.text}
+          </AppText>
+        )}
+        <AppText variant="secondary" color="textMuted">
+          {origin}
+        </AppText>
+      </View>
+      {!event.read && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.medium },
+  texts: { flex: 1, gap: 2 },
+  quote: { marginVertical: spacing.tiny, paddingLeft: spacing.small, borderLeftWidth: 2 },
+  dot: { width: 10, height: 10, marginTop: 6, borderRadius: radius.pill },
+})
