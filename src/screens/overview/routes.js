@@ -1,1 +1,4 @@
-export const overviewRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import OverviewSectionScreen from './OverviewSectionScreen'
+
+export const overviewRoutes = [{ name: ROUTES.overviewSection, component: OverviewSectionScreen }]

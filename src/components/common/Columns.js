@@ -1,0 +1,25 @@
+import { Children } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '../../constants/spacing'
+import { useIsTablet } from '../../hooks/useIsTablet'
+
+/** Stacks `children` on a phone, and deals them into two columns on a tablet. */
+export default function Columns({ children }) {
+  if (!useIsTablet()) return children
+
+  const blocks = Children.toArray(children)
+  return (
+    <View style={styles.row}>
+      {[0, 1].map((columnIndex) => (
+        <View key={columnIndex} style={styles.column}>
+          {blocks.filter((_, index) => index % 2 === columnIndex)}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.gutter },
+  column: { flex: 1, gap: spacing.medium },
+})

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useFormat } from '../../hooks/useFormat'
+import { useIsTablet } from '../../hooks/useIsTablet'
+import { ROUTES } from '../../navigation/routeNames'
+import { useHasFeature } from '../../queries/session'
+import AppText from '../common/AppText'
+import Card from '../common/Card'
+import Columns from '../common/Columns'
+import RowGroup from '../common/RowGroup'
+import Section from '../common/Section'
+import Stats from '../common/Stats'
+import OverviewRow from './OverviewRow'
+import VisitStrip from './VisitStrip'
+
+export default function OverviewSections({ overview }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatMoney } = useFormat()
+  const isTablet = useIsTablet()
+  const hasFeeFeature = useHasFeature('fees')
+  const showsFees = overview.fees !== null && (hasFeeFeature || overview.fees.count > 0)
+
+  const openSection = (section) => navigation.navigate(ROUTES.overviewSection, { section })
+  const getCountStat = (section) => ({
+    value: overview[section].count,
+    label: t(`overview.stats.${section}`),
+    onPress: () => openSection(section),
+  })
+  const getOverdueStat = () => ({
+    value: formatMoney(overview.overdueAmount),
+    label: t('overview.stats.overdue'),
+    color: Number(overview.overdueAmount) > 0 ? 'danger' : 'text',
+    onPress: () => openSection('fees'),
+  })
+
+  function renderRows(section) {
+    const { rows } = overview[section]
+    if (rows.length === 0) {
+      return (
+        <Card>
+          <AppText color="textMuted">{t(`overview.empty.${section}`)}</AppText>
+        </Card>
+      )
+    }
+    if (section === 'recentVisits') return <VisitStrip rows={rows} />
+    return (
+      <RowGroup>
+        {rows.map((row) => (
+          <OverviewRow key={row.id} section={section} row={row} />
+        ))}
+      </RowGroup>
+    )
+  }
+
+  const renderSection = (section) => (
+    <Section
+      title={t(`overview.sections.${section}`)}
+      action={
+        overview[section].count > 0 && { label: t('common.seeAll'), onPress: () => openSection(section) }
+      }
+    >
+      {renderRows(section)}
+    </Section>
+  )
+
+  return (
+    <>
+      <Stats
+        items={[
+          getCountStat('waitingOnClients'),
+          getCountStat('recentVisits'),
+          showsFees ? getOverdueStat() : getCountStat('unvisitedSites'),
+        ]}
+      />
+      {isTablet && renderSection('recentVisits')}
+      <Columns>
+        {renderSection('waitingOnClients')}
+        {renderSection('unvisitedSites')}
+        {!isTablet && renderSection('recentVisits')}
+        {showsFees && renderSection('fees')}
+        {renderSection('changedProjects')}
+      </Columns>
+    </>
+  )
+}
