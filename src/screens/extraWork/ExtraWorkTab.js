@@ -1,3 +1,49 @@
-export default function ExtraWorkTab() {
-  return null
+import Hammer from 'lucide-react-native/icons/hammer'
+import { useTranslation } from 'react-i18next'
+import EmptyState from '../../components/common/EmptyState'
+import RecordList from '../../components/common/RecordList'
+import SplitView from '../../components/common/SplitView'
+import ExtraWorkCard from '../../components/extraWork/ExtraWorkCard'
+import ExtraWorkTotals from '../../components/extraWork/ExtraWorkTotals'
+import ListFooter from '../../components/lists/ListFooter'
+import StatusFilter from '../../components/lists/StatusFilter'
+import { useApprovalFilter } from '../../components/lists/useApprovalFilter'
+import { ROUTES } from '../../navigation/routeNames'
+import { useExtraWorkItems, useExtraWorkSummary } from '../../queries/extraWork'
+import ExtraWorkScreen from './ExtraWorkScreen'
+
+export default function ExtraWorkTab({ project }) {
+  const { t } = useTranslation()
+  const query = useExtraWorkItems(project.id)
+  const summaryQuery = useExtraWorkSummary(project.id)
+  const filter = useApprovalFilter(query.data)
+  const refetch = () => Promise.all([query.refetch(), summaryQuery.refetch()])
+
+  return (
+    <SplitView
+      DetailScreen={ExtraWorkScreen}
+      placeholder={
+        <EmptyState
+          icon={Hammer}
+          tone="textMuted"
+          title={t('extraWork.chooseTitle')}
+          message={t('extraWork.choose')}
+        />
+      }
+    >
+      <RecordList
+        query={{ ...query, refetch }}
+        records={filter.records}
+        header={
+          <>
+            {summaryQuery.data && query.data?.length > 0 && <ExtraWorkTotals summary={summaryQuery.data} />}
+            <StatusFilter filter={filter} />
+          </>
+        }
+        empty={<EmptyState icon={Hammer} title={t('extraWork.emptyTitle')} message={t('extraWork.empty')} />}
+        renderRecord={(item) => <ExtraWorkCard item={item} />}
+      />
+      <ListFooter project={project} addLabel={t('extraWork.add')} formRouteName={ROUTES.extraWorkForm} />
+    </SplitView>
+  )
 }

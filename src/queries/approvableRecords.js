@@ -1,0 +1,53 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useMemberServices } from '../services/contexts'
+import { getListOptions, useRecord, useRecords } from './records'
+import { useServerAction } from './recordWrites'
+
+export const APPROVABLE_DEFAULTS = { approvalStatus: 'draft', itemVersion: 1, sentAt: null }
+
+const hasEditOverApproval = (item) =>
+  item?.approvalStatus === 'approved' && item.sync && item.sync.failedOperation?.type !== 'delete'
+
+/**
+ * Returns the function that gives an approved item the server's values, which are the approved ones.
+ * The item with its unsent operations applied moves to the field `unappliedEdit`.
+ */
+function useApprovedValues(resource, projectId) {
+  const { api } = useMemberServices()
+  const { data } = useInfiniteQuery({ ...getListOptions(api, resource, projectId), enabled: false })
+  return (item) => {
+    if (!hasEditOverApproval(item)) return item
+    const serverItem = data?.pages.flatMap((page) => page.results).find(({ id }) => id === item.id)
+    return serverItem && { ...serverItem, unappliedEdit: item }
+  }
+}
+
+/** `useRecords`, except that an unsent edit never replaces approved values. */
+export function useApprovableRecords(resource, projectId) {
+  const query = useRecords(resource, projectId)
+  const restoreApprovedValues = useApprovedValues(resource, projectId)
+  return { ...query, data: query.data?.map(restoreApprovedValues) }
+}
+
+/** `useRecord`, except that an unsent edit never replaces approved values. */
+export function useApprovableRecord(resource, projectId, id) {
+  const query = useRecord(resource, projectId, id)
+  const restoreApprovedValues = useApprovedValues(resource, projectId)
+  return { ...query, data: restoreApprovedValues(query.data) }
+}
+
+/** Returns the two ways to resolve the `unappliedEdit` of `item`. */
+export function useUnappliedEditWrites(resource, item) {
+  const { outbox } = useMemberServices()
+  const revision = useServerAction(resource)
+  const selectOperations = (operations) => operations.filter(({ recordId }) => recordId === item.id)
+
+  async function reviseWithEdit() {
+    await revision.mutateAsync({ record: item, action: 'revise', body: { itemVersion: item.itemVersion } })
+    await outbox.retry(selectOperations(outbox.store.getState().operations))
+  }
+
+  const discardEdit = () => outbox.commit((operations) => ({ removed: selectOperations(operations) }))
+
+  return { reviseWithEdit, discardEdit, isRevising: revision.isPending }
+}

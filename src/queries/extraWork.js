@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query'
+import { useMemberServices } from '../services/contexts'
+import { APPROVABLE_DEFAULTS, useApprovableRecord, useApprovableRecords } from './approvableRecords'
+import { useIsUnsent } from './records'
+
+/** @type {import('./records').Resource} */
+export const extraWorkResource = {
+  name: 'extra-work',
+  photoParentType: 'extra',
+  getTitle: (item) => item.description.split('\n')[0],
+  defaults: { ...APPROVABLE_DEFAULTS, status: 'draft', clientComment: '' },
+  compare: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+}
+
+export const useExtraWorkItems = (projectId) => useApprovableRecords(extraWorkResource, projectId)
+
+export const useExtraWorkItem = (projectId, id) => useApprovableRecord(extraWorkResource, projectId, id)
+
+/** Returns the server's totals of the approved items and of those that wait for the client. */
+export function useExtraWorkSummary(projectId) {
+  const { api } = useMemberServices()
+  return useQuery({
+    queryKey: [extraWorkResource.name, projectId, 'summary'],
+    queryFn: () => api.get('/extra-work/summary', { params: { query: { projectId } } }),
+    enabled: !useIsUnsent(projectId),
+  })
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next'
+import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
+import DraftHeader from '../../components/forms/DraftHeader'
+import FormScreen from '../../components/forms/FormScreen'
+import SubmitButton from '../../components/forms/SubmitButton'
+import TextField from '../../components/forms/TextField'
+import FormLoader from '../../components/lists/FormLoader'
+import { selectStudioPhotos } from '../../components/lists/itemPhotos'
+import Suggestions from '../../components/lists/Suggestions'
+import { useItemForm } from '../../components/lists/useItemForm'
+import PhotoField from '../../components/photos/PhotoField'
+import { specResource, useSpecs } from '../../queries/specs'
+import { suggestValues } from '../../utils/suggestions'
+
+const MAX_CODE_LENGTH = 50
+
+function SpecForm({ screenTitle, spec, project }) {
+  const { t } = useTranslation()
+  const { data: specs = [] } = useSpecs(project.id)
+  const { code = '', title = '', location = '', description = '' } = spec ?? {}
+  const { form, saveAndClose } = useItemForm(specResource, {
+    project,
+    record: spec,
+    defaultValues: { code, title, location, description, photos: spec ? selectStudioPhotos(spec) : [] },
+  })
+  const isLocked = spec?.approvalStatus === 'approved'
+
+  return (
+    <FormScreen
+      header={<DraftHeader title={screenTitle} subtitle={project.name} form={form} />}
+      footer={
+        <SubmitButton form={form} label={t('specs.save')} disabled={isLocked} onSubmit={saveAndClose} />
+      }
+    >
+      {spec && <ApprovalEditNotice item={spec} />}
+      <PhotoField form={form} />
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('specs.title')}
+        placeholder={t('specs.titlePlaceholder')}
+        isRequired
+      />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('specs.code')}
+        placeholder="VN-02"
+        maxLength={MAX_CODE_LENGTH}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Suggestions
+        form={form}
+        name="location"
+        options={suggestValues(specs, 'location', form.values.location)}
+      >
+        <TextField
+          control={form.control}
+          name="location"
+          label={t('specs.location')}
+          placeholder={t('specs.locationPlaceholder')}
+        />
+      </Suggestions>
+      <TextField
+        control={form.control}
+        name="description"
+        label={t('specs.description')}
+        placeholder={t('specs.descriptionPlaceholder')}
+        multiline
+      />
+    </FormScreen>
+  )
+}
+
+export default function SpecFormScreen({ route }) {
+  const { t } = useTranslation()
+  const title = t(route.params.id ? 'specs.edit' : 'specs.new')
+  return (
+    <FormLoader resource={specResource} route={route} title={title}>
+      {(spec, project) => <SpecForm screenTitle={title} spec={spec} project={project} />}
+    </FormLoader>
+  )
+}
