@@ -1,4 +1,5 @@
-import { useRecord, useRecords } from './records'
+import { useMemberServices } from '../services/contexts'
+import { useOutboxState, useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 import { useIsOwner, useMe } from './session'
 
@@ -27,3 +28,19 @@ export function useIsAtProjectLimit() {
 }
 
 export const useCanSetPin = (project) => useIsOwner() && !project.readOnlyReason
+
+export const useUnsentCount = (projectId) =>
+  useOutboxState(
+    ({ operations }) => operations.filter((operation) => operation.projectId === projectId).length,
+  )
+
+/** Returns `deleteProject(project, typedName)`. It needs a connection, because the server checks the name. */
+export function useDeleteProject() {
+  const { api, queryClient, recordCache } = useMemberServices()
+  return async ({ id }, typedName) => {
+    await api.delete(`/projects/${id}`, { params: { query: { name: typedName } } })
+    await recordCache.removeRecord('projects', id, id)
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] === id })
+    recordCache.invalidateChange({ resource: 'projects', projectId: id })
+  }
+}

@@ -1,1 +1,4 @@
-export const createFakeContacts = () => ({})
+export const createFakeContacts = () => ({
+  requestPermission: jest.fn().mockResolvedValue(true),
+  pickContact: jest.fn().mockResolvedValue(null),
+})

@@ -1,9 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
-import { createPhone, renderApp, restartApp } from '../renderApp'
+import { buildMe, createPhone, renderApp, restartApp } from '../renderApp'
 
 const pressSave = () => fireEvent.press(screen.getByRole('button', { name: 'Save project' }))
+
+async function pickContact(phone, contact) {
+  phone.adapters.contacts.pickContact.mockResolvedValue(contact)
+  await renderApp(phone, ROUTES.projectForm)
+  fireEvent.press(screen.getByRole('button', { name: 'Pick from contacts' }))
+}
 
 it('asks for a name before saving', async () => {
   await renderApp(createPhone(), ROUTES.projectForm)
@@ -33,4 +39,43 @@ it('sends only the changed fields of an edit', async () => {
 
   await waitFor(() => expect(phone.api.listRequests('PATCH /projects/{id}')).toHaveLength(1))
   expect(phone.api.listRequests('PATCH /projects/{id}')[0].body).toEqual({ clientName: 'Shah & Sons' })
+})
+
+it('fills the number that is chosen from a contact with several', async () => {
+  const phones = [{ number: '98765 43210' }, { number: '+919876543210' }, { number: '091234 56789' }]
+  await pickContact(createPhone(), { name: 'Anjali Deshpande', phones })
+
+  fireEvent.press(await screen.findByText('+91 98765 43210'))
+
+  expect(await screen.findByDisplayValue('+91 98765 43210')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Client name')).toHaveDisplayValue('Anjali Deshpande')
+})
+
+it('says that a contact has no number', async () => {
+  await pickContact(createPhone(), { name: 'Anjali Deshpande', phones: [] })
+
+  expect(await screen.findByText(/has no phone number/)).toBeOnTheScreen()
+})
+
+it('offers Settings when the contacts permission is denied', async () => {
+  const phone = createPhone()
+  phone.adapters.contacts.requestPermission.mockResolvedValue(false)
+
+  await pickContact(phone, null)
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
+})
+
+it('counts an unsent project towards the plan limit', async () => {
+  const phone = createPhone({ me: buildMe({ plan: buildRecord('Plan', { name: 'free', projectLimit: 1 }) }) })
+  phone.api.isOnline = false
+  await renderApp(phone, ROUTES.projectForm)
+  fireEvent.changeText(screen.getByLabelText('Project name'), 'Loft')
+  pressSave()
+  await screen.findByText('No visits yet')
+  await restartApp(phone, ROUTES.projects)
+
+  fireEvent.press(await screen.findByRole('button', { name: 'New project' }))
+
+  expect(await screen.findByText('Upgrade your plan')).toBeOnTheScreen()
 })

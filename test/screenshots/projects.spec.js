@@ -1,0 +1,76 @@
+const { createOwner, createProject } = require('../e2e/support/accounts')
+const { test, expect } = require('./fixtures')
+
+const LONG_NAME = 'श्री लक्ष्मी & Sons Corporate Headquarters and Experience Centre, Phase 2'
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click()
+
+test('projects and the hub', async ({ app, page, demo, t, capture }) => {
+  await app.open(demo, 'projects')
+  await expect(page.getByText(t('projects.statuses.active')).first()).toBeVisible()
+  await capture('projects')
+
+  await page.getByRole('button', { name: demo.project.name }).first().click()
+  await expect(page.getByRole('tab', { name: t('hub.tabs.visits') })).toBeVisible()
+  await capture('project-hub')
+  await page.mouse.move(200, 400)
+  await page.mouse.wheel(0, 500)
+  await capture('project-hub-scrolled')
+
+  await page.getByRole('tab', { name: t('hub.tabs.fees') }).click()
+  await capture('project-hub-compact')
+  await pressButton(page, t('common.more'))
+  await capture('project-menu')
+  await pressButton(page, t('projects.delete'))
+  await capture('project-delete')
+
+  await app.goTo('project', { projectId: demo.project.id })
+  await pressButton(page, t('clientLink.share'))
+  await capture('client-link')
+  await app.setOffline(true)
+  await capture('client-link-offline')
+})
+
+test('a first project', async ({ app, page, t, capture }) => {
+  await app.open(await createOwner({ plan: 'free' }), 'projects')
+  await expect(page.getByText(t('projects.create'))).toBeVisible()
+  await capture('projects-empty')
+
+  await pressButton(page, t('projects.create'))
+  await page.getByLabel(t('projects.name')).fill(LONG_NAME)
+  await pressButton(page, t('projects.pickContact'))
+  await capture('project-form-contact')
+  await page.getByText('+91 98765 43210').click()
+  await capture('project-form')
+
+  await pressButton(page, t('projects.save'))
+  await capture('project-hub-new')
+  await pressButton(page, t('clientLink.share'))
+  await capture('client-link-locked')
+
+  await app.goTo('projects')
+  await pressButton(page, t('projects.new'))
+  await capture('projects-limit')
+})
+
+test('site pin and export', async ({ app, page, context, t, capture }) => {
+  const owner = await createOwner()
+  const project = await createProject(owner, {
+    pinLat: null,
+    pinLng: null,
+    address: '14 Pan Card Club Road, Baner',
+  })
+  await context.grantPermissions([])
+  await app.open(owner, 'site-pin', { projectId: project.id })
+  await expect(page.getByText(t('sitePin.denied'))).toBeVisible()
+  await capture('site-pin-denied')
+  await page.getByLabel(t('sitePin.map')).click()
+  await capture('site-pin')
+
+  await app.goTo('project-export', { projectId: project.id })
+  await expect(page.getByText(t('projectExport.about'))).toBeVisible()
+  await capture('project-export')
+  await pressButton(page, t('projectExport.start'))
+  await expect(page.getByText(t('projectExport.download'))).toBeVisible()
+  await capture('project-export-ready')
+})
