@@ -19,8 +19,8 @@ LONG_EDGE_BY_VARIANT = {"display": 2048, "medium": 960, "thumbnail": 400}
 JPEG_QUALITY = 78
 # What `decode_image` raises for a damaged file.
 DECODING_ERRORS = (OSError, ValueError, EOFError, SyntaxError)
-COVER_SIZE = (720, 300)
-COVER_QUALITY = 55
+COVER_SIZE = (672, 280)
+COVER_QUALITY = 45
 
 
 class DamagedPhotoError(InvalidRequestError):

@@ -134,11 +134,6 @@
   text-decoration: line-through;
 }
 
-.columns [data-list] > .card {
-  content-visibility: auto;
-  contain-intrinsic-size: auto 260px;
-}
-
 .more {
   display: flex;
   margin-top: 10px;
