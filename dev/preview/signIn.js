@@ -1,1 +1,42 @@
-export const signIn = {}
+import { useTranslation } from 'react-i18next'
+import AppText from '../../src/components/common/AppText'
+import Touchable from '../../src/components/common/Touchable'
+import { radius } from '../../src/constants/spacing'
+
+function AppleButton({ isDark, style, onPress }) {
+  const { t } = useTranslation()
+  const backgroundColor = isDark ? 'white' : 'black'
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[style, { backgroundColor, borderRadius: radius.button, justifyContent: 'center' }]}
+    >
+      <AppText variant="strong" isCentered style={{ fontSize: 16, color: isDark ? 'black' : 'white' }}>
+        {t('auth.continueWithApple')}
+      </AppText>
+    </Touchable>
+  )
+}
+
+const serializeCredential = (request) =>
+  request.then(
+    (credential) => credential.toJSON(),
+    (error) => (error.name === 'NotAllowedError' ? null : Promise.reject(error)),
+  )
+
+/** The development server accepts any Apple or Google token. Passkeys are the browser's real ones. */
+export const signIn = {
+  platform: 'ios',
+  AppleButton,
+  getSupport: async () => ({ apple: true, google: true, passkey: 'PublicKeyCredential' in window }),
+  getAppleCredential: async () => ({ identityToken: 'preview', authorizationCode: 'preview' }),
+  getGoogleCredential: async () => ({ identityToken: 'preview' }),
+  createPasskey: (options) =>
+    serializeCredential(
+      navigator.credentials.create({ publicKey: PublicKeyCredential.parseCreationOptionsFromJSON(options) }),
+    ),
+  getPasskey: (options) =>
+    serializeCredential(
+      navigator.credentials.get({ publicKey: PublicKeyCredential.parseRequestOptionsFromJSON(options) }),
+    ),
+}

@@ -5,6 +5,6 @@ export function useErrorText() {
   const { t } = useTranslation()
   return (error) => {
     const fieldCodes = Object.values(error.fieldErrors ?? {}).flat()
-    return t([...fieldCodes, error.code, 'unknown'].map((code) => `errors.${code}`))
+    return t([...fieldCodes, error.serverCode, error.code, 'unknown'].map((code) => `errors.${code}`))
   }
 }

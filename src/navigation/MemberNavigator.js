@@ -1,4 +1,5 @@
 import { useNavigationContainerRef } from '@react-navigation/native'
+import { usePhoneAlerts } from '../components/alerts/usePhoneAlerts'
 import { useIsTablet } from '../hooks/useIsTablet'
 import { useProjectPrefetch } from '../queries/prefetch'
 import { useMeRefresh } from '../queries/session'
@@ -16,6 +17,7 @@ const linking = createLinking(memberRoutes)
 function BackgroundTasks() {
   useMeRefresh()
   useProjectPrefetch()
+  usePhoneAlerts()
   return null
 }
 

@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useStore } from 'zustand'
+import AppLock from '../components/appLock/AppLock'
 import Screen from '../components/common/Screen'
-import { MeContext } from '../queries/session'
-import { authRoutes, onboardingRoutes } from '../screens/auth/routes'
+import { MeContext, usePreference } from '../queries/session'
+import { authRoutes, onboardingRoutes, tourRoutes } from '../screens/auth/routes'
 import { useAppServices } from '../services/contexts'
 import { createQueryClient } from '../services/memberServices'
 import { getCacheOwner } from '../services/session'
@@ -22,18 +23,21 @@ function GuestNavigator({ routes }) {
 
 export default function RootNavigator() {
   const { isRestored, token, me } = useStore(useAppServices().session.store)
+  const [isTourPending] = usePreference('isTourPending')
   if (!isRestored) return <Screen />
 
   // The keys give each session, membership and role a fresh stack and fresh caches.
   return (
     <MeContext value={me}>
-      {me?.studio ? (
-        <MemberProvider key={`${token}:${getCacheOwner(me)}`}>
-          <MemberNavigator />
-        </MemberProvider>
-      ) : (
-        <GuestNavigator key={token} routes={me ? onboardingRoutes : authRoutes} />
-      )}
+      <AppLock isSignedIn={Boolean(me)}>
+        {me?.studio ? (
+          <MemberProvider key={`${token}:${getCacheOwner(me)}`}>
+            {isTourPending ? <StackContainer routes={tourRoutes} /> : <MemberNavigator />}
+          </MemberProvider>
+        ) : (
+          <GuestNavigator key={token} routes={me ? onboardingRoutes : authRoutes} />
+        )}
+      </AppLock>
     </MeContext>
   )
 }

@@ -18,6 +18,12 @@ export function createAppServices(adapters) {
     if (language !== i18n.language) i18n.changeLanguage(language)
   }
 
+  /** No alert of one session may show in the next. Restoring a session at start is not a change. */
+  function clearAlertsOnSessionChange({ token }, previousState) {
+    if (!previousState.isRestored || token === previousState.token) return
+    adapters.push.clearAlerts().catch((error) => console.warn('push.clearAlerts failed.', error))
+  }
+
   async function restoreState() {
     await preferences.persist.rehydrate()
     await session.restore()
@@ -29,6 +35,7 @@ export function createAppServices(adapters) {
       connection.subscribeToReconnect(session.revokeEndedSessions),
       preferences.subscribe(applyLanguage),
       session.store.subscribe(applyLanguage),
+      session.store.subscribe(clearAlertsOnSessionChange),
     ]
     restoreState()
     return () => stopFunctions.forEach((stop) => stop())

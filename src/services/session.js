@@ -11,10 +11,13 @@ const ME_KEY = 'session.me'
 /** Identifies whose data the caches hold. A teammate must not inherit an owner's, even their own. */
 export const getCacheOwner = (me) => `${me?.memberId}:${me?.role}`
 
-/** The signed-in account. `store` holds `{ isRestored, token, api, me }`, where `me` is the body of `GET /me`. */
+/**
+ * The signed-in account. `store` holds `{ isRestored, isRevoked, token, api, me }`, where `me` is the body of
+ * `GET /me`, and `isRevoked` means that a 401 ended the last session.
+ */
 export function createSession({ adapters, connection }) {
   const { secrets, storage } = adapters
-  const store = createStore(() => ({ isRestored: false, token: null, api: null, me: null }))
+  const store = createStore(() => ({ isRestored: false, isRevoked: false, token: null, api: null, me: null }))
   const runInOrder = createTaskQueue()
 
   const createSessionApi = (token) =>
@@ -22,11 +25,11 @@ export function createSession({ adapters, connection }) {
       adapters,
       token,
       onReachability: connection.setOnline,
-      onUnauthorized: () => store.getState().token === token && clearSession(),
+      onUnauthorized: () => store.getState().token === token && clearSession({ isRevoked: true }),
     })
 
-  async function clearSession() {
-    store.setState({ token: null, api: null, me: null })
+  async function clearSession({ isRevoked = false } = {}) {
+    store.setState({ isRevoked, token: null, api: null, me: null })
     await secrets.removeItem(TOKEN_KEY)
     await storage.removeItem(ME_KEY)
     await clearCaches(adapters)
@@ -45,7 +48,7 @@ export function createSession({ adapters, connection }) {
     const me = await api.get('/me')
     await secrets.setItem(TOKEN_KEY, token)
     await storage.setItem(ME_KEY, JSON.stringify(me))
-    store.setState({ token, api, me })
+    store.setState({ isRevoked: false, token, api, me })
   }
 
   /** Stores a newer body of `GET /me`. One that arrives after its account has signed out is ignored. */
@@ -83,5 +86,5 @@ export function createSession({ adapters, connection }) {
     revokeEndedSessions()
   }
 
-  return { store, restore, signIn, updateMe, signOut, revokeEndedSessions }
+  return { store, restore, signIn, updateMe, signOut, clearSession, revokeEndedSessions }
 }

@@ -7,6 +7,8 @@ const DEFAULT_PREFERENCES = {
   // null follows the studio's language
   language: null,
   isAppLockOn: false,
+  // From creating a studio until the tour is finished or skipped
+  isTourPending: false,
 }
 
 /** This phone's settings. They are kept across sign-outs. */

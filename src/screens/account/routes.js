@@ -1,1 +1,5 @@
-export const accountRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import { tourRoutes } from '../auth/routes'
+import AccountScreen from './AccountScreen'
+
+export const accountRoutes = [{ name: ROUTES.account, component: AccountScreen }, ...tourRoutes]

@@ -11,7 +11,10 @@ export function parseJson(text) {
 /** Returns the parsed `body` of a success, or throws. A captive portal's page is never taken for an answer. */
 export function interpretResponse(status, body) {
   if (status === 204) return null
-  if (status >= 500) throw new TransientError('server_error', `The server answered with status ${status}.`)
+  if (status >= 500)
+    throw new TransientError('server_error', `The server answered with status ${status}.`, {
+      serverCode: body?.code,
+    })
   if (status === 429) throw new TransientError('throttled', 'The server answered with status 429.')
   if (status >= 400 && body?.code) throw new ApiError(status, body)
   if (status === 413)
