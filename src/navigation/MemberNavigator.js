@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native'
 import { usePhoneAlerts } from '../components/alerts/usePhoneAlerts'
 import { useIsTablet } from '../hooks/useIsTablet'
+import { useFeeDraftCleanup } from '../queries/fees'
 import { useProjectPrefetch } from '../queries/prefetch'
 import { useMeRefresh } from '../queries/session'
 import { createLinking } from './linking'
@@ -18,6 +19,7 @@ function BackgroundTasks() {
   useMeRefresh()
   useProjectPrefetch()
   usePhoneAlerts()
+  useFeeDraftCleanup()
   return null
 }
 

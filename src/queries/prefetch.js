@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { useMemberServices } from '../services/contexts'
+import { getFeeSummaryOptions } from './fees'
 import { useProjects } from './projects'
 import { getListOptions } from './records'
 import { useIsOnline, useIsOwner } from './session'
@@ -17,7 +18,8 @@ const MEMBER_RESOURCES = [
 const OWNER_RESOURCES = [...MEMBER_RESOURCES, { name: 'fees' }, { name: 'payments' }]
 
 /** Fetches, one at a time, each list that was not fetched for the project's current `updatedAt`. */
-async function prefetchProjects({ api, queryClient }, projects, resources, signal) {
+async function prefetchProjects({ api, queryClient }, projects, isOwner, signal) {
+  const resources = isOwner ? OWNER_RESOURCES : MEMBER_RESOURCES
   for (const project of projects) {
     const versionKey = ['prefetched-version', project.id]
     const isCurrent = queryClient.getQueryData(versionKey) === project.updatedAt
@@ -28,6 +30,7 @@ async function prefetchProjects({ api, queryClient }, projects, resources, signa
       await queryClient.prefetchInfiniteQuery(options)
       if (queryClient.getQueryState(options.queryKey).status !== 'success') return
     }
+    if (isOwner && !isCurrent) await queryClient.prefetchQuery(getFeeSummaryOptions(api, project.id))
     queryClient.setQueryData(versionKey, project.updatedAt)
   }
 }
@@ -45,13 +48,12 @@ export function useProjectPrefetch() {
     const recentProjects = projects
       .filter((project) => project.status === 'active' && !project.sync?.isNew)
       .slice(0, PREFETCHED_PROJECT_COUNT)
-    const resources = isOwner ? OWNER_RESOURCES : MEMBER_RESOURCES
     const timer = setTimeout(
       prefetchProjects,
       PREFETCH_DELAY_MS,
       services,
       recentProjects,
-      resources,
+      isOwner,
       controller.signal,
     )
     return () => {

@@ -1,1 +1,4 @@
-export const plansRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import PlansScreen from './PlansScreen'
+
+export const plansRoutes = [{ name: ROUTES.plans, component: PlansScreen }]

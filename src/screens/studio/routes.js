@@ -1,1 +1,4 @@
-export const studioRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import SettingsScreen from './SettingsScreen'
+
+export const studioRoutes = [{ name: ROUTES.settings, component: SettingsScreen }]

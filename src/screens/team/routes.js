@@ -1,1 +1,4 @@
-export const teamRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import TeamScreen from './TeamScreen'
+
+export const teamRoutes = [{ name: ROUTES.team, component: TeamScreen }]

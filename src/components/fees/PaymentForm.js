@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useDraftForm } from '../../hooks/useDraftForm'
+import { useFormat } from '../../hooks/useFormat'
+import { useUpgradePrompt } from '../../hooks/useUpgradePrompt'
+import { getFeeDraftKey } from '../../queries/fees'
+import { PAYMENT_METHODS, usePaymentWrites } from '../../queries/payments'
+import { useMe } from '../../queries/session'
+import { canTakePayment, computeUnpaidAmount } from '../../utils/fees'
+import { formatAmountInput, parseAmount } from '../../utils/money'
+import Button from '../common/Button'
+import ErrorNotice from '../common/ErrorNotice'
+import AmountField from '../forms/AmountField'
+import ChoiceField from '../forms/ChoiceField'
+import DateField from '../forms/DateField'
+import DraftHeader from '../forms/DraftHeader'
+import FormScreen from '../forms/FormScreen'
+import SubmitButton from '../forms/SubmitButton'
+import TextField from '../forms/TextField'
+import ReadOnlyNotice from '../records/ReadOnlyNotice'
+
+/** Records a payment against one of `fees`, at first `feeId`, or corrects the refused `payment`. */
+export default function PaymentForm({ project, fees, feeId, payment }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatMoney, getToday } = useFormat()
+  const { currency } = useMe().studio
+  const { checkFeature } = useUpgradePrompt()
+  const { recordPayment, correctPayment } = usePaymentWrites(project.id)
+  const form = useDraftForm(getFeeDraftKey('payment', project.id, payment?.id ?? feeId ?? 'new'), {
+    feeStageId: payment?.feeStageId ?? feeId ?? (fees.find(canTakePayment) ?? fees[0]).id,
+    amount: payment ? formatAmountInput(payment.amount) : '',
+    paidOn: payment?.paidOn ?? getToday(),
+    method: payment?.method ?? PAYMENT_METHODS[0],
+    reference: payment?.reference ?? '',
+  })
+  const { control } = form
+  // Undefined if the fee stage of a draft or of a refused payment has been deleted.
+  const fee = fees.find(({ id }) => id === form.values.feeStageId)
+  const unpaidAmount = fee ? computeUnpaidAmount(fee) : '0.00'
+  const balance = formatMoney(unpaidAmount)
+
+  function validateAmount(amount) {
+    if (!fee) return t('payments.chooseFee')
+    if (Number(amount) === 0) return t('fees.amountNotPositive')
+    if (Number(amount) > Number(unpaidAmount)) return t('payments.overBalance', { balance })
+  }
+
+  async function savePayment(values) {
+    if (!checkFeature('fees')) return
+    const body = { ...values, amount: parseAmount(values.amount, currency) }
+    await (payment ? correctPayment(payment, body) : recordPayment(body))
+    form.clearDraft()
+    navigation.goBack()
+  }
+
+  const fullBalanceButton = Number(unpaidAmount) > 0 && (
+    <Button
+      variant="link"
+      isCompact
+      label={t('payments.fullBalance')}
+      onPress={() => form.setValue('amount', formatAmountInput(unpaidAmount), { shouldValidate: true })}
+    />
+  )
+
+  return (
+    <FormScreen
+      header={
+        <DraftHeader
+          title={t(payment ? 'payments.correct' : 'payments.record')}
+          subtitle={project.name}
+          form={form}
+        />
+      }
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('payments.save')}
+          disabled={Boolean(project.readOnlyReason)}
+          onSubmit={savePayment}
+        />
+      }
+    >
+      <ReadOnlyNotice project={project} />
+      <ErrorNotice error={payment?.sync?.failedOperation?.failure} />
+      <ChoiceField
+        control={control}
+        name="feeStageId"
+        label={t('fees.stage')}
+        hint={fee ? t('payments.leftToPay', { balance }) : t('payments.chooseFee')}
+        options={fees
+          .filter((each) => each === fee || canTakePayment(each))
+          .map(({ id, title }) => ({ value: id, label: title }))}
+      />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('payments.amountReceived')}
+        validateAmount={validateAmount}
+        accessory={fullBalanceButton}
+      />
+      <DateField
+        control={control}
+        name="paidOn"
+        label={t('payments.paidOn')}
+        isRequired
+        maxDate={getToday()}
+        validate={(date) => (date > getToday() ? t('errors.date_in_future') : undefined)}
+      />
+      <ChoiceField
+        control={control}
+        name="method"
+        label={t('payments.method')}
+        hint={form.values.method === 'tax_deducted' && t('payments.taxHint')}
+        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) }))}
+      />
+      <TextField
+        control={control}
+        name="reference"
+        label={t('payments.reference')}
+        hint={t('payments.referenceHint')}
+        autoCorrect={false}
+      />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,3 @@
+import { useHasFeature } from '../../queries/session'
+
+export const useCanEditFees = (project) => useHasFeature('fees') && !project.readOnlyReason

@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check'
+import { useState } from 'react'
+import { useFeedback } from '../../hooks/useFeedback'
+import { useTheme } from '../../hooks/useTheme'
+import Row from '../common/Row'
+import RowGroup from '../common/RowGroup'
+import Sheet from '../common/Sheet'
+
+/** A setting that shows its `value`, and opens its `options` of `{ value, label, detail }` in a sheet. */
+export default function ChoiceRow({ icon, title, message, options, value, onChange, isReadOnly }) {
+  const { colors } = useTheme()
+  const { showError } = useFeedback()
+  const [isOpen, setIsOpen] = useState(false)
+
+  async function chooseOption(option) {
+    setIsOpen(false)
+    try {
+      await onChange(option.value)
+    } catch (error) {
+      showError(error, () => chooseOption(option))
+    }
+  }
+
+  return (
+    <>
+      <Row
+        icon={icon}
+        title={title}
+        subtitle={options.find((option) => option.value === value)?.label}
+        onPress={isReadOnly ? undefined : () => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} message={message} onClose={() => setIsOpen(false)}>
+          <RowGroup>
+            {options.map((option) => (
+              <Row
+                key={String(option.value)}
+                role="radio"
+                aria-checked={option.value === value}
+                title={option.label}
+                subtitle={option.detail}
+                trailing={option.value === value ? <Check size={20} color={colors.accentText} /> : null}
+                onPress={() => chooseOption(option)}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,8 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import { useIsOnline } from '../../queries/session'
+import Notice from '../common/Notice'
+
+/** Shows `message` while offline, on a screen whose changes need a connection. */
+export default function ConnectionNotice({ message }) {
+  return !useIsOnline() && <Notice tone="textMuted" icon={CloudOff} message={message} />
+}

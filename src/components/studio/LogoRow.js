@@ -1,0 +1,84 @@
+import ImageIcon from 'lucide-react-native/icons/image'
+import ImagePlus from 'lucide-react-native/icons/image-plus'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '../../constants/spacing'
+import { useFeedback } from '../../hooks/useFeedback'
+import { useUpgradePrompt } from '../../hooks/useUpgradePrompt'
+import { useHasFeature, useMe } from '../../queries/session'
+import { useStudioActions } from '../../queries/studio'
+import { useAdapters } from '../../services/contexts'
+import Button from '../common/Button'
+import Row from '../common/Row'
+import Sheet from '../common/Sheet'
+import StudioLogo from './StudioLogo'
+
+/** Adds, replaces and removes the logo. Removing it is possible on any plan. */
+export default function LogoRow() {
+  const { t } = useTranslation()
+  const { photos } = useAdapters()
+  const { confirm, showError } = useFeedback()
+  const { checkFeature } = useUpgradePrompt()
+  const { uploadLogo, removeLogo } = useStudioActions()
+  const { logoUrl } = useMe().studio
+  const hasBranding = useHasFeature('branding')
+  const [isOpen, setIsOpen] = useState(false)
+  const [isUploading, setIsUploading] = useState(false)
+
+  async function chooseLogo() {
+    if (!checkFeature('branding')) return setIsOpen(false)
+    const [uri] = await photos.pickPhotos(1)
+    if (!uri) return
+    setIsUploading(true)
+    await uploadLogo(uri).finally(() => setIsUploading(false))
+  }
+
+  async function confirmRemoval() {
+    setIsOpen(false)
+    const prompt = {
+      title: t('settings.removeLogoTitle'),
+      message: t('settings.removeLogoMessage'),
+      confirmLabel: t('settings.removeLogo'),
+      isDestructive: true,
+    }
+    if (await confirm(prompt)) await removeLogo()
+  }
+
+  return (
+    <>
+      <Row
+        icon={ImageIcon}
+        title={t('settings.logo')}
+        subtitle={t(hasBranding ? 'settings.logoUse' : 'errors.plan_lacks_branding')}
+        trailing={<StudioLogo size={44} />}
+        onPress={() => (logoUrl || checkFeature('branding')) && setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('settings.logo')} message={t('settings.logoAdvice')} onClose={() => setIsOpen(false)}>
+          <View style={styles.preview}>
+            <StudioLogo size={120} />
+          </View>
+          <Button
+            icon={ImagePlus}
+            label={t(logoUrl ? 'settings.replaceLogo' : 'settings.chooseLogo')}
+            isLoading={isUploading}
+            onPress={() => chooseLogo().catch(showError)}
+          />
+          {logoUrl && (
+            <Button
+              variant="danger"
+              label={t('settings.removeLogo')}
+              disabled={isUploading}
+              onPress={() => confirmRemoval().catch(showError)}
+            />
+          )}
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center', paddingVertical: spacing.medium },
+})
