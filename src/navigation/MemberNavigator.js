@@ -3,6 +3,7 @@ import { usePhoneAlerts } from '../components/alerts/usePhoneAlerts'
 import { useIsTablet } from '../hooks/useIsTablet'
 import { useFeeDraftCleanup } from '../queries/fees'
 import { useProjectPrefetch } from '../queries/prefetch'
+import { useDrawingDownloads } from '../queries/revisions'
 import { useMeRefresh } from '../queries/session'
 import { createLinking } from './linking'
 import MainTabs from './MainTabs'
@@ -20,6 +21,7 @@ function BackgroundTasks() {
   useProjectPrefetch()
   usePhoneAlerts()
   useFeeDraftCleanup()
+  useDrawingDownloads()
   return null
 }
 

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '../../constants/spacing'
+import { joinWithDots } from '../../utils/text'
+import Chips from '../common/Chips'
+import { getRevisionName } from './describeRevision'
+import RevisionBadge from './RevisionBadge'
+
+/** Chooses among a drawing's `revisions`, beside the status of the chosen `revision`. */
+export default function RevisionChips({ revisions, revision, onChange }) {
+  const { t } = useTranslation()
+  const options = revisions.map((each) => ({
+    value: each.id,
+    label: joinWithDots(getRevisionName(t, each), each.isOnSite && t('drawings.onSite')),
+  }))
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.chips}>
+        <Chips options={options} value={revision.id} onChange={onChange} />
+      </View>
+      <View style={styles.badge}>
+        <RevisionBadge revision={revision} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gutter + spacing.tiny,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.small,
+  },
+  chips: { flex: 1 },
+  badge: { maxWidth: '45%' },
+})

@@ -1,0 +1,12 @@
+import { drawingResource } from '../../queries/drawings'
+import { joinWithDots } from '../../utils/text'
+
+/** Returns "Rev B". The server assigns the label, so an unsent revision has none. */
+export const getRevisionName = (t, { label }) =>
+  label ? t('drawings.revision', { label }) : t('drawings.newRevision')
+
+/** Returns "A-101 Ground floor · Rev B". */
+export const getRevisionTitle = (t, drawing, revision) =>
+  joinWithDots(drawingResource.getTitle(drawing), getRevisionName(t, revision))
+
+export const isRendered = (revision) => revision.pages.length > 0

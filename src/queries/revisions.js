@@ -1,0 +1,87 @@
+import { useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { useAdapters, useAppServices, useMemberServices } from '../services/contexts'
+import { getDownloadStateKey, hasStoredPages, startDrawingDownloads } from '../services/drawingDownloads'
+import { useOutboxState, useRecord, useRecords } from './records'
+import { useRecordWrites } from './recordWrites'
+
+/** An unsent revision has no label yet, and is the newest. Labels run A to Z, then AA. */
+function compareNewestFirst(first, second) {
+  if (first.label && second.label) {
+    return second.label.length - first.label.length || second.label.localeCompare(first.label)
+  }
+  return (
+    first.label.length - second.label.length || Date.parse(second.createdAt) - Date.parse(first.createdAt)
+  )
+}
+
+/** @type {import('./records').Resource} */
+export const revisionResource = {
+  name: 'revisions',
+  photoParentType: 'revision',
+  getTitle: (revision) => revision.fileName,
+  defaults: { label: '', approvalStatus: 'draft', processingStatus: 'processing', pages: [] },
+  compare: compareNewestFirst,
+}
+
+/** Returns a project's revisions, newest first. */
+export const useRevisions = (projectId) => useRecords(revisionResource, projectId)
+
+export const useRevision = (projectId, id) => useRecord(revisionResource, projectId, id)
+
+export function useDrawingRevisions(projectId, drawingId) {
+  const query = useRevisions(projectId)
+  return { ...query, data: query.data?.filter((revision) => revision.drawingId === drawingId) }
+}
+
+export function useRevisionWrites() {
+  const { createRecord, updateRecord, deleteRecord } = useRecordWrites(revisionResource)
+
+  /** Queues the upload of the stored `file` and the creation of its revision, as one operation. */
+  const uploadRevision = ({ projectId, drawingId, file, note }) =>
+    createRecord(
+      { drawingId, mediaId: file.id, note: note.trim() },
+      {
+        localValues: { projectId, fileName: file.name, byteCount: file.byteCount },
+        parentIds: [drawingId],
+        upload: {
+          path: '/media',
+          fields: { id: file.id, parentType: 'drawing', parentId: drawingId },
+          localName: file.localName,
+        },
+      },
+    )
+
+  return { uploadRevision, updateRecord, deleteRecord }
+}
+
+/** Returns the `localName` of an unsent revision's file, and the `fraction` of it that has been sent. */
+export const useRevisionUpload = (revision) =>
+  useOutboxState(({ operations, progress }) => {
+    const operation = operations.find(({ type, recordId }) => type === 'create' && recordId === revision.id)
+    if (!operation) return {}
+    const currentFraction = progress?.operationId === operation.id ? progress.fraction : 0
+    return { localName: operation.upload.localName, fraction: operation.isUploaded ? 1 : currentFraction }
+  })
+
+/** Returns whether the pages of `revision` are stored on this phone, or undefined until that is known. */
+export function useHasStoredPages(revision) {
+  const { files } = useAdapters()
+  const { data } = useQuery({
+    queryKey: getDownloadStateKey(revision),
+    queryFn: () => hasStoredPages(files, revision),
+    enabled: Boolean(revision.isOnSite),
+    meta: { isTemporary: true },
+  })
+  return revision.isOnSite ? data : false
+}
+
+/** Keeps the pages of released drawings on the phone, so that they open on a site without signal. */
+export function useDrawingDownloads() {
+  const { adapters, connection } = useAppServices()
+  const { api, queryClient } = useMemberServices()
+  useEffect(
+    () => startDrawingDownloads({ api, queryClient, connection, files: adapters.files }),
+    [api, queryClient, connection, adapters],
+  )
+}
