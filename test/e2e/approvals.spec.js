@@ -25,6 +25,7 @@ test('a sign-off from the WhatsApp link reaches the open stage', async ({
   clientPage,
 }) => {
   const { owner, projectId, id } = await createStage()
+  await owner.api.post(`/projects/${projectId}/disable-link`)
   await context.route('https://wa.me/**', (route) => route.fulfill({ body: '' }))
   await app.open(owner, 'stage', { projectId, id })
   await pressButton(page, 'Request sign-off')
@@ -48,7 +49,7 @@ test('a sign-off reaches the open bell, and a tap opens the stage and marks it r
   clientPage,
 }) => {
   const { owner, projectId, id } = await createStage()
-  const { clientLinkUrl } = await owner.api.post(`/projects/${projectId}/enable-link`)
+  const { clientLinkUrl } = await owner.api.get(`/projects/${projectId}`)
   await owner.api.post(`/stages/${id}/send`, { itemVersion: 1 })
   await app.open(owner, 'bell')
   await expect(page.getByText('Nothing from clients yet')).toBeVisible()

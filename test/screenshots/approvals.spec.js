@@ -30,6 +30,7 @@ test('stages', async ({ app, page, demo, t, capture }) => {
 test('sign-off request', async ({ app, page, t, capture }) => {
   const owner = await createOwner()
   const project = await createProject(owner)
+  await owner.api.post(`/projects/${project.id}/disable-link`)
   await app.open(owner, 'project', { projectId: project.id, tab: 'stages' })
   await expect(page.getByText(t('stages.emptyTitle'))).toBeVisible()
   await capture('stages-empty')

@@ -89,4 +89,4 @@ const test = baseTest.extend({
   },
 })
 
-module.exports = { test, expect, readArtwork }
+module.exports = { test, expect, createApp, readArtwork }

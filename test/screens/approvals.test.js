@@ -1,0 +1,116 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRecord } from '../fakes/openapi'
+import { buildMe, createPhone, renderApp } from '../renderApp'
+
+const LINK_URL = 'http://localhost/c/token'
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+
+async function renderStage({ me, projectValues, stageValues, preferences, routeName = ROUTES.stage } = {}) {
+  const project = buildRecord('Project', {
+    clientLinkUrl: LINK_URL,
+    clientWhatsapp: '+919876543210',
+    ...projectValues,
+  })
+  const stage = buildRecord('Stage', {
+    projectId: project.id,
+    title: 'Doors & windows',
+    status: 'in_progress',
+    approvalStatus: 'draft',
+    itemVersion: 3,
+    ...stageValues,
+  })
+  const phone = createPhone({ me, records: { projects: [project], stages: [stage] } })
+  if (preferences)
+    phone.adapters.storage.rows.set('preferences', JSON.stringify({ state: preferences, version: 1 }))
+  await renderApp(phone, routeName, { projectId: project.id, id: stage.id })
+  return { ...phone, stage }
+}
+
+const SENT_VALUES = { status: 'awaiting_signoff', approvalStatus: 'sent', sentAt: '2027-01-08T10:00:00Z' }
+
+it('sends the version that is on screen', async () => {
+  const { api } = await renderStage()
+
+  await pressButton('Request sign-off')
+
+  await screen.findByText('Sign-off requested')
+  expect(api.listRequests('POST /stages/{id}/send')).toMatchObject([{ body: { itemVersion: 3 } }])
+})
+
+it('offers an upgrade instead of sending on a plan without the client link', async () => {
+  const me = buildMe({ plan: buildRecord('Plan', { name: 'free', features: [] }) })
+  const { api } = await renderStage({ me })
+
+  await pressButton('Request sign-off')
+
+  expect(await screen.findByText('The client link comes with Pro and above.')).toBeOnTheScreen()
+  expect(api.listRequests('POST /stages/{id}/send')).toEqual([])
+})
+
+it('tells a teammate that only the owner can turn the link on', async () => {
+  const { api } = await renderStage({
+    me: buildMe({ role: 'teammate' }),
+    projectValues: { clientLinkUrl: null },
+  })
+
+  await pressButton('Request sign-off')
+
+  expect(await screen.findByText(/Ask the studio owner to turn it on/)).toBeOnTheScreen()
+  expect(api.listRequests('POST /stages/{id}/send')).toEqual([])
+})
+
+it('reminds the client with the item’s title and link', async () => {
+  const { adapters, stage } = await renderStage({ stageValues: SENT_VALUES })
+
+  await pressButton('Remind on WhatsApp')
+
+  await waitFor(() => expect(adapters.sharing.openUrl).toHaveBeenCalled())
+  const url = new URL(adapters.sharing.openUrl.mock.calls[0][0])
+  expect(url.pathname).toBe('/919876543210')
+  expect(url.searchParams.get('text')).toContain('• Doors & windows')
+  expect(url.searchParams.get('text')).toContain(`${LINK_URL}?item=stage:${stage.id}`)
+})
+
+it('writes the message in the studio’s language, not the phone’s', async () => {
+  const me = buildMe()
+  me.studio.language = 'hi'
+  const { adapters } = await renderStage({ me, stageValues: SENT_VALUES, preferences: { language: 'en' } })
+
+  await pressButton('Remind on WhatsApp')
+
+  await waitFor(() => expect(adapters.sharing.openUrl).toHaveBeenCalled())
+  expect(decodeURIComponent(adapters.sharing.openUrl.mock.calls[0][0])).toContain('आपके फ़ैसले का इंतज़ार')
+})
+
+it('requires a comment to record a change request', async () => {
+  const { api } = await renderStage({ projectValues: { clientName: 'Asha' } })
+  await pressButton('More options')
+  await pressButton('Record a decision')
+  fireEvent.press(await screen.findByRole('radio', { name: 'Change requested' }))
+
+  await pressButton('Save decision')
+
+  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen()
+  expect(api.listRequests('POST /stages/{id}/record-decision')).toEqual([])
+})
+
+it('says on the form that an edit withdraws a sent item', async () => {
+  await renderStage({ stageValues: SENT_VALUES, routeName: ROUTES.stageForm })
+
+  expect(await screen.findByText(/Saving a change withdraws it/)).toBeOnTheScreen()
+})
+
+it('refuses a stage that ends before it starts', async () => {
+  await renderStage({
+    stageValues: { startDate: '2027-01-10', endDate: '2027-01-20' },
+    routeName: ROUTES.stageForm,
+  })
+  await pressButton(/^Start date/)
+  fireEvent(screen.getByTestId('date-picker'), 'change', '2027-02-01')
+
+  await pressButton('Save stage')
+
+  expect(await screen.findByText('The end date cannot be before the start date.')).toBeOnTheScreen()
+})

@@ -1,0 +1,50 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRecord } from '../fakes/openapi'
+import { createPhone, renderApp } from '../renderApp'
+
+const buildEvent = (values) =>
+  buildRecord('Event', { type: 'approved', refType: 'spec', actor: 'Asha', read: true, ...values })
+
+it('groups events by the day in the studio’s time zone', async () => {
+  const timestamps = ['2020-01-10T08:00:00Z', '2020-01-09T19:00:00Z', '2020-01-09T18:00:00Z']
+  await renderApp(
+    createPhone({ records: { events: timestamps.map((createdAt) => buildEvent({ createdAt })) } }),
+    ROUTES.bell,
+  )
+
+  const dayHeadings = await screen.findAllByRole('heading', { name: /January/ })
+
+  expect(dayHeadings).toHaveLength(2)
+  expect(dayHeadings[0]).toHaveTextContent(/ 10 January/)
+  expect(dayHeadings[1]).toHaveTextContent(/ 9 January/)
+})
+
+it('clears the unread state with Mark all as read', async () => {
+  const event = buildEvent({ read: false })
+  const phone = createPhone({ records: { events: [event] } })
+  phone.api.handle('GET /events/unread-count', () => ({ unreadCount: event.read ? 0 : 1 }))
+  phone.api.handle('POST /events/read-all', () => {
+    event.read = true
+    return { unreadCount: 0 }
+  })
+  await renderApp(phone, ROUTES.bell)
+  await screen.findByRole('button', { name: /^Unread\. Asha approved/ })
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }))
+
+  expect(await screen.findByRole('button', { name: /^Asha approved/ })).toBeOnTheScreen()
+  await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull())
+})
+
+it('loads the next page at the end of the list', async () => {
+  const phone = createPhone()
+  const firstPage = { results: [buildEvent()], next: 'http://localhost/events?cursor=second' }
+  const secondPage = { results: [buildEvent({ actor: 'Rohan' })], next: null }
+  phone.api.handle('GET /events', ({ query }) => (query.cursor === 'second' ? secondPage : firstPage))
+  await renderApp(phone, ROUTES.bell)
+
+  fireEvent(await screen.findByText('Asha approved'), 'endReached')
+
+  expect(await screen.findByText('Rohan approved')).toBeOnTheScreen()
+})
