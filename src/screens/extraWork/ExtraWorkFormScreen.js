@@ -46,7 +46,7 @@ function ExtraWorkForm({ title, item, project }) {
         <SubmitButton form={form} label={t('extraWork.save')} disabled={isLocked} onSubmit={saveAndClose} />
       }
     >
-      {item && <ApprovalEditNotice item={item} />}
+      <ApprovalEditNotice item={item} />
       {item?.approvalStatus === 'change_requested' && (
         <Notice message={t('extraWork.clientAsked', { comment: item.clientComment })} />
       )}

@@ -32,7 +32,7 @@ function SpecForm({ screenTitle, spec, project }) {
         <SubmitButton form={form} label={t('specs.save')} disabled={isLocked} onSubmit={saveAndClose} />
       }
     >
-      {spec && <ApprovalEditNotice item={spec} />}
+      <ApprovalEditNotice item={spec} />
       <PhotoField form={form} />
       <TextField
         control={form.control}
