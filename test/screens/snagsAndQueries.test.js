@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRecord } from '../fakes/openapi'
+import { createPhone, renderApp } from '../renderApp'
+
+const project = buildRecord('Project', { name: 'Loft', readOnlyReason: null })
+const projectId = project.id
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+
+it('keeps the assignee and clears the title after "Save and add another"', async () => {
+  const snags = [buildRecord('Snag', { projectId, assignee: 'Patil Tiles' })]
+  const phone = createPhone({ records: { projects: [project], snags } })
+  await renderApp(phone, ROUTES.snagForm, { projectId })
+  fireEvent.press(await screen.findByRole('radio', { name: 'Patil Tiles' }))
+  fireEvent.changeText(screen.getByLabelText('What needs fixing'), 'Cracked tile')
+
+  await pressButton('Save and add another')
+
+  await waitFor(() => expect(phone.api.listRequests('POST /snags')).toHaveLength(1))
+  expect(phone.api.listRequests('POST /snags')[0].body).toMatchObject({
+    title: 'Cracked tile',
+    assignee: 'Patil Tiles',
+  })
+  expect(screen.getByLabelText('What needs fixing')).toHaveDisplayValue('')
+  expect(screen.getByLabelText('Assigned to')).toHaveDisplayValue('Patil Tiles')
+})
+
+it('leaves a snag open when the camera is cancelled', async () => {
+  const snag = buildRecord('Snag', { projectId, status: 'open', photos: [] })
+  const phone = createPhone({ records: { projects: [project], snags: [snag] } })
+  phone.adapters.photos.takePhoto.mockResolvedValue([])
+  await renderApp(phone, ROUTES.snag, { projectId, id: snag.id })
+
+  await pressButton('Close snag')
+  await pressButton('Take photo and close')
+
+  await waitFor(() => expect(phone.adapters.photos.takePhoto).toHaveBeenCalled())
+  expect(screen.getByText('Open')).toBeOnTheScreen()
+  expect(phone.api.listRequests('POST /snags/{id}/close')).toEqual([])
+})
+
+it('sends an answer without the other fields of its query', async () => {
+  const siteQuery = buildRecord('SiteQuery', { projectId, status: 'open', answer: '' })
+  const phone = createPhone({ records: { projects: [project], queries: [siteQuery] } })
+  await renderApp(phone, ROUTES.query, { projectId, id: siteQuery.id })
+  await pressButton('Answer query')
+  fireEvent.changeText(await screen.findByLabelText('Answer'), '750 mm ')
+
+  await pressButton('Save answer')
+
+  await waitFor(() => expect(phone.api.listRequests('PATCH /queries/{id}')).toHaveLength(1))
+  expect(phone.api.listRequests('PATCH /queries/{id}')[0].body).toEqual({ answer: '750 mm' })
+})
