@@ -26,6 +26,6 @@ export function useSnagWrites() {
     addPhoto: (snag, photo) => updateRecord(snag, {}, { addedPhotos: [photo] }),
     /** `action` is `fix`, `close` or `reopen`. */
     changeStatus: (snag, action) =>
-      queueAction(snag, action, { localValues: { status: STATUS_BY_ACTION[action] } }),
+      queueAction(snag, action, { localValues: { status: STATUS_BY_ACTION[action], closedAt: null } }),
   }
 }

@@ -1,6 +1,7 @@
 import Hammer from 'lucide-react-native/icons/hammer'
 import { ROUTES } from '../../navigation/routeNames'
 import { extraWorkResource } from '../../queries/extraWork'
+import { APPEARANCE_BY_STATUS } from '../approvals/approvalStatus'
 import ApprovableBadges from '../lists/ApprovableBadges'
 import ItemCard from '../lists/ItemCard'
 import { selectStudioPhotos } from '../lists/itemPhotos'
@@ -9,6 +10,7 @@ import { useImpactText } from './useImpactText'
 
 export default function ExtraWorkCard({ item }) {
   const { describeImpact } = useImpactText()
+  const { tone } = APPEARANCE_BY_STATUS[item.approvalStatus]
   return (
     <ItemCard
       record={item}
@@ -17,10 +19,10 @@ export default function ExtraWorkCard({ item }) {
       subtitle={describeImpact(item)}
       photo={selectStudioPhotos(item)[0]}
       icon={Hammer}
-      tone="info"
+      tone={tone}
       badges={<ApprovableBadges item={item} />}
     >
-      <Quote text={item.clientComment} tone={item.approvalStatus === 'approved' ? 'success' : 'danger'} />
+      <Quote text={item.clientComment} tone={tone} />
     </ItemCard>
   )
 }

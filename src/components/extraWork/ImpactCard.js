@@ -25,7 +25,7 @@ export default function ImpactCard({ label, cost, days, note }) {
         </View>
       </View>
       {Boolean(note) && (
-        <AppText variant="secondary" color="warning" style={[styles.note, { borderTopColor: colors.border }]}>
+        <AppText variant="secondary" color="info" style={[styles.note, { borderTopColor: colors.border }]}>
           {note}
         </AppText>
       )}

@@ -49,7 +49,7 @@ function SnagDetail({ snag, project, onRefresh }) {
           title={formatTimestamp(snag.createdAt)}
           subtitle={t('lists.raisedBy', { name: snag.createdByName })}
         />
-        {isClosed && snag.closedAt && (
+        {snag.closedAt && (
           <Row icon={CircleCheck} title={formatTimestamp(snag.closedAt)} subtitle={t('snags.closedAt')} />
         )}
       </RowGroup>
