@@ -1,1 +1,67 @@
-export const audio = {}
+import {
+  AudioModule,
+  RecordingPresets,
+  createAudioPlayer,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio'
+import { Platform } from 'react-native'
+
+const { android, ios } = RecordingPresets.HIGH_QUALITY
+// Mono AAC at 48 kbit/s is clear for speech, and ten minutes of it take 3.6 MB.
+const RECORDER_OPTIONS = {
+  extension: '.m4a',
+  sampleRate: 44_100,
+  numberOfChannels: 1,
+  bitRate: 48_000,
+  isMeteringEnabled: true,
+  ...Platform.select({ android, ios }),
+}
+const SILENCE_DB = -50
+
+export const audio = {
+  requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+
+  /** Returns `getLevel()`, from 0 to 1, and `stop()`, which resolves with the file's `{ uri, fileName }`. */
+  async startRecording({ maxDurationSeconds }) {
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true })
+    // `useAudioRecorder` releases its recorder on unmount, before a closing form could finish the file.
+    // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
+    const recorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS)
+    await recorder.prepareToRecordAsync()
+    recorder.record({ forDuration: maxDurationSeconds })
+
+    return {
+      getLevel: () => Math.max(0, 1 - (recorder.getStatus().metering ?? SILENCE_DB) / SILENCE_DB),
+
+      async stop() {
+        await recorder.stop()
+        const { uri } = recorder
+        recorder.release()
+        // While recording is allowed, iOS plays through the earpiece.
+        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true })
+        return { uri, fileName: 'voice-note.m4a' }
+      },
+    }
+  },
+
+  /** Plays the local file `uri`. Returns `stop()`, which must be called once, also after `onEnd` or `onError`. */
+  async startPlayback(uri, { onProgress, onEnd, onError }) {
+    await setAudioModeAsync({ playsInSilentMode: true })
+    const player = createAudioPlayer({ uri }, { updateInterval: 250 })
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) onError(new Error(status.error))
+      else if (status.didJustFinish) onEnd()
+      else onProgress(status.currentTime)
+    })
+    player.play()
+
+    return {
+      stop() {
+        subscription.remove()
+        player.pause()
+        player.remove()
+      },
+    }
+  },
+}

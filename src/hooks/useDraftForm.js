@@ -2,69 +2,77 @@ import { useEffect, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useAdapters, useMemberServices } from '../services/contexts'
 import { deleteLocalFile } from '../services/localFiles'
+import { applyDraft, computeChanges, createDraft, selectFields, selectNewFiles } from '../utils/draftValues'
 
-const selectChangedValues = (values, initialValues) =>
-  Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
-    ),
-  )
-
-const subtractPhotos = (photos = [], otherPhotos = []) =>
-  photos.filter((photo) => !otherPhotos.some(({ id }) => id === photo.id))
-
-/** Returns the files that `values` holds in arrays, such as photos, and that only this form knows of. */
-function selectNewFiles(values, initialValues) {
-  const listFiles = (object) =>
-    Object.values(object)
-      .flat()
-      .filter((value) => value?.localName)
-  return subtractPhotos(listFiles(values), listFiles(initialValues))
-}
+const NO_FIELDS = []
 
 /**
- * Returns a react-hook-form form whose changed values are stored under `draftKey` as the user types.
- * Only changes are stored, so an old draft does not undo a teammate's edit of another field.
+ * Returns a react-hook-form form whose changes are stored under `draftKey` as the user types.
+ * The constant `contextFields` names fields whose default can differ next time, such as today's date:
+ * they are stored with every draft, and do not make one by themselves.
  */
-export function useDraftForm(draftKey, defaultValues) {
+export function useDraftForm(draftKey, defaultValues, contextFields = NO_FIELDS) {
   const { drafts } = useMemberServices()
   const { files } = useAdapters()
   const [initialValues, setInitialValues] = useState(defaultValues)
-  const form = useForm({ defaultValues: { ...initialValues, ...drafts.getState().draftByKey[draftKey] } })
+  const [discardController, setDiscardController] = useState(() => new AbortController())
+  const { draftByKey, saveDraft, removeDraft, takeAttachments } = drafts.getState()
+  const form = useForm({ defaultValues: applyDraft(initialValues, draftByKey[draftKey]) })
   const values = useWatch({ control: form.control })
-  const { saveDraft, removeDraft } = drafts.getState()
-  const { subscribe } = form
+  const { subscribe, getValues, setValue } = form
+  const draftTarget = { key: draftKey, contextValues: selectFields(values, contextFields) }
 
   useEffect(() => {
     function storeChanges({ values: currentValues }) {
-      const changedValues = selectChangedValues(currentValues, initialValues)
-      if (Object.keys(changedValues).length > 0) saveDraft(draftKey, changedValues)
+      const draft = createDraft(currentValues, initialValues, contextFields)
+      if (draft) saveDraft(draftKey, draft)
       else removeDraft(draftKey)
     }
     return subscribe({ formState: { values: true }, callback: storeChanges })
-  }, [subscribe, draftKey, initialValues, saveDraft, removeDraft])
+  }, [subscribe, draftKey, initialValues, contextFields, saveDraft, removeDraft])
+
+  useEffect(() => {
+    function insertAttachments() {
+      for (const { fieldName, file } of takeAttachments(draftKey)) {
+        setValue(fieldName, [...getValues(fieldName), file])
+      }
+    }
+    insertAttachments()
+    return drafts.subscribe(insertAttachments)
+  }, [drafts, draftKey, takeAttachments, getValues, setValue])
+
+  /** Appends `file` to the array `fieldName`, even after the form has closed, unless its draft was discarded. */
+  function addAttachment(fieldName, file) {
+    if (discardController.signal.aborted) return deleteLocalFile(files, file.localName)
+    drafts.getState().addAttachment(draftTarget, fieldName, file)
+  }
 
   /** Forgets the draft after a save. `nextValues` starts the form again, for "Save and add another". */
-  function clearDraft(nextValues = form.getValues()) {
+  function clearDraft(nextValues = getValues()) {
     setInitialValues(nextValues)
     form.reset(nextValues)
     removeDraft(draftKey)
   }
 
   async function discardDraft() {
-    const newFiles = selectNewFiles(form.getValues(), initialValues)
+    const newFiles = selectNewFiles(getValues(), initialValues)
+    discardController.abort()
+    setDiscardController(new AbortController())
     clearDraft(initialValues)
     await Promise.all(newFiles.map(({ localName }) => deleteLocalFile(files, localName)))
   }
 
-  /** Returns what `updateRecord` takes. The form's photos are in the field `photos`. */
-  function getChanges() {
-    const { photos = initialValues.photos, ...changes } = selectChangedValues(form.getValues(), initialValues)
-    const addedPhotos = subtractPhotos(photos, initialValues.photos)
-    const removedPhotoIds = subtractPhotos(initialValues.photos, photos).map(({ id }) => id)
-    return { changes, photoChanges: { addedPhotos, removedPhotoIds } }
+  return {
+    ...form,
+    values,
+    draftKey,
+    draftTarget,
+    initialValues,
+    hasDraft: createDraft(values, initialValues, contextFields) !== null,
+    addAttachment,
+    clearDraft,
+    discardDraft,
+    /** Returns what `updateRecord` takes. The form's photos are in the field `photos`. */
+    getChanges: () => computeChanges(getValues(), initialValues),
   }
-
-  const hasDraft = Object.keys(selectChangedValues(values, initialValues)).length > 0
-  return { ...form, values, draftKey, initialValues, hasDraft, clearDraft, discardDraft, getChanges }
 }

@@ -2,6 +2,7 @@ import { useNavigationContainerRef } from '@react-navigation/native'
 import { usePhoneAlerts } from '../components/alerts/usePhoneAlerts'
 import { useIsTablet } from '../hooks/useIsTablet'
 import { useFeeDraftCleanup } from '../queries/fees'
+import { usePhotoRecovery } from '../hooks/usePhotoPicker'
 import { useProjectPrefetch } from '../queries/prefetch'
 import { useDrawingDownloads } from '../queries/revisions'
 import { useMeRefresh } from '../queries/session'
@@ -22,6 +23,7 @@ function BackgroundTasks() {
   usePhoneAlerts()
   useFeeDraftCleanup()
   useDrawingDownloads()
+  usePhotoRecovery()
   return null
 }
 

@@ -1,3 +1,5 @@
+import { useAdapters, useMemberServices } from '../services/contexts'
+import { releaseWithFix } from '../services/visitLocation'
 import { useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 import { useMe } from './session'
@@ -18,6 +20,23 @@ export const useVisits = (projectId) => useRecords(visitResource, projectId)
 export const useVisit = (projectId, id) => useRecord(visitResource, projectId, id)
 
 export const useVisitWrites = () => useRecordWrites(visitResource)
+
+/** Returns the function that stores a new visit and resolves with its id, without waiting for the location. */
+export function useCreateVisit() {
+  const { outbox } = useMemberServices()
+  const { location } = useAdapters()
+  const { memberId } = useMe()
+  const { createRecord } = useVisitWrites()
+
+  return async ({ photos, ...values }) => {
+    const id = await createRecord(
+      { ...values, savedAt: new Date().toISOString() },
+      { photos, isHeld: true, localValues: { authorId: memberId } },
+    )
+    releaseWithFix({ location, outbox }, id)
+    return id
+  }
+}
 
 /** Returns whether the signed-in member is the author of `visit` or the owner. */
 export function useIsVisitEditor(visit) {

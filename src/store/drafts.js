@@ -1,13 +1,40 @@
 import { createStore } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 
-const createDraftState = (set) => ({
+const omitKey = ({ ...object }, key) => {
+  delete object[key]
+  return object
+}
+
+const createDraftState = (set, get) => ({
+  // The draft that was changed last is the last key.
   draftByKey: {},
+  // Files that are ready for a draft, as `{ fieldName, file }`, until its form is open to take them.
+  attachmentsByKey: {},
+  // `{ draftTarget, side, route }` while a form has the camera or the library open.
+  pendingPick: null,
 
-  saveDraft: (key, values) => set(({ draftByKey }) => ({ draftByKey: { ...draftByKey, [key]: values } })),
+  saveDraft: (key, values) =>
+    set(({ draftByKey }) => ({ draftByKey: { ...omitKey(draftByKey, key), [key]: values } })),
 
-  removeDraft: (key) =>
-    set(({ draftByKey: { [key]: removedDraft, ...otherDrafts } }) => ({ draftByKey: otherDrafts })),
+  removeDraft: (key) => set(({ draftByKey }) => ({ draftByKey: omitKey(draftByKey, key) })),
+
+  /** Adds `file` to the array `fieldName` of a draft. A draft that does not exist starts as `contextValues`. */
+  addAttachment({ key, contextValues }, fieldName, file) {
+    const { draftByKey, attachmentsByKey, saveDraft } = get()
+    saveDraft(key, draftByKey[key] ?? contextValues)
+    const attachments = [...(attachmentsByKey[key] ?? []), { fieldName, file }]
+    set({ attachmentsByKey: { ...attachmentsByKey, [key]: attachments } })
+  },
+
+  /** Removes and returns the attachments of the draft `key`. */
+  takeAttachments(key) {
+    const { attachmentsByKey } = get()
+    if (attachmentsByKey[key]) set({ attachmentsByKey: omitKey(attachmentsByKey, key) })
+    return attachmentsByKey[key] ?? []
+  },
+
+  setPendingPick: (pendingPick) => set({ pendingPick }),
 })
 
 /** One member's unsaved form values, by the form's key. They survive process death and sign-out. */

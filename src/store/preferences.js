@@ -4,6 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware'
 const DEFAULT_PREFERENCES = {
   // 'dark', 'light' or 'system'
   appearance: 'dark',
+  lastVisitProjectId: null,
   // null follows the studio's language
   language: null,
   isAppLockOn: false,

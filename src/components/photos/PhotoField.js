@@ -35,10 +35,10 @@ export default function PhotoField({ form, side }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { files } = useAdapters()
-  const setPhotos = (photos) => form.setValue('photos', photos)
   const { takePhoto, pickPhotos, importingCount } = usePhotoPicker({
     side,
-    onPhoto: (photo) => setPhotos([...form.getValues('photos'), photo]),
+    draftTarget: form.draftTarget,
+    onPhoto: (photo) => form.addAttachment('photos', photo),
   })
   const rules = { validate: () => importingCount === 0 || t('photos.stillPreparing') }
   const { field, fieldState } = useController({ control: form.control, name: 'photos', rules })
@@ -47,7 +47,10 @@ export default function PhotoField({ form, side }) {
   const remainingCount = MAX_PHOTOS_PER_RECORD - usedCount
 
   function removePhoto(photo) {
-    setPhotos(photos.filter(({ id }) => id !== photo.id))
+    form.setValue(
+      'photos',
+      photos.filter(({ id }) => id !== photo.id),
+    )
     const isNew = !form.initialValues.photos.some(({ id }) => id === photo.id)
     if (isNew && photo.localName) deleteLocalFile(files, photo.localName)
   }

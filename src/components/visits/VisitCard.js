@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
 import { getVisitSummary } from '../../queries/visits'
+import { useVoiceNotes } from '../../queries/voiceNotes'
 import AppText from '../common/AppText'
 import Badge from '../common/Badge'
 import Card from '../common/Card'
@@ -17,7 +18,7 @@ export default function VisitCard({ visit, onPress, isSelected }) {
   const { t } = useTranslation()
   const { formatDay } = useFormat()
   const summary = getVisitSummary(visit)
-  const voiceNoteCount = visit.voiceNotes.length
+  const voiceNoteCount = useVoiceNotes(visit).length
 
   return (
     <Card onPress={onPress} isSelected={isSelected}>

@@ -10,6 +10,7 @@ import DetailLayout from '../../components/records/DetailLayout'
 import RecordLoader from '../../components/records/RecordLoader'
 import { useDeleteItem } from '../../components/records/useDeleteItem'
 import VisitFacts from '../../components/visits/VisitFacts'
+import VisitVoiceNotes from '../../components/voiceNotes/VisitVoiceNotes'
 import { useFormat } from '../../hooks/useFormat'
 import { ROUTES } from '../../navigation/routeNames'
 import { useIsVisitEditor, useVisit, visitResource } from '../../queries/visits'
@@ -51,6 +52,7 @@ function VisitDetail({ visit, project, onRefresh }) {
           <AppText selectable>{visit.note}</AppText>
         </Card>
       )}
+      <VisitVoiceNotes visit={visit} canEdit={canEdit} />
       <VisitFacts visit={visit} project={project} />
     </DetailLayout>
   )

@@ -61,6 +61,13 @@ export function createRecordCache(queryClient) {
   const removeRecord = (resource, projectId, recordId) =>
     updateRecord({ resource, projectId, recordId }, () => null)
 
+  /** A voice note is cached inside its visit, which is the parent of its operations. */
+  const applyVoiceNoteResponse = ({ projectId, parentIds: [visitId] }, voiceNote) =>
+    updateRecord({ resource: 'visits', projectId, recordId: visitId }, (visit) => {
+      const voiceNoteById = new Map([...visit.voiceNotes, voiceNote].map((each) => [each.id, each]))
+      return { ...visit, voiceNotes: [...voiceNoteById.values()].filter(({ isDeleted }) => !isDeleted) }
+    })
+
   function applyResponse(operation, response) {
     const { type, resource, projectId, recordId, photo } = operation
     if (type === 'addPhoto' || type === 'removePhoto') {
@@ -70,6 +77,7 @@ export function createRecordCache(queryClient) {
         photos: [...record.photos.filter(({ id }) => id !== photo.id), ...addedPhotos],
       }))
     }
+    if (resource === 'voice-notes') return applyVoiceNoteResponse(operation, response)
     return response.isDeleted ? removeRecord(resource, projectId, recordId) : writeRecord(resource, response)
   }
 

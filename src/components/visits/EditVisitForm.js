@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next'
+import { useDraftForm } from '../../hooks/useDraftForm'
+import { useVisitWrites } from '../../queries/visits'
+import ReadOnlyNotice from '../records/ReadOnlyNotice'
+import VisitForm from './VisitForm'
+
+export default function EditVisitForm({ visit, project }) {
+  const { t } = useTranslation()
+  const { updateRecord } = useVisitWrites()
+  const { projectId, date, note, showToClient, photos } = visit
+  const form = useDraftForm(`visit:${visit.id}`, {
+    projectId,
+    date,
+    note,
+    showToClient,
+    photos,
+    recordings: [],
+  })
+
+  async function saveChanges() {
+    const {
+      changes: { recordings, ...fieldChanges },
+      photoChanges,
+    } = form.getChanges()
+    await updateRecord(visit, fieldChanges, photoChanges)
+    return visit.id
+  }
+
+  return (
+    <VisitForm
+      form={form}
+      title={t('visits.edit')}
+      subtitle={project.name}
+      isDateFixed={visit.verified}
+      dateHint={visit.verified && t('errors.verified_date_fixed')}
+      onSave={saveChanges}
+    >
+      <ReadOnlyNotice project={project} />
+    </VisitForm>
+  )
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useFeedback } from '../../hooks/useFeedback'
+import { useFormat } from '../../hooks/useFormat'
+import { useVoiceNoteWrites } from '../../queries/voiceNotes'
+import Card from '../common/Card'
+import SwitchRow from '../common/SwitchRow'
+import DateField from '../forms/DateField'
+import DraftHeader from '../forms/DraftHeader'
+import FormScreen from '../forms/FormScreen'
+import SubmitButton from '../forms/SubmitButton'
+import PhotoField from '../photos/PhotoField'
+import RecordingMeter from '../voiceNotes/RecordingMeter'
+import { useRecorder } from '../voiceNotes/useRecorder'
+import NoteField from './NoteField'
+
+/**
+ * The form of a new or an edited visit, with `children` above its fields. `onSave(values)` queues the visit
+ * and returns its id; the recordings that are not transcribed by then are queued after it.
+ */
+export default function VisitForm({
+  form,
+  title,
+  subtitle,
+  dateHint,
+  isDateFixed,
+  footerHint,
+  onSave,
+  children,
+}) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { getToday } = useFormat()
+  const { showToast } = useFeedback()
+  const { attachRecordings } = useVoiceNoteWrites()
+  const { projectId, showToClient } = form.values
+  const recorder = useRecorder((recording) => form.addAttachment('recordings', { ...recording, projectId }))
+
+  async function saveVisit() {
+    await recorder.stop()
+    const { recordings, ...values } = form.getValues()
+    const id = await onSave(values)
+    await attachRecordings({ id, projectId }, recordings)
+    form.clearDraft({ ...values, recordings: [] })
+    navigation.goBack()
+    showToast(t('visits.saved'))
+  }
+
+  return (
+    <FormScreen
+      header={<DraftHeader title={title} subtitle={subtitle} form={form} />}
+      footer={
+        <>
+          {recorder.session ? <RecordingMeter session={recorder.session} /> : footerHint}
+          <SubmitButton form={form} label={t('visits.save')} onSubmit={saveVisit} />
+        </>
+      }
+    >
+      {children}
+      <PhotoField form={form} />
+      <NoteField form={form} recorder={recorder} />
+      <DateField
+        control={form.control}
+        name="date"
+        label={t('visits.date')}
+        hint={dateHint}
+        isRequired
+        maxDate={getToday()}
+        disabled={isDateFixed}
+      />
+      <Card isFlush>
+        <SwitchRow
+          title={t('visits.showToClient')}
+          subtitle={t(showToClient ? 'visits.shownHint' : 'visits.hiddenHint')}
+          value={showToClient}
+          onChange={(value) => form.setValue('showToClient', value)}
+        />
+      </Card>
+    </FormScreen>
+  )
+}
