@@ -73,4 +73,28 @@ test('site pin and export', async ({ app, page, context, t, capture }) => {
   await pressButton(page, t('projectExport.start'))
   await expect(page.getByText(t('projectExport.download'))).toBeVisible()
   await capture('project-export-ready')
+
+  const [projectExport] = await owner.api.list(`/exports?projectId=${project.id}`)
+  for (const status of ['processing', 'failed']) {
+    const json = { results: [{ ...projectExport, status }], next: null }
+    await page.route('**/exports?*', async (route) => route.fulfill({ response: await route.fetch(), json }))
+    await page.reload()
+    await expect(
+      page.getByText(t(status === 'failed' ? 'projectExport.failed' : 'projectExport.preparing')),
+    ).toBeVisible()
+    await capture(`project-export-${status}`)
+  }
+})
+
+test('an archived project with its link disabled', async ({ app, page, t, capture }) => {
+  const owner = await createOwner()
+  const project = await createProject(owner)
+  await owner.api.post(`/projects/${project.id}/disable-link`)
+  await owner.api.post(`/projects/${project.id}/archive`)
+  await app.open(owner, 'project', { projectId: project.id })
+  await expect(page.getByText(t('errors.project_archived'))).toBeVisible()
+  await capture('project-hub-archived')
+
+  await pressButton(page, t('clientLink.share'))
+  await capture('client-link-disabled')
 })
