@@ -28,7 +28,7 @@ async function prefetchProjects({ api, queryClient }, projects, isOwner, signal)
       if (signal.aborted) return
       if (isCurrent && queryClient.getQueryData(options.queryKey)) continue
       await queryClient.prefetchInfiniteQuery(options)
-      if (queryClient.getQueryState(options.queryKey).status !== 'success') return
+      if (queryClient.getQueryState(options.queryKey)?.status !== 'success') return
     }
     if (isOwner && !isCurrent) await queryClient.prefetchQuery(getFeeSummaryOptions(api, project.id))
     queryClient.setQueryData(versionKey, project.updatedAt)
