@@ -23,7 +23,13 @@ export default function VisitList({ project, ...listProps }) {
       <RecordList
         query={query}
         hasPhotos
-        empty={<EmptyState icon={Camera} title={t('hub.noVisitsTitle')} message={t('hub.noVisits')} />}
+        empty={
+          <EmptyState
+            icon={Camera}
+            title={t('hub.noVisitsTitle')}
+            message={!project.readOnlyReason && t('hub.noVisits')}
+          />
+        }
         renderRecord={(visit) => (
           <VisitCard
             visit={visit}

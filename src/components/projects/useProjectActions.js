@@ -32,7 +32,7 @@ export function useProjectActions(project) {
 
   const shareLink = { title: t('clientLink.share'), icon: Link, onPress: () => setSheetName('link') }
   const openPin = (canSetPin || hasPin) && {
-    title: t(hasPin ? 'sitePin.title' : 'sitePin.set'),
+    title: t(canSetPin ? 'sitePin.set' : 'sitePin.title'),
     icon: MapPin,
     onPress: () => openRoute(ROUTES.sitePin),
   }

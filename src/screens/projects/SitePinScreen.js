@@ -51,7 +51,7 @@ function SitePin({ project }) {
   return (
     <Screen>
       <ScreenHeader
-        title={t(savedPin ? 'sitePin.title' : 'sitePin.set')}
+        title={t(canSetPin ? 'sitePin.set' : 'sitePin.title')}
         subtitle={project.address || project.name}
       />
       <View style={[styles.map, { backgroundColor: theme.colors.cardRaised }]}>
