@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
-import { createPhone, renderApp } from '../renderApp'
+import { createPhone, renderApp, restartApp } from '../renderApp'
 
 const project = buildRecord('Project', { name: 'Loft', readOnlyReason: null })
 const projectId = project.id
@@ -38,6 +38,22 @@ it('leaves a snag open when the camera is cancelled', async () => {
   await waitFor(() => expect(phone.adapters.photos.takePhoto).toHaveBeenCalled())
   expect(screen.getByText('Open')).toBeOnTheScreen()
   expect(phone.api.listRequests('POST /snags/{id}/close')).toEqual([])
+})
+
+it('attaches the "after" photo when the process dies while the camera is open', async () => {
+  const snag = buildRecord('Snag', { projectId, status: 'open', photos: [] })
+  const phone = createPhone({ records: { projects: [project], snags: [snag] } })
+  phone.adapters.photos.takePhoto.mockReturnValue(new Promise(() => {}))
+  phone.adapters.photos.getInterruptedPhotos.mockResolvedValue(['file:///cache/camera.jpg'])
+  await renderApp(phone, ROUTES.snag, { projectId, id: snag.id })
+  await pressButton('Close snag')
+  await pressButton('Take photo and close')
+  await waitFor(() => expect(phone.adapters.photos.takePhoto).toHaveBeenCalled())
+
+  await restartApp(phone)
+
+  await waitFor(() => expect(phone.api.listRequests('POST /media')).toHaveLength(1))
+  expect(phone.api.listRequests('POST /media')[0].body).toMatchObject({ parentId: snag.id, side: 'after' })
 })
 
 it('sends an answer without the other fields of its query', async () => {

@@ -1,13 +1,32 @@
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MAX_PHOTOS_PER_RECORD } from '../../constants/config'
 import { useFeedback } from '../../hooks/useFeedback'
 import { usePhotoPicker } from '../../hooks/usePhotoPicker'
 import { useSnagWrites } from '../../queries/snags'
+import { useMemberServices } from '../../services/contexts'
 import Button from '../common/Button'
 import Sheet from '../common/Sheet'
+
+/** Calls `onPhoto` with the photo that `usePhotoRecovery` stores under `draftKey` after process death. */
+function useRecoveredPhoto(draftKey, onPhoto) {
+  const { drafts } = useMemberServices()
+  const handlePhoto = useEffectEvent(onPhoto)
+
+  useEffect(() => {
+    const { takeAttachments, removeDraft } = drafts.getState()
+    function takeRecoveredPhotos() {
+      for (const { file } of takeAttachments(draftKey)) {
+        removeDraft(draftKey)
+        handlePhoto(file)
+      }
+    }
+    takeRecoveredPhotos()
+    return drafts.subscribe(takeRecoveredPhotos)
+  }, [drafts, draftKey])
+}
 
 /**
  * Returns `{ requestPhoto, sheet, isImporting }`. `requestPhoto({ closesSnag })` opens `sheet`, which offers
@@ -25,7 +44,13 @@ export function useAfterPhoto(snag) {
     if (closesSnag) await changeStatus(snag, 'close')
   }
 
-  const { takePhoto, pickPhotos, importingCount } = usePhotoPicker({ side: 'after', onPhoto: savePhoto })
+  const draftTarget = { key: `snag-after-photo:${snag.id}`, contextValues: {} }
+  const { takePhoto, pickPhotos, importingCount } = usePhotoPicker({
+    side: 'after',
+    draftTarget,
+    onPhoto: savePhoto,
+  })
+  useRecoveredPhoto(draftTarget.key, (photo) => addPhoto(snag, photo).catch(showError))
 
   function requestPhoto(options) {
     if (snag.photos.length >= MAX_PHOTOS_PER_RECORD) showError({ code: 'photo_limit_reached' })

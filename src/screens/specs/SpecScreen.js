@@ -1,13 +1,7 @@
-import MapPin from 'lucide-react-native/icons/map-pin'
 import { useTranslation } from 'react-i18next'
-import AppText from '../../components/common/AppText'
-import Badge from '../../components/common/Badge'
-import ApprovableBadges from '../../components/lists/ApprovableBadges'
 import ApprovableDetail from '../../components/lists/ApprovableDetail'
-import ItemHeading from '../../components/lists/ItemHeading'
-import { selectStudioPhotos } from '../../components/lists/itemPhotos'
-import PhotoGallery from '../../components/photos/PhotoGallery'
 import RecordLoader from '../../components/records/RecordLoader'
+import SpecSummary from '../../components/specs/SpecSummary'
 import { ROUTES } from '../../navigation/routeNames'
 import { specResource, useSpec } from '../../queries/specs'
 import { joinWithDots } from '../../utils/text'
@@ -34,17 +28,7 @@ export default function SpecScreen({ route }) {
           describeItem={describeSpec}
           onRefresh={query.refetch}
         >
-          <PhotoGallery photos={selectStudioPhotos(spec)} />
-          <ItemHeading
-            text={spec.title}
-            badges={
-              <>
-                <ApprovableBadges item={spec} />
-                {Boolean(spec.location) && <Badge icon={MapPin} label={spec.location} />}
-              </>
-            }
-          />
-          {Boolean(spec.description) && <AppText selectable>{spec.description}</AppText>}
+          <SpecSummary spec={spec} />
         </ApprovableDetail>
       )}
     </RecordLoader>
