@@ -56,9 +56,7 @@ export function useAccountActions() {
 
 /** Removes what a sign-out would keep: the member's outbox and drafts, with their files. */
 async function removeUnsentWork({ outbox, drafts }, files) {
-  const draftFiles = Object.values(drafts.getState().draftByKey)
-    .flatMap((values) => Object.values(values).flat())
-    .filter((value) => value?.localName)
+  const draftFiles = drafts.getState().listFiles()
   await outbox.commit((operations) => ({ removed: operations }))
   await Promise.all(draftFiles.map(({ localName }) => deleteLocalFile(files, localName)))
   drafts.persist.clearStorage()

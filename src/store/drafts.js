@@ -1,9 +1,10 @@
 import { createStore } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
+import { listDraftFiles } from '../utils/draftValues'
 
-const omitKey = ({ ...object }, key) => {
-  delete object[key]
-  return object
+function omitKey(object, key) {
+  const { [key]: omittedValue, ...otherValues } = object
+  return otherValues
 }
 
 const createDraftState = (set, get) => ({
@@ -32,6 +33,13 @@ const createDraftState = (set, get) => ({
     const { attachmentsByKey } = get()
     if (attachmentsByKey[key]) set({ attachmentsByKey: omitKey(attachmentsByKey, key) })
     return attachmentsByKey[key] ?? []
+  },
+
+  /** Returns the stored files of every draft. */
+  listFiles() {
+    const { draftByKey, attachmentsByKey } = get()
+    const attachments = Object.values(attachmentsByKey).flat()
+    return [...Object.values(draftByKey).flatMap(listDraftFiles), ...attachments.map(({ file }) => file)]
   },
 
   setPendingPick: (pendingPick) => set({ pendingPick }),

@@ -37,11 +37,13 @@ export function applyDraft(initialValues, { photoChanges, ...changes } = {}) {
   return { ...initialValues, ...changes, photos }
 }
 
+const listFiles = (values) =>
+  Object.values(values)
+    .flat()
+    .filter((value) => value?.localName)
+
+export const listDraftFiles = (draft) => listFiles({ ...draft, photos: draft.photoChanges?.addedPhotos })
+
 /** Returns the files that `values` holds in arrays, such as photos, and that only this form knows of. */
-export function selectNewFiles(values, initialValues) {
-  const listFiles = (object) =>
-    Object.values(object)
-      .flat()
-      .filter((value) => value?.localName)
-  return subtractById(listFiles(values), listFiles(initialValues))
-}
+export const selectNewFiles = (values, initialValues) =>
+  subtractById(listFiles(values), listFiles(initialValues))

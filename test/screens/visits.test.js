@@ -1,0 +1,214 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRecord } from '../fakes/openapi'
+import { buildMe, createPhone, renderApp, restartApp } from '../renderApp'
+import { installFakeTimers } from '../services/outboxHarness'
+
+const buildProject = (values) =>
+  buildRecord('Project', { name: 'Baner Residence', status: 'active', readOnlyReason: null, ...values })
+const project = buildProject()
+const buildVisit = (values) => buildRecord('Visit', { projectId: project.id, showToClient: true, ...values })
+
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+const typeNote = async (text) => fireEvent.changeText(await screen.findByLabelText('Note'), text)
+const waitForFormToClose = () => waitFor(() => expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen())
+
+async function waitForBody({ api }, route) {
+  await waitFor(() => expect(api.listRequests(route)).toHaveLength(1))
+  return api.listRequests(route)[0].body
+}
+
+async function openForm({ projects = [project], params } = {}) {
+  const phone = createPhone({ records: { projects } })
+  await renderApp(phone, ROUTES.visitForm, params)
+  return phone
+}
+
+async function saveVisit() {
+  await press('Save visit')
+  await waitForFormToClose()
+}
+
+afterEach(() => jest.useRealTimers())
+
+describe('location', () => {
+  it('sends the visit without a fix after 15 seconds if the request never resolves', async () => {
+    installFakeTimers()
+    const phone = await openForm()
+    phone.adapters.location.getFix.mockReturnValue(new Promise(() => {}))
+    await saveVisit()
+    expect(phone.api.listRequests('POST /visits')).toEqual([])
+
+    await jest.advanceTimersByTimeAsync(15_000)
+
+    expect(await waitForBody(phone, 'POST /visits')).not.toHaveProperty('lat')
+  })
+
+  it('does not count the permission prompt against the timeout', async () => {
+    installFakeTimers()
+    const phone = await openForm()
+    const grantSlowly = () => new Promise((resolve) => setTimeout(resolve, 20_000, true))
+    phone.adapters.location.requestPermission.mockImplementation(grantSlowly)
+    await saveVisit()
+
+    await jest.advanceTimersByTimeAsync(20_000)
+
+    expect(await waitForBody(phone, 'POST /visits')).toMatchObject({ lat: 18.559, accuracyM: 20 })
+  })
+
+  it('sends the visit without a fix if location services are off', async () => {
+    const phone = await openForm()
+    phone.adapters.location.getFix.mockRejectedValue(new Error('Location services are disabled.'))
+
+    await saveVisit()
+
+    expect(await waitForBody(phone, 'POST /visits')).not.toHaveProperty('lat')
+  })
+})
+
+describe('date', () => {
+  it('defaults to 10 January at 00:30 in Kolkata', async () => {
+    installFakeTimers().setSystemTime(new Date('2027-01-10T00:30:00+05:30'))
+    const phone = await openForm()
+
+    await saveVisit()
+
+    expect((await waitForBody(phone, 'POST /visits')).date).toBe('2027-01-10')
+  })
+
+  it('shows and sends 10 January when that is picked in São Paulo', async () => {
+    installFakeTimers().setSystemTime(new Date('2027-01-12T23:30:00-03:00'))
+    const me = buildMe({ studio: { ...buildMe().studio, timeZone: 'America/Sao_Paulo' } })
+    const phone = createPhone({ me, records: { projects: [project] } })
+    await renderApp(phone, ROUTES.visitForm)
+    await press('Date: Today, 12 January')
+
+    fireEvent(await screen.findByTestId('date-picker'), 'change', '2027-01-10')
+
+    expect(await screen.findByText('Sun, 10 January')).toBeOnTheScreen()
+    await saveVisit()
+    expect((await waitForBody(phone, 'POST /visits')).date).toBe('2027-01-10')
+  })
+
+  it('keeps the date of a draft that is restored on a later day', async () => {
+    installFakeTimers().setSystemTime(new Date('2027-01-10T12:00:00+05:30'))
+    const phone = await openForm()
+    await typeNote('Slab cast')
+    jest.setSystemTime(new Date('2027-01-12T12:00:00+05:30'))
+    await restartApp(phone, ROUTES.visitForm)
+
+    await saveVisit()
+
+    expect(await waitForBody(phone, 'POST /visits')).toMatchObject({ note: 'Slab cast', date: '2027-01-10' })
+  })
+})
+
+describe('project', () => {
+  const loft = buildProject({ name: 'Loft', updatedAt: '2026-01-01T00:00:00Z' })
+
+  it('preselects the project of the last visit', async () => {
+    const phone = await openForm({ projects: [project, loft], params: { projectId: loft.id } })
+    await saveVisit()
+
+    await restartApp(phone, ROUTES.visitForm)
+
+    expect(await screen.findByRole('button', { name: 'Loft' })).toBeOnTheScreen()
+  })
+
+  it("does not open one project's draft for another project", async () => {
+    const phone = await openForm({ projects: [project, loft], params: { projectId: loft.id } })
+    await typeNote('Loft stair')
+
+    await restartApp(phone, ROUTES.visitForm, { projectId: project.id })
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('')
+  })
+
+  it('offers to create a project when none is writable', async () => {
+    await openForm({ projects: [buildProject({ status: 'archived', readOnlyReason: 'project_archived' })] })
+
+    expect(await screen.findByRole('button', { name: 'Create a project' })).toBeOnTheScreen()
+  })
+})
+
+describe('photos', () => {
+  it('returns the note and photo to their draft after the process dies behind the camera', async () => {
+    const phone = await openForm()
+    const { takePhoto, getInterruptedPhotos } = phone.adapters.photos
+    takePhoto.mockReturnValue(new Promise(() => {}))
+    await typeNote('Lintel cracked')
+    await press('Camera')
+    await waitFor(() => expect(takePhoto).toHaveBeenCalled())
+    getInterruptedPhotos.mockResolvedValue(['file:///cache/lintel.jpg'])
+
+    await restartApp(phone)
+
+    expect(await screen.findByText('Photos · 1 of 20')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lintel cracked')
+  })
+
+  it('keeps a photo that is still importing when the form closes', async () => {
+    const phone = await openForm()
+    let finishResize
+    phone.adapters.photos.resizePhoto.mockReturnValue(new Promise((resolve) => (finishResize = resolve)))
+    await press('Camera')
+    await screen.findByText('Photos · 1 of 20')
+    await press('Close')
+    await waitForFormToClose()
+
+    finishResize('file:///cache/resized.jpg')
+    await waitFor(() => expect(phone.adapters.files.contentByName.size).toBe(1))
+    await restartApp(phone, ROUTES.visitForm)
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen()
+  })
+})
+
+describe('saved visits', () => {
+  it('hides a visit of a read-only project', async () => {
+    const visit = buildVisit()
+    const projects = [{ ...project, readOnlyReason: 'project_over_limit' }]
+    const phone = createPhone({ records: { projects, visits: [visit] } })
+    await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
+
+    fireEvent(await screen.findByLabelText('Show to client'), 'valueChange', false)
+
+    expect(await waitForBody(phone, 'PATCH /visits/{id}')).toEqual({ showToClient: false })
+  })
+
+  it("offers a teammate no changes to another author's visit", async () => {
+    const visit = buildVisit()
+    const phone = createPhone({
+      me: buildMe({ role: 'teammate' }),
+      records: { projects: [project], visits: [visit] },
+    })
+
+    await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
+
+    expect(await screen.findByText('Shown to client')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'More options' })).not.toBeOnTheScreen()
+  })
+
+  it('sends only the changed fields of an edit', async () => {
+    const visit = buildVisit({ note: 'Slab' })
+    const phone = createPhone({ records: { projects: [project], visits: [visit] } })
+    await renderApp(phone, ROUTES.visitForm, { projectId: project.id, id: visit.id })
+    await typeNote('Slab cast')
+
+    await saveVisit()
+
+    expect(await waitForBody(phone, 'PATCH /visits/{id}')).toEqual({ note: 'Slab cast' })
+  })
+
+  it('mounts at most 40 rows of 2,000 visits', async () => {
+    const visits = Array.from({ length: 2000 }, (_, index) => buildVisit({ note: `Note ${index}` }))
+    const phone = createPhone({ records: { projects: [project], visits } })
+
+    await renderApp(phone, ROUTES.project, { projectId: project.id, tab: 'visits' })
+
+    expect((await screen.findAllByText(/^Note \d+$/)).length).toBeLessThanOrEqual(40)
+  })
+})
