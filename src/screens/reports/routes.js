@@ -1,1 +1,4 @@
-export const reportsRoutes = []
+import { ROUTES } from '../../navigation/routeNames'
+import ReportScreen from './ReportScreen'
+
+export const reportsRoutes = [{ name: ROUTES.report, component: ReportScreen }]

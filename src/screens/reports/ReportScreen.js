@@ -1,0 +1,66 @@
+import Lock from 'lucide-react-native/icons/lock'
+import { useTranslation } from 'react-i18next'
+import EmptyState from '../../components/common/EmptyState'
+import Screen from '../../components/common/Screen'
+import ScreenHeader from '../../components/common/ScreenHeader'
+import RecordLoader from '../../components/records/RecordLoader'
+import ProjectReport from '../../components/reports/ProjectReport'
+import Report from '../../components/reports/Report'
+import SnagListReport from '../../components/reports/SnagListReport'
+import { useIsOwner } from '../../queries/session'
+import { useSnags } from '../../queries/snags'
+import { useVisit } from '../../queries/visits'
+import { REPORT_TYPES } from '../../reports'
+
+const OWNER_ONLY_TYPES = ['feeStatement', 'receipt']
+
+function VisitLoader({ title, projectId, id }) {
+  return (
+    <RecordLoader title={title} projectId={projectId} query={useVisit(projectId, id)}>
+      {(visit, project) => <Report type="visit" project={project} input={{ visit }} includesUnsent />}
+    </RecordLoader>
+  )
+}
+
+function SnagListLoader({ title, projectId }) {
+  return (
+    <RecordLoader title={title} projectId={projectId} query={useSnags(projectId)}>
+      {(snags, project) => <SnagListReport project={project} snags={snags} />}
+    </RecordLoader>
+  )
+}
+
+function Unavailable({ message }) {
+  const { t } = useTranslation()
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.sharePdf')} />
+      <EmptyState icon={Lock} tone="textMuted" title={t('reports.screen.unavailable')} message={message} />
+    </Screen>
+  )
+}
+
+export default function ReportScreen({ route }) {
+  const { t } = useTranslation()
+  const isOwner = useIsOwner()
+  const { type, projectId, id } = route.params ?? {}
+  if (!REPORT_TYPES.includes(type)) return <Unavailable message={t('reports.screen.unknownType')} />
+  if (OWNER_ONLY_TYPES.includes(type) && !isOwner) return <Unavailable message={t('errors.owner_only')} />
+
+  // A link can change the params of a mounted screen, which must then start another document.
+  const key = [type, projectId, id].join()
+  const loaderProps = { title: t(`reports.titles.${type}`), projectId }
+  if (type === 'visit') return <VisitLoader key={key} {...loaderProps} id={id} />
+  if (type === 'snagList') return <SnagListLoader key={key} {...loaderProps} />
+  return (
+    <RecordLoader key={key} {...loaderProps}>
+      {(_, project) =>
+        type === 'project' ? (
+          <ProjectReport project={project} />
+        ) : (
+          <Report type={type} project={project} input={{ id }} />
+        )
+      }
+    </RecordLoader>
+  )
+}
