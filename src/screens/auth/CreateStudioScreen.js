@@ -30,6 +30,14 @@ export default function CreateStudioScreen({ navigation }) {
       message={t('onboarding.createMessage')}
       footer={<SubmitButton form={form} label={t('onboarding.create')} onSubmit={createStudio} />}
     >
+      <RowGroup>
+        <Row
+          leading={<IconTile icon={Users} tone="info" />}
+          title={t('onboarding.invited')}
+          subtitle={t('onboarding.invitedHint')}
+          onPress={() => navigation.navigate(ROUTES.joinStudio)}
+        />
+      </RowGroup>
       <TextField
         control={form.control}
         name="name"
@@ -46,14 +54,6 @@ export default function CreateStudioScreen({ navigation }) {
         hint={t('onboarding.languageHint')}
         options={LANGUAGE_OPTIONS}
       />
-      <RowGroup>
-        <Row
-          leading={<IconTile icon={Users} tone="info" />}
-          title={t('onboarding.invited')}
-          subtitle={t('onboarding.invitedHint')}
-          onPress={() => navigation.navigate(ROUTES.joinStudio)}
-        />
-      </RowGroup>
     </AuthForm>
   )
 }
