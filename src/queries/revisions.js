@@ -5,15 +5,11 @@ import { getDownloadStateKey, hasStoredPages, startDrawingDownloads } from '../s
 import { useOutboxState, useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 
-/** An unsent revision has no label yet, and is the newest. Labels run A to Z, then AA. */
-function compareNewestFirst(first, second) {
-  if (first.label && second.label) {
-    return second.label.length - first.label.length || second.label.localeCompare(first.label)
-  }
-  return (
-    first.label.length - second.label.length || Date.parse(second.createdAt) - Date.parse(first.createdAt)
-  )
-}
+const isQueued = ({ sync }) => Boolean(sync?.isNew && !sync.failedOperation)
+
+/** A queued upload will become the newest revision, whatever the phone's clock says. A refused one will not. */
+const compareNewestFirst = (first, second) =>
+  isQueued(second) - isQueued(first) || Date.parse(second.createdAt) - Date.parse(first.createdAt)
 
 /** @type {import('./records').Resource} */
 export const revisionResource = {

@@ -32,6 +32,7 @@ async function createStudio() {
   }
 
   return {
+    owner,
     project,
     linkUrl: project.clientLinkUrl,
     get,

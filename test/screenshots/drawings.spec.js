@@ -13,7 +13,7 @@ const getButton = (page, name) => page.getByRole('button', { name, exact: true }
 
 test('drawings and register', async ({ app, page, demo, t, capture }) => {
   await app.open(demo, 'project', { projectId: demo.project.id, tab: 'drawings' })
-  await expect(page.getByText('A-101 Ground floor')).toBeVisible()
+  await expect(page.getByText('A-101 Ground floor', { exact: true })).toBeVisible()
   await capture('drawings')
 
   await getButton(page, t('register.open')).click()

@@ -25,8 +25,9 @@ export function useDrawingMenu({ drawing, revisions, revision, project, onUpload
   const isDecided = ({ id }) => decisions.some(({ itemId }) => itemId === id)
 
   function createDeleteItem({ title, name, affectedRevisions, deleteItem }) {
+    if (affectedRevisions.some(isDecided)) return null
+
     async function confirmDeletion() {
-      if (affectedRevisions.some(isDecided)) return showError({ code: 'item_decided' })
       const isConfirmed = await confirm({
         title: t('drawings.deleteTitle', { name }),
         message: t('common.deleteMessage'),
