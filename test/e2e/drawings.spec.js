@@ -144,3 +144,20 @@ test('opens a released drawing offline after a restart', async ({ app, page }) =
   await expect.poll(async () => (await findMark(page)).x).toBeGreaterThan(0)
   await expect(page.getByRole('radio', { name: 'Rev A · On site' })).toBeChecked()
 })
+
+test('scrolls to the comment of a tapped pin', async ({ app, page }) => {
+  const { studio, revision, params } = await createSentDrawing(PLAN)
+  for (let number = 1; number <= 8; number += 1) {
+    const values = { pageIndex: 0, x: number / 10, y: 0.5, text: `Comment ${number}`, responderName: 'Asha' }
+    await studio.post(`c/${studio.project.clientToken}/pin-comments`, { revisionId: revision.id, ...values })
+  }
+  await app.open(studio.owner, 'drawing', params)
+  const comment = page.getByRole('button', { name: /^8 Comment 8/ })
+  await expect(getButton(page, 'Pin 8')).toBeVisible()
+  await expect(comment).not.toBeInViewport()
+
+  await getButton(page, 'Pin 8').tap()
+
+  await expect(comment).toBeInViewport()
+  await expect(comment).toHaveAttribute('aria-selected', 'true')
+})

@@ -43,6 +43,7 @@ export default function ZoomView({
 
   useEffect(() => {
     onZoomChange?.(isZoomed)
+    return () => onZoomChange?.(false)
   }, [onZoomChange, isZoomed])
 
   function measureViewport({ nativeEvent }) {
