@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
 import Notice from '../../components/common/Notice'
 import DrawingFileField from '../../components/drawings/DrawingFileField'
+import RevisionNoteField from '../../components/drawings/RevisionNoteField'
 import DraftHeader from '../../components/forms/DraftHeader'
 import FormScreen from '../../components/forms/FormScreen'
 import SubmitButton from '../../components/forms/SubmitButton'
@@ -65,13 +66,7 @@ function NewDrawingForm({ project }) {
     >
       <DrawingFileField form={form} onPick={fillEmptyFields} />
       <NameFields control={form.control} />
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('drawings.note')}
-        hint={t('drawings.noteHint')}
-        multiline
-      />
+      <RevisionNoteField control={form.control} />
     </FormScreen>
   )
 }

@@ -7,10 +7,10 @@ import { getRevisionTitle, isRendered } from '../../components/drawings/describe
 import DrawingFileField from '../../components/drawings/DrawingFileField'
 import DrawingLoader from '../../components/drawings/DrawingLoader'
 import RevisionLoader from '../../components/drawings/RevisionLoader'
+import RevisionNoteField from '../../components/drawings/RevisionNoteField'
 import DraftHeader from '../../components/forms/DraftHeader'
 import FormScreen from '../../components/forms/FormScreen'
 import SubmitButton from '../../components/forms/SubmitButton'
-import TextField from '../../components/forms/TextField'
 import { useItemForm } from '../../components/lists/useItemForm'
 import { useDraftForm } from '../../hooks/useDraftForm'
 import { drawingResource } from '../../queries/drawings'
@@ -41,13 +41,7 @@ function UploadForm({ drawing, revisions, project }) {
       footer={<SubmitButton form={form} label={t('drawings.uploadRevision')} onSubmit={saveRevision} />}
     >
       <DrawingFileField form={form} />
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('drawings.changeNote')}
-        hint={t('drawings.noteHint')}
-        multiline
-      />
+      <RevisionNoteField control={form.control} label={t('drawings.changeNote')} />
       {replacedRevision && (
         <Notice
           icon={Layers}
@@ -78,13 +72,7 @@ function NoteForm({ drawing, revision, project }) {
       footer={<SubmitButton form={form} label={t('common.save')} onSubmit={saveAndClose} />}
     >
       <ApprovalEditNotice item={revision} />
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('drawings.note')}
-        hint={t('drawings.noteHint')}
-        multiline
-      />
+      <RevisionNoteField control={form.control} />
     </FormScreen>
   )
 }
