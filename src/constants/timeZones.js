@@ -33,3 +33,6 @@ export const COMMON_TIME_ZONES = [
   'Australia/Sydney',
   'Pacific/Auckland',
 ]
+
+// Former names that phones still report.
+export const TIME_ZONE_BY_ALIAS = { 'Asia/Calcutta': 'Asia/Kolkata', 'Asia/Katmandu': 'Asia/Kathmandu' }

@@ -19,8 +19,9 @@ export function useStudioActions() {
   /** Sends the file unchanged, because `resizePhoto` writes a JPEG, which has no transparency. */
   async function uploadLogo(uri) {
     const localName = await importFile(adapters, uri, uri.split('/').pop())
+    const fields = { id: adapters.device.createId(), parentType: 'studio', parentId: studioId }
     try {
-      await api.upload('/media', { localName, fields: { parentType: 'studio', parentId: studioId } })
+      await api.upload('/media', { localName, fields })
     } finally {
       await deleteLocalFile(adapters.files, localName)
     }

@@ -47,7 +47,7 @@ export default function PaymentRow({ payment, canVoid }) {
         subtitle={joinWithDots(
           receiptNo,
           t(`payments.methods.${payment.method}`),
-          formatDate(payment.paidOn),
+          formatDate(payment.paidOn, { month: 'short' }),
         )}
         trailing={voidedAt || sync ? badge : undefined}
         onPress={openPayment}

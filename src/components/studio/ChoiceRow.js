@@ -6,8 +6,11 @@ import Row from '../common/Row'
 import RowGroup from '../common/RowGroup'
 import Sheet from '../common/Sheet'
 
-/** A setting that shows its `value`, and opens its `options` of `{ value, label, detail }` in a sheet. */
-export default function ChoiceRow({ icon, title, message, options, value, onChange, isReadOnly }) {
+/**
+ * A setting that shows its `value`, and opens its `options` of `{ value, label }` in a sheet.
+ * `getDetail(value)` returns an option's second line.
+ */
+export default function ChoiceRow({ icon, title, message, options, getDetail, value, onChange, isReadOnly }) {
   const { colors } = useTheme()
   const { showError } = useFeedback()
   const [isOpen, setIsOpen] = useState(false)
@@ -38,7 +41,7 @@ export default function ChoiceRow({ icon, title, message, options, value, onChan
                 role="radio"
                 aria-checked={option.value === value}
                 title={option.label}
-                subtitle={option.detail}
+                subtitle={getDetail?.(option.value)}
                 trailing={option.value === value ? <Check size={20} color={colors.accentText} /> : null}
                 onPress={() => chooseOption(option)}
               />

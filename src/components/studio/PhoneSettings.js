@@ -29,11 +29,8 @@ export default function PhoneSettings() {
         <ChoiceRow
           icon={SunMoon}
           title={t('settings.appearance')}
-          options={APPEARANCES.map((value) => ({
-            value,
-            label: t(`settings.appearances.${value}`),
-            detail: t(`settings.appearanceDetails.${value}`),
-          }))}
+          options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
+          getDetail={(value) => t(`settings.appearanceDetails.${value}`)}
           value={appearance}
           onChange={setAppearance}
         />

@@ -6,7 +6,7 @@ import { getTint } from '../../constants/colors'
 import { radius } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
-import { getInitials, joinWithDots } from '../../utils/text'
+import { getInitials } from '../../utils/text'
 import AppText from '../common/AppText'
 import Badge from '../common/Badge'
 import Row from '../common/Row'
@@ -56,7 +56,7 @@ export default function MemberRow({ member }) {
   const detail = invite
     ? t(`team.inviteDetails.${status}`, { date: formatDate(getDate(invite.expiresAt)) })
     : email
-  const subtitle = joinWithDots(t(`team.roles.${role}`), detail)
+  const subtitle = [t(`team.roles.${role}`), detail].join('\n')
 
   function chooseAction(action) {
     setIsOpen(false)

@@ -1,4 +1,5 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import EmptyState from '../../components/common/EmptyState'
 import Screen from '../../components/common/Screen'
@@ -26,10 +27,12 @@ function UnavailableForm({ title, message }) {
 function PaymentLoader({ projectId, id, feeId }) {
   const { t } = useTranslation()
   const query = useFees(projectId)
-  const payment = usePayments(projectId).data?.find((each) => each.id === id)
+  const payments = usePayments(projectId).data
+  // Read once, because saving clears the refusal while the form is still closing.
+  const [payment] = useState(() => payments?.find((each) => each.id === id && isPaymentRefused(each)))
 
   // A payment that is merely unsent may be on the server already, with only its response lost.
-  if (id && !(payment && isPaymentRefused(payment))) {
+  if (id && !payment) {
     return <UnavailableForm title={t('payments.finalTitle')} message={t('payments.final')} />
   }
   if (query.data?.length === 0)

@@ -1,10 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import AppText from '../../components/common/AppText'
 import Button from '../../components/common/Button'
 import Columns from '../../components/common/Columns'
-import Footer from '../../components/common/Footer'
 import Notice from '../../components/common/Notice'
 import QueryFallback from '../../components/common/QueryFallback'
 import Screen from '../../components/common/Screen'
@@ -12,22 +10,24 @@ import ScreenHeader from '../../components/common/ScreenHeader'
 import ScrollContent from '../../components/common/ScrollContent'
 import CurrentPlanCard from '../../components/plans/CurrentPlanCard'
 import PlanCard from '../../components/plans/PlanCard'
+import PlanFooter from '../../components/plans/PlanFooter'
 import { usePlanActions } from '../../components/plans/usePlanActions'
 import ConnectionNotice from '../../components/studio/ConnectionNotice'
 import OwnerOnly from '../../components/studio/OwnerOnly'
 import { spacing } from '../../constants/spacing'
 import { usePlanTable, useStorePlan } from '../../queries/billing'
 import { useMe } from '../../queries/session'
+import { useAdapters } from '../../services/contexts'
 import { getPlanRank } from '../../utils/plans'
 
 function PlanComparison({ table, actions, onRefresh }) {
   const { t } = useTranslation()
-  const { plans, currentPlan } = table
-  const { canPurchase, isPending, describeChange, restorePlan } = actions
+  const { plans, currentPlan, subscription, availableStores } = table
+  const { isPending, changePlan, restorePlan } = actions
+  const canPurchase = availableStores.includes(useAdapters().billing.store)
   const storePlan = useStorePlan()
   const currentRank = getPlanRank(plans, currentPlan)
   const [selectedPlan, setSelectedPlan] = useState(plans[currentRank + 1] ?? plans[currentRank])
-  const { note, ...mainAction } = describeChange(selectedPlan)
 
   const summaryColumn = (
     <>
@@ -65,14 +65,13 @@ function PlanComparison({ table, actions, onRefresh }) {
           </View>
         </Columns>
       </ScrollContent>
-      <Footer>
-        {note && (
-          <AppText variant="secondary" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
-            {note}
-          </AppText>
-        )}
-        <Button isLoading={isPending} disabled={!mainAction.onPress} {...mainAction} />
-      </Footer>
+      <PlanFooter
+        table={table}
+        plan={selectedPlan}
+        canPurchase={canPurchase}
+        isPending={isPending}
+        onChangePlan={() => changePlan(selectedPlan, subscription)}
+      />
     </>
   )
 }
@@ -80,7 +79,7 @@ function PlanComparison({ table, actions, onRefresh }) {
 function Plans() {
   const { t } = useTranslation()
   const query = usePlanTable()
-  const actions = usePlanActions(query.data)
+  const actions = usePlanActions()
 
   return (
     <Screen>
