@@ -1,5 +1,4 @@
 import Mic from 'lucide-react-native/icons/mic'
-import Square from 'lucide-react-native/icons/square'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
@@ -10,14 +9,13 @@ import DraftRecording from '../voiceNotes/DraftRecording'
 /** The fields `note` and `recordings` of the visit form, with the button of its `recorder`. */
 export default function NoteField({ form, recorder }) {
   const { t } = useTranslation()
-  const recordButton = recorder.session ? (
-    <IconButton icon={Square} variant="accent" label={t('voiceNotes.stop')} onPress={recorder.stop} />
-  ) : (
+  const recordButton = (
     <IconButton
       icon={Mic}
       variant="raised"
       label={t('voiceNotes.record')}
-      disabled={recorder.isStarting}
+      disabled={recorder.isStarting || Boolean(recorder.session)}
+      style={styles.recordButton}
       onPress={recorder.start}
     />
   )
@@ -40,5 +38,6 @@ export default function NoteField({ form, recorder }) {
 }
 
 const styles = StyleSheet.create({
+  recordButton: { marginRight: 6 },
   field: { gap: spacing.small },
 })

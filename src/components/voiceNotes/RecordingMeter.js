@@ -1,3 +1,4 @@
+import Square from 'lucide-react-native/icons/square'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -5,6 +6,7 @@ import { getTint } from '../../constants/colors'
 import { radius, spacing } from '../../constants/spacing'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
+import IconButton from '../common/IconButton'
 import { formatDuration } from './formatDuration'
 
 const SAMPLE_INTERVAL_MS = 100
@@ -12,7 +14,7 @@ const BAR_COUNT = 48
 const MIN_BAR_HEIGHT = 3
 const MAX_BAR_HEIGHT = 28
 
-/** The elapsed time and the recent input levels of a recording `session`. */
+/** The recent input levels, the elapsed time and the Stop button of a recording `session`. */
 export default function RecordingMeter({ session }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
@@ -47,17 +49,18 @@ export default function RecordingMeter({ session }) {
       <AppText variant="strong" role="timer" maxFontSizeMultiplier={1.4} style={styles.timer}>
         {formatDuration(elapsedSeconds)}
       </AppText>
+      <IconButton icon={Square} label={t('voiceNotes.stop')} onPress={session.stop} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   meter: {
-    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium,
-    paddingHorizontal: 14,
+    padding: spacing.tiny,
+    paddingLeft: 14,
     borderRadius: radius.button,
   },
   bars: {
