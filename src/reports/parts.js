@@ -70,7 +70,7 @@ export function renderPhotos({ t, getImageUri }, photos, { columnCount, size = '
       ? markup`<img src="${uri}" alt="" />`
       : markup`<span>${t('reports.photoMissing')}</span>`
     const caption = t('photos.position', { number: index + 1, count: photos.length })
-    return markup`<figure style="width: ${widthPercent}%">
+    return markup`<figure class="${size}" style="width: ${widthPercent}%">
       <div class="frame">${image}</div>
       ${size === 'large' && markup`<figcaption>${caption}</figcaption>`}
     </figure>`

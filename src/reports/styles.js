@@ -2,7 +2,7 @@ import { lightColors as colors } from '../constants/colors'
 import { markup } from './markup'
 
 /** A4, in points. */
-export const PAGE = { width: 595, height: 842, margins: { top: 44, right: 44, bottom: 56, left: 44 } }
+export const PAGE = { width: 595, height: 842, margins: { top: 38, right: 44, bottom: 50, left: 44 } }
 
 const FONT_FAMILY = markup`-apple-system, Roboto, 'Noto Sans Devanagari', sans-serif`
 
@@ -34,31 +34,33 @@ export const STYLES = markup`<style>
   .letterhead img { height: 34pt; max-width: 130pt; object-fit: contain; }
   .studio { flex: 1; font-size: 13pt; font-weight: 700; line-height: 1.3; }
   .plinth { width: 54pt; border-top: 5pt solid ${colors.accent}; }
-  h1 { margin-top: 26pt; font-size: 30pt; font-weight: 900; line-height: 1.25; }
-  .subtitle { font-size: 14pt; font-weight: 300; color: ${colors.textMuted}; }
-  h2 { margin: 24pt 0 8pt; font-size: 13pt; font-weight: 800; break-after: avoid; }
+  h1 { margin-top: 16pt; font-size: 27pt; font-weight: 900; line-height: 1.25; }
+  .subtitle { font-size: 12.5pt; color: ${colors.textMuted}; }
+  h2 { margin: 18pt 0 4pt; font-size: 13pt; font-weight: 800; break-after: avoid; }
   h3 { font-size: 11pt; font-weight: 700; }
   .closing { margin-top: 18pt; font-size: 8pt; color: ${colors.textMuted}; break-before: avoid; }
 
   .columns { display: flex; border-bottom: 0.5pt solid ${colors.border}; }
-  .columns > div { flex: 1; min-width: 0; padding: 8pt 10pt; border-left: 0.5pt solid ${colors.border}; }
+  .columns > div { flex: 1; min-width: 0; padding: 6pt 10pt; border-left: 0.5pt solid ${colors.border}; }
   .columns > div:first-child { padding-left: 0; border-left: 0; }
-  .title-block { margin-top: 18pt; border-top: 0.5pt solid ${colors.border}; }
+  .title-block { margin-top: 14pt; border-top: 0.5pt solid ${colors.border}; }
   .columns dd { font-weight: 500; }
-  .totals > div { padding-top: 14pt; padding-bottom: 12pt; }
-  .totals dd { font-size: 15pt; font-weight: 800; }
+  .totals { flex-wrap: wrap; }
+  .totals > div { min-width: max-content; padding-top: 9pt; padding-bottom: 7pt; border-left: 0; }
+  .totals dd { font-size: 14pt; font-weight: 800; }
   dt, th, figcaption, small { font-size: 8pt; font-weight: 400; color: ${colors.textMuted}; }
   small { display: block; white-space: pre-wrap; }
-  .details > div { display: flex; gap: 10pt; padding: 3.5pt 0; border-top: 0.5pt solid ${colors.border}; }
+  .details > div { display: flex; gap: 10pt; padding: 2pt 0; border-top: 0.5pt solid ${colors.border}; }
   .details dt { flex: 0 0 31%; padding-top: 1.5pt; }
   .details dd { flex: 1; min-width: 0; }
   .hash { padding-top: 2pt; font: 7.5pt/1.5 Menlo, 'Roboto Mono', monospace; }
 
   table { width: 100%; table-layout: fixed; border-spacing: 0; }
   th { font-weight: 700; text-align: left; vertical-align: bottom; padding: 4pt 10pt 4pt 0; border-bottom: 0.75pt solid ${colors.text}; }
-  td { vertical-align: top; padding: 7pt 10pt 7pt 0; border-bottom: 0.5pt solid ${colors.border}; }
+  td { vertical-align: top; padding: 5pt 10pt 5pt 0; border-bottom: 0.5pt solid ${colors.border}; }
   th:last-child, td:last-child { padding-right: 0; }
   .numeric { text-align: right; }
+  th.numeric, td.numeric { padding-right: 0; }
 
   .prose { max-width: 88%; font-size: 11pt; line-height: 1.6; }
   .prose + .prose, .prose + small { margin-top: 8pt; }
@@ -73,8 +75,10 @@ export const STYLES = markup`<style>
 
   .photo-row { display: flex; gap: 2%; padding-top: 6pt; }
   td > .photo-row:first-child { padding-top: 0; }
-  .frame { position: relative; padding-top: 75%; background: ${colors.background}; }
+  .frame { position: relative; padding-top: 75%; }
   .frame > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain; }
+  .frame > img { object-position: left top; }
+  .large img { object-position: left bottom; }
   .frame > span { display: flex; align-items: center; justify-content: center; padding: 2pt; text-align: center;
     font-size: 7.5pt; line-height: 1.2; color: ${colors.textMuted}; border: 0.5pt dashed; }
   figcaption { padding: 2pt 0; }
@@ -82,8 +86,9 @@ export const STYLES = markup`<style>
   .amount { margin: 28pt 0 22pt; padding: 22pt 24pt; background: ${colors.background}; border-bottom: 5pt solid ${colors.accent}; }
   .amount strong { display: block; font-size: 32pt; font-weight: 900; line-height: 1.3; }
   .amount + .details > div { padding: 8pt 0; font-size: 11pt; }
-  .decision { padding-top: 18pt; }
-  .decision header { display: flex; align-items: baseline; gap: 10pt; padding: 7pt 0; border-top: 0.75pt solid; break-after: avoid; }
+  .decision { padding-top: 14pt; }
+  .decision:first-of-type { padding-top: 0; }
+  .decision header { display: flex; align-items: baseline; gap: 10pt; padding: 5pt 0; border-top: 0.75pt solid; break-after: avoid; }
   .decision h3 { flex: 1; }
   .signatures { display: flex; justify-content: flex-end; gap: 10%; padding-top: 60pt; }
   .signatures small { flex: 0 0 45%; padding-top: 4pt; border-top: 0.75pt solid ${colors.text}; }

@@ -12,7 +12,7 @@ const HEADER_BY_TYPE = {
   drawingRegister: /Drawing number Title|Date Drawing Issued to/,
   extraWork: /Decision Who decided/,
   contractorSheet: /Sample Code Item Location/,
-  snagList: /No\. Snag Before After/,
+  snagList: /No\. Snag · .+ Before After/s,
 }
 
 const listRowIndexes = (text, marker) =>

@@ -42,7 +42,6 @@ export default function Report({ type, project, input, optionsKey, includesUnsen
     <Screen>
       <ScreenHeader title={t(`reports.titles.${type}`)} subtitle={project.name} />
       <ScrollContent>
-        <ReportCard type={type} isCompact={hasOptions} progress={isPending && progress} result={result} />
         <ReportNotices
           project={project}
           includesUnsent={includesUnsent}
@@ -50,6 +49,7 @@ export default function Report({ type, project, input, optionsKey, includesUnsen
           error={error}
           onRetry={startPrinting}
         />
+        <ReportCard type={type} isCompact={hasOptions} progress={isPending && progress} result={result} />
         {children}
       </ScrollContent>
       <Footer>

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useMe } from '../../queries/session'
 import AppText from '../common/AppText'
@@ -13,12 +13,13 @@ import PageIllustration from './PageIllustration'
 export default function ReportCard({ type, isCompact, progress, result }) {
   const { t } = useTranslation()
   const { language } = useMe().studio
+  const { height } = useWindowDimensions()
   const stepText = progress && t(`reports.screen.steps.${progress.step}`)
 
   return (
     <Card style={styles.card}>
       <View style={isCompact ? styles.row : styles.column}>
-        <PageIllustration width={isCompact ? 64 : 168} />
+        <PageIllustration width={isCompact ? 64 : Math.min(168, height / 5)} />
         <View style={isCompact ? styles.rowText : styles.columnText}>
           <AppText isCentered={!isCompact}>{t(`reports.screen.about.${type}`)}</AppText>
           <AppText variant="secondary" color="textMuted" isCentered={!isCompact}>

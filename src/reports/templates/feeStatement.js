@@ -54,7 +54,7 @@ function renderPayments({ t, formatShortDate, formatMoney }, payments, fees) {
       label: t('reports.fees.method'),
       widthPercent: 24,
       renderCell: ({ method, reference }) => [
-        renderText(t(`fees.methods.${method}`)),
+        renderText(t(`payments.methods.${method}`)),
         renderCaption(reference),
       ],
     },

@@ -29,7 +29,7 @@ export function renderReceipt(context, { payment, fees }) {
           value: fees.find(({ id }) => id === payment.feeStageId)?.title,
         },
         { label: t('reports.receipt.paidOn'), value: formatDate(payment.paidOn) },
-        { label: t('reports.fees.method'), value: t(`fees.methods.${payment.method}`) },
+        { label: t('reports.fees.method'), value: t(`payments.methods.${payment.method}`) },
         { label: t('reports.receipt.reference'), value: payment.reference },
       ]),
       !voidedAt && renderSignatures([t('reports.signedFor', { studio: studio.name })]),

@@ -1,4 +1,5 @@
 import { selectAfterPhotos, selectBeforePhotos } from '../../components/snags/snagPhotos'
+import { joinWithDots } from '../../utils/text'
 import {
   getStatusTone,
   renderCaption,
@@ -26,7 +27,7 @@ export function groupByAssignee(snags) {
   )
 }
 
-function renderSnags(context, snags) {
+function renderSnags(context, snags, assigneeName) {
   const { t, getDate, formatShortDate } = context
   const describeDate = (key, time) => time && t(key, { date: formatShortDate(getDate(time)) })
   const createPhotoColumn = (label, selectPhotos) => ({
@@ -46,7 +47,8 @@ function renderSnags(context, snags) {
       renderCell: ({ number }) => renderStrong(number ?? '–'),
     },
     {
-      label: t('reports.snags.snag'),
+      // The header repeats, so that every page names its assignee.
+      label: joinWithDots(t('reports.snags.snag'), assigneeName),
       renderCell: ({ title, status, createdAt, closedAt }) => [
         renderText(title),
         renderStatus(t(`snags.statuses.${status}`), getStatusTone(status)),
@@ -82,7 +84,7 @@ export function renderSnagList(context, { snags, assigneeKey, includesClosed }) 
     body: [
       renderTotals(['open', 'fixed', 'closed'].map(countStatus)),
       groups.length === 0 && renderEmpty(t('reports.snags.empty')),
-      groups.map((group) => renderSection(getName(group), renderSnags(context, group.snags))),
+      groups.map((group) => renderSection(getName(group), renderSnags(context, group.snags, getName(group)))),
     ],
     closingNote: listedSnags.some(({ sync }) => sync) && t('reports.unsentNote'),
   }
