@@ -2,6 +2,8 @@
 // ALL_PROJECTS in place of the id, and one that reads from none has neither.
 export const ALL_PROJECTS = null
 
+// One write announces several changes. Waiting for them avoids a second refetch, which would cancel the first.
+const BURST_WINDOW_MS = 30
 const INVALIDATION_INTERVAL_MS = 300
 const EMPTY_LIST = { pages: [{ results: [], next: null }], pageParams: [null] }
 
@@ -93,7 +95,7 @@ export function createRecordCache(queryClient) {
   /** Refetches what `{ resource, projectId }` affects. A burst of changes shares its refetches. */
   function invalidateChange(change) {
     pendingChanges.push(change)
-    if (!invalidationTimer) flushChanges()
+    invalidationTimer ??= setTimeout(flushChanges, BURST_WINDOW_MS)
   }
 
   const stop = () => clearTimeout(invalidationTimer)
