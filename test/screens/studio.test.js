@@ -21,7 +21,6 @@ async function pressButton(name) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1))
 }
 
-
 function createPlanPhone(tableValues, records) {
   const phone = createPhone({ records })
   phone.api.handle('GET /billing/plans', () => ({
