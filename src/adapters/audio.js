@@ -5,6 +5,7 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio'
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { Platform } from 'react-native'
 
 const { android, ios } = RecordingPresets.HIGH_QUALITY
@@ -18,6 +19,7 @@ const RECORDER_OPTIONS = {
   ...Platform.select({ android, ios }),
 }
 const SILENCE_DB = -50
+const KEEP_AWAKE_TAG = 'voice-note'
 
 export const audio = {
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
@@ -29,12 +31,15 @@ export const audio = {
     // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
     const recorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS)
     await recorder.prepareToRecordAsync()
+    // Auto-lock would send the app to the background, which ends the recording.
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG)
     recorder.record({ forDuration: maxDurationSeconds })
 
     return {
       getLevel: () => Math.max(0, 1 - (recorder.getStatus().metering ?? SILENCE_DB) / SILENCE_DB),
 
       async stop() {
+        deactivateKeepAwake(KEEP_AWAKE_TAG)
         await recorder.stop()
         const { uri } = recorder
         recorder.release()

@@ -3,6 +3,7 @@ import { useContext, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAdapters, useMemberServices } from '../services/contexts'
 import { importPhoto } from '../services/localFiles'
+import { createTaskQueue } from '../utils/async'
 import { useFeedback } from './useFeedback'
 import { useSettingsPrompt } from './useSettingsPrompt'
 
@@ -31,6 +32,7 @@ export function usePhotoPicker({ side, onPhoto, draftTarget }) {
   const { showError } = useFeedback()
   const offerSettings = useSettingsPrompt()
   const [importingCount, setImportingCount] = useState(0)
+  const [runInOrder] = useState(createTaskQueue)
 
   async function runPicker(openPicker) {
     const { name, params } = navigationRef.getCurrentRoute()
@@ -38,7 +40,7 @@ export function usePhotoPicker({ side, onPhoto, draftTarget }) {
     const uris = await openPicker().finally(() => setPendingPick(null))
     setImportingCount((count) => count + uris.length)
     const onSettled = () => setImportingCount((count) => count - 1)
-    await importPhotos(adapters, uris, { side, onPhoto, onError: showError, onSettled })
+    await runInOrder(() => importPhotos(adapters, uris, { side, onPhoto, onError: showError, onSettled }))
   }
 
   async function takePhoto() {
@@ -50,7 +52,9 @@ export function usePhotoPicker({ side, onPhoto, draftTarget }) {
 
   const pickPhotos = (limit) => runPicker(() => adapters.photos.pickPhotos(limit)).catch(showError)
 
-  return { takePhoto, pickPhotos, importingCount }
+  const waitForImports = () => runInOrder(() => {})
+
+  return { takePhoto, pickPhotos, importingCount, waitForImports }
 }
 
 /** At launch, returns the photos of an interrupted pick to their draft, and reopens its form. */

@@ -212,3 +212,16 @@ describe('saved visits', () => {
     expect((await screen.findAllByText(/^Note \d+$/)).length).toBeLessThanOrEqual(40)
   })
 })
+
+it('includes a photo that is still being resized when Save is pressed', async () => {
+  const phone = await openForm()
+  let finishResize
+  phone.adapters.photos.resizePhoto.mockReturnValue(new Promise((resolve) => (finishResize = resolve)))
+  await press('Camera')
+  await waitFor(() => expect(phone.adapters.photos.resizePhoto).toHaveBeenCalled())
+
+  await press('Save visit')
+  finishResize('file:///cache/resized.jpg')
+
+  expect(await waitForBody(phone, 'POST /media')).toMatchObject({ file: 'file:///cache/resized.jpg' })
+})

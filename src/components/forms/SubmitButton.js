@@ -30,7 +30,7 @@ export default function SubmitButton({ form, onSubmit, ...buttonProps }) {
     if (isRunningRef.current) return
     isRunningRef.current = true
     await form
-      .handleSubmit((values) => onSubmit(values))()
+      .handleSubmit(() => onSubmit(form.getValues()))()
       .catch(reportError)
     isRunningRef.current = false
   }

@@ -35,14 +35,14 @@ export default function PhotoField({ form, side }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { files } = useAdapters()
-  const { takePhoto, pickPhotos, importingCount } = usePhotoPicker({
+  const { takePhoto, pickPhotos, importingCount, waitForImports } = usePhotoPicker({
     side,
     draftTarget: form.draftTarget,
     onPhoto: (photo) => form.addAttachment('photos', photo),
   })
-  const rules = { validate: () => importingCount === 0 || t('photos.stillPreparing') }
-  const { field, fieldState } = useController({ control: form.control, name: 'photos', rules })
-  const photos = field.value
+  // Submitting awaits validation, so a Save straight after the camera includes the photo.
+  const rules = { validate: waitForImports }
+  const photos = useController({ control: form.control, name: 'photos', rules }).field.value
   const usedCount = photos.filter(({ uploadedBy }) => uploadedBy !== 'client').length + importingCount
   const remainingCount = MAX_PHOTOS_PER_RECORD - usedCount
 
@@ -56,10 +56,7 @@ export default function PhotoField({ form, side }) {
   }
 
   return (
-    <Field
-      label={t('photos.fieldLabel', { count: usedCount, limit: MAX_PHOTOS_PER_RECORD })}
-      error={importingCount > 0 && fieldState.error?.message}
-    >
+    <Field label={t('photos.fieldLabel', { count: usedCount, limit: MAX_PHOTOS_PER_RECORD })}>
       <TileGrid columnCount={useIsTablet() ? 5 : 3} aspectRatio={1.08}>
         {remainingCount > 0 && (
           <SourceTile icon={Camera} label={t('photos.camera')} color="accentText" onPress={takePhoto} />
