@@ -33,10 +33,12 @@ module.exports = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would copy the session's account, the cache and the outbox off the phone.
     allowBackup: false,
-    permissions: ['CAMERA', 'POST_NOTIFICATIONS'],
+    // expo-screen-capture registers a callback at start that needs DETECT_SCREEN_CAPTURE.
+    permissions: ['CAMERA', 'DETECT_SCREEN_CAPTURE', 'POST_NOTIFICATIONS'],
     // Libraries declare these. The system's photo and file pickers need no storage permission.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',

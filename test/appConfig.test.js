@@ -40,6 +40,7 @@ describe('without build variables', () => {
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
       'CAMERA',
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
@@ -54,6 +55,7 @@ describe('without build variables', () => {
   it('blocks the permissions that only libraries declare', () => {
     expect(listPermissions(true)).toEqual([
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
       'RECEIVE_BOOT_COMPLETED',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_CONTACTS',

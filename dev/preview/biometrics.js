@@ -1,4 +1,5 @@
 export const biometrics = {
   hasScreenLock: async () => true,
+  setWindowSecure: async () => {},
   authenticate: async (promptMessage) => window.confirm(promptMessage),
 }

@@ -1,4 +1,6 @@
 import * as LocalAuthentication from 'expo-local-authentication'
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture'
+import { Platform } from 'react-native'
 
 export const biometrics = {
   hasScreenLock: async () =>
@@ -8,5 +10,10 @@ export const biometrics = {
   async authenticate(promptMessage, cancelLabel) {
     const options = { promptMessage, cancelLabel, disableDeviceFallback: false, requireConfirmation: false }
     return (await LocalAuthentication.authenticateAsync(options)).success
+  },
+
+  /** Android takes the app switcher's preview before a cover can be drawn. This also blocks screenshots. */
+  async setWindowSecure(isSecure) {
+    if (Platform.OS === 'android') await (isSecure ? preventScreenCaptureAsync() : allowScreenCaptureAsync())
   },
 }

@@ -1,6 +1,7 @@
-import { createContext } from 'react'
+import { createContext, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { usePreference } from '../../queries/session'
+import { useAdapters } from '../../services/contexts'
 import PlinthMark from '../common/PlinthMark'
 import Screen from '../common/Screen'
 import LockScreen from './LockScreen'
@@ -10,10 +11,15 @@ export const IsLockedContext = createContext(false)
 
 /** Covers `children`, sheets included, while locked or in the app switcher. They stay mounted throughout. */
 export default function AppLock({ isSignedIn, children }) {
+  const { biometrics } = useAdapters()
   const [isAppLockOn] = usePreference('isAppLockOn')
   const isEnabled = isAppLockOn && isSignedIn
   const { isLocked, isActive, unlock } = useLockState(isEnabled)
   const isCovered = isLocked || (isEnabled && !isActive)
+
+  useEffect(() => {
+    biometrics.setWindowSecure(isEnabled)
+  }, [biometrics, isEnabled])
 
   return (
     <IsLockedContext value={isLocked}>
