@@ -1809,7 +1809,7 @@ paths:
   /health:
     get:
       operationId: health_retrieve
-      description: Base of the routes that need no session.
+      description: 'Query the database. 503: `database_unavailable`.'
       tags:
       - health
       responses:

@@ -8,9 +8,13 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 http_application = get_asgi_application()
 
-# The consumer imports models, which needs the app registry that the call above has loaded.
+# These modules need the settings and the app registry that the call above has loaded.
+from plinth.core.body_limits import BodyLimitMiddleware  # noqa: E402
 from plinth.notifications.consumers import LiveConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter([path("live", LiveConsumer.as_asgi())])}
+    {
+        "http": BodyLimitMiddleware(http_application),
+        "websocket": URLRouter([path("live", LiveConsumer.as_asgi())]),
+    }
 )

@@ -28,5 +28,6 @@ urlpatterns = [
     path("", include("plinth.visits.urls")),
 ]
 
+handler400 = "plinth.core.errors.respond_bad_request"
 handler404 = "plinth.core.errors.respond_not_found"
 handler500 = "plinth.core.errors.respond_server_error"

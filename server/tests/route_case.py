@@ -1,5 +1,7 @@
 from dataclasses import dataclass, field
 from enum import Enum, auto
+from importlib import import_module
+from pathlib import Path
 
 
 class Access(Enum):
@@ -36,3 +38,9 @@ def build_collection_cases(collection, record, create_body, actions=(), access=A
         RouteCase(f"POST /{collection}", access, body=create_body),
         *(RouteCase(route, access, record.id) for route in detail_routes + action_routes),
     ]
+
+
+def build_all_cases(project):
+    paths = sorted(Path(__file__).parent.glob("*/route_cases.py"))
+    modules = [import_module(f"tests.{path.parent.name}.route_cases") for path in paths]
+    return [case for module in modules for case in module.build_cases(project)]

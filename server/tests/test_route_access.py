@@ -1,8 +1,6 @@
 """Walks every route with each kind of caller. Each app lists its own in `tests/<app>/route_cases.py`."""
 
 import re
-from importlib import import_module
-from pathlib import Path
 
 import pytest
 from django.urls import URLResolver, get_resolver
@@ -12,14 +10,12 @@ from rest_framework.views import APIView
 from plinth.studios.models import Member
 from tests.api_client import create_client
 from tests.factories import MemberFactory
-from tests.route_case import Access
+from tests.route_case import Access, build_all_cases
 
 
 @pytest.fixture
 def cases(project):
-    paths = sorted(Path(__file__).parent.glob("*/route_cases.py"))
-    modules = [import_module(f"tests.{path.parent.name}.route_cases") for path in paths]
-    return [case for module in modules for case in module.build_cases(project)]
+    return build_all_cases(project)
 
 
 def send_request(client, case):

@@ -48,8 +48,10 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "plinth.core.middleware.serve_health_check",
+    "plinth.core.middleware.release_connection_before_streaming",
     "django.middleware.security.SecurityMiddleware",
-    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "plinth.core.middleware.StaticFileMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -75,11 +77,26 @@ TEMPLATES = [
     }
 ]
 
+_database = env.db_url_config(get_required_setting("DATABASE_URL", "postgres://user:password@host/plinth"))
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
-        **env.db_url_config(get_required_setting("DATABASE_URL", "postgres://user:password@host/plinth")),
+        **_database,
         "CONN_HEALTH_CHECKS": True,
-        "OPTIONS": {"pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)}},
+        "OPTIONS": {
+            "connect_timeout": 3,
+            # Milliseconds without an acknowledgement after which an unreachable host counts as down.
+            "tcp_user_timeout": 5000,
+            "pool": {
+                "min_size": 1,
+                "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+                # Seconds that a request waits for a connection before it gets a 503.
+                "timeout": 5,
+                # Bounds the pool's exponential backoff, which would outlast an outage by minutes.
+                "reconnect_timeout": 3,
+            },
+            # The URL's query parameters, such as `sslmode`.
+            **_database.get("OPTIONS", {}),
+        },
     }
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"

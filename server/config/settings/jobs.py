@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from celery.schedules import crontab
+
 from config.environment import get_required_setting
 
 REDIS_URL = get_required_setting("REDIS_URL", "redis://host:6379/0")
@@ -13,12 +15,26 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # The `Job` row makes a job durable, so publishing fails at once instead of delaying a request.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1, "socket_timeout": 5}
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
-    "purge_expired_credentials": {"task": "plinth.accounts.tasks.purge_expired_credentials", "schedule": 900},
-    "enqueue_due_rechecks": {"task": "plinth.billing.tasks.enqueue_due_rechecks", "schedule": 15 * 60},
-    "purge_expired_exports": {"task": "plinth.exports.tasks.purge_expired_exports", "schedule": 3600},
-    "requeue_due_jobs": {"task": "plinth.core.jobs.requeue_due_jobs", "schedule": 10},
+
+# An interval starts again when the scheduler loses its state file; a crontab does not.
+_HOURLY = crontab(minute=0)
+_SCHEDULE_BY_TASK = {
+    "plinth.core.jobs.requeue_due_jobs": 10,
+    "plinth.accounts.tasks.purge_expired_credentials": crontab(minute="*/15"),
+    "plinth.billing.tasks.enqueue_due_rechecks": crontab(minute="*/15"),
+    "plinth.core.tasks.purge_expired_admin_sessions": _HOURLY,
+    "plinth.core.tasks.purge_expired_cache_rows": _HOURLY,
+    "plinth.exports.tasks.purge_expired_exports": _HOURLY,
+    "plinth.media.purging.purge_unattached_drawing_files": _HOURLY,
+    "plinth.studios.tasks.purge_expired_invites": _HOURLY,
+    "plinth.transcription.tasks.purge_unattached_voice_notes": _HOURLY,
+    "plinth.media.purging.purge_orphaned_files": crontab(minute=30, hour=21, day_of_week="saturday"),
 }
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": schedule} for task, schedule in _SCHEDULE_BY_TASK.items()
+}
+# Keeps the format of the `LOGGING` setting.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {

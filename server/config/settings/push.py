@@ -13,8 +13,8 @@ APNS_URL = (
 )
 if APNS_PRIVATE_KEY:
     APNS_KEY_ID = get_required_setting("APNS_KEY_ID", "the id of the key in APNS_PRIVATE_KEY")
-    APNS_TEAM_ID = get_required_setting("APNS_TEAM_ID", "the id of the Apple developer team")
-    APNS_TOPIC = get_required_setting("APNS_TOPIC", "the iOS app's bundle identifier")
+    APNS_TEAM_ID = get_required_setting("APPLE_TEAM_ID", "the Apple developer team's id")
+    APNS_TOPIC = get_required_setting("IOS_BUNDLE_ID", "the iOS app's bundle id")
     PUSH_SENDERS["ios"] = "plinth.push.apns.send_alert"
 
 FCM_SERVICE_ACCOUNT = env.str("FCM_SERVICE_ACCOUNT", default="")

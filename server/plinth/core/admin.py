@@ -3,7 +3,10 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.utils import timezone
 
+from plinth.core.admin_login import RateLimitedLoginForm
 from plinth.core.models import Job
+
+admin.site.login_form = RateLimitedLoginForm
 
 
 @admin.register(Job)

@@ -1,10 +1,15 @@
 """The API's one error shape: `{code, message, fieldErrors}`. Clients map each code to translated text."""
 
+import logging
 from typing import Any
 
+from django.core.exceptions import RequestDataTooBig
+from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions
 from rest_framework.response import Response
+
+logger = logging.getLogger(__name__)
 
 
 class ApiError(exceptions.APIException):
@@ -30,6 +35,12 @@ class ConflictError(ApiError):
 
 class PayloadTooLargeError(ApiError):
     status_code = 413
+
+
+class UnavailableError(ApiError):
+    """The same request can succeed later."""
+
+    status_code = 503
 
 
 class InvalidFieldError(exceptions.ValidationError):
@@ -71,6 +82,11 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
 
     if isinstance(error, Http404):
         error = exceptions.NotFound()
+    elif isinstance(error, RequestDataTooBig):
+        error = PayloadTooLargeError("body_too_large", str(error))
+    elif isinstance(error, OperationalError | InterfaceError):
+        logger.error("The database is unavailable: %r", error)
+        error = UnavailableError("database_unavailable", "The database is unavailable.")
     response = exception_handler(error, context)
     if response is None:
         return None
@@ -80,6 +96,11 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
         detail = response.data["detail"]
         response.data = build_error_body(detail.code, str(detail))
     return response
+
+
+def respond_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    message = "The request has an unknown host, or too many fields or files."
+    return JsonResponse(build_error_body("parse_error", message), status=400)
 
 
 def respond_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
 
-from celery import shared_task
+from celery import current_app, shared_task
 from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
@@ -87,7 +87,8 @@ def claim_job(job_id: str) -> Job | None:
     job = due_jobs.first()
     if job is None:
         return None
-    if not due_jobs.update(run_at=now + type_by_name[job.name].timeout, attempt_count=F("attempt_count") + 1):
+    deadline = now + type_by_name[job.name].timeout
+    if not due_jobs.update(run_at=deadline, attempt_count=F("attempt_count") + 1, is_requeued=False):
         return None
     job.attempt_count += 1
     return job
@@ -126,11 +127,25 @@ def run_job(job_id: str) -> None:
         job.delete()
 
 
+def count_waiting_messages(queue: str) -> int:
+    with current_app.connection_for_write() as connection:
+        return connection.default_channel.queue_declare(queue).message_count
+
+
+def requeue_jobs_of_queue(queue: str) -> None:
+    """Publish each due job once. Publish it again only if `queue` is empty, which shows a lost message."""
+    # During a deployment, a newer web process can store a job type that this worker does not have.
+    names = [job_type.name for job_type in type_by_name.values() if job_type.queue == queue]
+    due_jobs = Job.objects.filter(status=Job.Status.PENDING, run_at__lte=timezone.now(), name__in=names)
+    if count_waiting_messages(queue):
+        due_jobs = due_jobs.filter(is_requeued=False)
+    batch = list(due_jobs.order_by("run_at")[:REQUEUE_BATCH_SIZE])
+    due_jobs.filter(id__in=[job.id for job in batch]).update(is_requeued=True)
+    for job in batch:
+        publish_job(job)
+
+
 @shared_task
 def requeue_due_jobs() -> None:
-    # During a deployment, a newer web process can store a job type that this worker does not have.
-    due_jobs = Job.objects.filter(
-        status=Job.Status.PENDING, run_at__lte=timezone.now(), name__in=type_by_name
-    )
-    for job in due_jobs.order_by("run_at")[:REQUEUE_BATCH_SIZE]:
-        publish_job(job)
+    for queue in sorted({job_type.queue for job_type in type_by_name.values()}):
+        requeue_jobs_of_queue(queue)

@@ -36,6 +36,8 @@ class Job(Record):
     status = models.CharField(max_length=10, choices=Status, default=Status.PENDING)
     attempt_count = models.PositiveIntegerField(default=0)
     run_at = models.DateTimeField(default=timezone.now)
+    # Whether the scheduler has published the job since its last attempt began.
+    is_requeued = models.BooleanField(db_default=False, default=False)
     last_error = models.TextField(blank=True)
 
     class Meta:

@@ -15,7 +15,10 @@ class LimitedJsonParser(JSONParser):
         body = stream.read(MAX_JSON_BYTES + 1)
         if len(body) > MAX_JSON_BYTES:
             raise PayloadTooLargeError("body_too_large", f"The JSON body exceeds {MAX_JSON_BYTES} bytes.")
-        data = super().parse(BytesIO(body), media_type, parser_context)
+        try:
+            data = super().parse(BytesIO(body), media_type, parser_context)
+        except RecursionError as error:
+            raise InvalidRequestError("parse_error", "The JSON body is nested too deeply.") from error
         if not isinstance(data, dict):
             raise InvalidRequestError("parse_error", "The JSON body must be an object.")
         return data

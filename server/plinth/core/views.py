@@ -16,5 +16,7 @@ class PublicView(APIView):
 class HealthView(PublicView):
     @extend_schema(responses=inline_serializer("Health", {"status": serializers.CharField()}))
     def get(self, request: Request) -> Response:
-        connection.ensure_connection()
+        """Query the database. 503: `database_unavailable`."""
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})

@@ -11,7 +11,7 @@ from plinth.drawings.models import Revision
 from plinth.drawings.sandbox import FILE_TIMEOUT_SECONDS, DrawingFileError, render_file
 from plinth.drawings.supersession import update_current_revision
 from plinth.media.models import Media
-from plinth.media.tasks import finish_processing
+from plinth.media.tasks import finish_processing, select_unprocessed_media
 
 STORAGE_TIMEOUT = timedelta(minutes=3)
 
@@ -26,21 +26,27 @@ def store_variants(media: Media) -> list[dict[str, int]]:
     return page_sizes
 
 
+def update_drawing_of(media: Media) -> None:
+    for revision in Revision.objects.filter(media=media):
+        update_current_revision(revision.drawing, revision.created_by_name)
+
+
 @transaction.atomic
 def save_pages(media: Media, page_sizes: list[dict[str, int]]) -> None:
     finish_processing(media, status=Media.Status.READY, **page_sizes[0])
     Revision.objects.filter(media=media).update(pages=page_sizes)
+    if media.status == Media.Status.FAILED:
+        update_drawing_of(media)
 
 
 @transaction.atomic
 def save_failure(media_id: str, failure_code: str = "processing_failed") -> None:
-    media = Media.objects.filter(id=media_id, status=Media.Status.PROCESSING).first()
+    media = select_unprocessed_media(media_id).first()
     if media is None:
         return
     # This takes the project's lock, so the revision is read after it.
     finish_processing(media, status=Media.Status.FAILED, failure_code=failure_code)
-    for revision in Revision.objects.filter(media=media):
-        update_current_revision(revision.drawing, revision.created_by_name)
+    update_drawing_of(media)
 
 
 @define_job(
@@ -50,7 +56,7 @@ def save_failure(media_id: str, failure_code: str = "processing_failed") -> None
     on_failure=save_failure,
 )
 def render_revision(media_id: str) -> None:
-    media = Media.objects.filter(id=media_id, status=Media.Status.PROCESSING).first()
+    media = select_unprocessed_media(media_id).first()
     if media is None:
         return
     try:

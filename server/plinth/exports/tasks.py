@@ -12,13 +12,12 @@ from plinth.exports.archive import write_archive
 from plinth.exports.selectors import RETENTION_PERIOD, select_exports
 from plinth.media.models import Media
 from plinth.media.services import delete_media
-from plinth.media.tasks import finish_processing, mark_processing_failed
+from plinth.media.tasks import finish_processing, mark_processing_failed, select_unprocessed_media
 
 
 @define_job("exports.build", timeout=timedelta(minutes=30), max_attempts=3, on_failure=mark_processing_failed)
 def build_export(media_id: str) -> None:
-    exports = select_exports().filter(id=media_id, status=Media.Status.PROCESSING)
-    export = exports.select_related("project__studio").first()
+    export = select_unprocessed_media(media_id).select_related("project__studio").first()
     if export is None or export.project is None:
         return
     with TemporaryFile() as file:

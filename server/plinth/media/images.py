@@ -1,7 +1,7 @@
 """Checking an uploaded photo, and encoding the copies that are served in its place."""
 
 from contextlib import suppress
-from io import SEEK_END, BytesIO
+from io import BytesIO
 from typing import IO
 
 import pillow_heif
@@ -10,6 +10,7 @@ from PIL.JpegImagePlugin import JpegImageFile
 
 from plinth.core.errors import InvalidRequestError, PayloadTooLargeError
 from plinth.core.limits import MAX_PHOTO_PIXELS
+from plinth.media.heif import is_heif_truncated
 
 pillow_heif.register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PHOTO_PIXELS
@@ -46,32 +47,15 @@ def inspect_image(file: IO[bytes]) -> str:
     return image.get_format_mimetype() or ""
 
 
-def verify_heif_length(file: IO[bytes]) -> None:
-    """Raise `EOFError` if the file ends before its `mdat` box does. libheif would leave lost tiles blank."""
-    file_size = file.seek(0, SEEK_END)
-    box_end = 0
-    while box_end < file_size:
-        file.seek(box_end)
-        header = file.read(16)
-        box_size = int.from_bytes(header[:4])
-        if box_size == 1:  # The size follows the box's type, in 64 bits.
-            box_size = int.from_bytes(header[8:])
-        box_end += box_size
-        if box_size == 0 or header[4:8] == b"mdat":
-            break
-    if box_end > file_size:
-        raise EOFError(f"A box ends at byte {box_end} of a file of {file_size} bytes.")
-
-
 def require_intact_image(file: IO[bytes]) -> None:
     """Refuse a truncated image while its sender still has the file, without decoding it at full size."""
     image = Image.open(file, formats=IMAGE_FORMATS)
+    if image.format == "HEIF" and is_heif_truncated(file):
+        raise DamagedPhotoError
     try:
         if isinstance(image, JpegImageFile):
             image.draft(None, (1, 1))
             image.load()
-        elif image.format == "HEIF":
-            verify_heif_length(file)
         else:
             image.verify()
     except DECODING_ERRORS as error:

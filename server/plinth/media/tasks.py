@@ -3,6 +3,7 @@ from io import BytesIO
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
+from django.db.models import Q, QuerySet
 
 from plinth.core.jobs import define_job
 from plinth.core.live import publish_change
@@ -33,17 +34,28 @@ def notify_media_change(media: Media) -> None:
         publish_change(media.studio_id, resource)
 
 
+def list_directory(directory: str) -> tuple[list[str], list[str]]:
+    """Return the names of the subdirectories and of the files."""
+    # A file system cannot list a directory that does not exist; S3 has no directories.
+    try:
+        return default_storage.listdir(directory)
+    except FileNotFoundError:
+        return [], []
+
+
 @define_job("media.delete_directories")
 def delete_directories(directories: list[str]) -> None:
     for directory in directories:
-        # A file system cannot list a directory that an earlier attempt has removed; S3 has no directories.
-        try:
-            _, file_names = default_storage.listdir(directory)
-        except FileNotFoundError:
-            continue
+        _, file_names = list_directory(directory)
         for file_name in file_names:
             default_storage.delete(f"{directory}/{file_name}")
         default_storage.delete(directory)
+
+
+def select_unprocessed_media(media_id: str) -> QuerySet[Media]:
+    """Match the media if it waits for its job, or if its job has failed and is retried in the admin."""
+    is_unprocessed = Q(status=Media.Status.PROCESSING) | Q(failure_code="processing_failed")
+    return Media.objects.filter(is_unprocessed, id=media_id)
 
 
 @transaction.atomic
@@ -54,7 +66,7 @@ def finish_processing(media: Media, **values: object) -> None:
         return
     # The project's row is locked before the media's, in the same order as in a request.
     notify_media_change(media)
-    Media.objects.filter(id=media.id).update(**values)
+    Media.objects.filter(id=media.id).update(**{"failure_code": "", **values})
 
 
 def mark_processing_failed(media_id: str) -> None:
@@ -64,7 +76,7 @@ def mark_processing_failed(media_id: str) -> None:
 
 @define_job("media.process_photo", on_failure=mark_processing_failed)
 def process_photo(media_id: str) -> None:
-    media = Media.objects.filter(id=media_id, status=Media.Status.PROCESSING).first()
+    media = select_unprocessed_media(media_id).first()
     if media is None:
         return
     with default_storage.open(media.get_path("original")) as file:

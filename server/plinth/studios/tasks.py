@@ -1,11 +1,20 @@
+from datetime import timedelta
+
 from babel.dates import format_datetime
+from celery import shared_task
 from django.core.mail import send_mail
+from django.db import transaction
 from django.template.loader import render_to_string
+from django.utils import timezone
 
 from plinth.core.jobs import define_job
 from plinth.core.live import publish_change
 from plinth.studios.invite_codes import generate_invite_code, hash_invite_code
-from plinth.studios.models import Invite
+from plinth.studios.models import Invite, Member
+from plinth.studios.services import lock_studio
+
+# Until then, the team screen shows the invite as expired and offers to send it again.
+EXPIRED_INVITE_RETENTION = timedelta(days=30)
 
 
 def find_invite(member_id: str) -> Invite | None:
@@ -49,3 +58,13 @@ def send_invite_mail(member_id: str) -> None:
     subject, body = render_invite_mail(invite, code)
     send_mail(subject, body, from_email=None, recipient_list=[invite.member.email])
     set_mail_status(invite, Invite.MailStatus.SENT)
+
+
+@shared_task
+def purge_expired_invites() -> None:
+    invited_members = Member.objects.filter(invite__expires_at__lt=timezone.now() - EXPIRED_INVITE_RETENTION)
+    for studio_id in set(invited_members.values_list("studio_id", flat=True)):
+        with transaction.atomic():
+            lock_studio(studio_id)
+            invited_members.filter(studio_id=studio_id).delete()
+            publish_change(studio_id, "members")

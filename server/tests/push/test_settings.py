@@ -5,8 +5,8 @@ import pytest
 APNS_ENVIRONMENT = {
     "APNS_PRIVATE_KEY": "key",
     "APNS_KEY_ID": "KEY1234567",
-    "APNS_TEAM_ID": "TEAM123456",
-    "APNS_TOPIC": "com.example.plinth",
+    "APPLE_TEAM_ID": "TEAM123456",
+    "IOS_BUNDLE_ID": "com.example.plinth",
 }
 
 
@@ -37,5 +37,5 @@ def test_production_has_a_sender_only_for_a_configured_provider(
 
 
 def test_incomplete_apns_settings_name_the_missing_variable(load_production_settings):
-    with pytest.raises(SystemExit, match="APNS_TOPIC"):
-        load_production_settings({**APNS_ENVIRONMENT, "APNS_TOPIC": ""})
+    with pytest.raises(SystemExit, match="IOS_BUNDLE_ID"):
+        load_production_settings({**APNS_ENVIRONMENT, "IOS_BUNDLE_ID": ""})

@@ -49,6 +49,10 @@ export async function sendOperation(context, operation) {
   } catch (error) {
     const isDeletion = operation.type === 'delete' || operation.type === 'removePhoto'
     if (isDeletion && error.status === 404) return { id: expectedId, isDeleted: true }
+    // The server purges a file whose record has not arrived within a week.
+    if (operation.isUploaded && error.fieldErrors?.mediaId?.includes('not_found')) {
+      return sendOperation(context, { ...operation, isUploaded: false })
+    }
     throw error
   }
 }
