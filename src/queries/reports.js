@@ -2,8 +2,11 @@ import { useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState } from 'react'
 import { createReportContext } from '../reports'
 import { printReport } from '../reports/printReport'
+import { getListKey } from '../services/cache/recordCache'
 import { useAppServices, useMemberServices } from '../services/contexts'
+import { useIsUnsent } from './records'
 import { useMe } from './session'
+import { snagResource, useSnags } from './snags'
 
 /** Returns the mutation that prints the document `type` from an input, with its `progress`. Unmounting aborts it. */
 export function usePrintReport(type, project) {
@@ -23,5 +26,20 @@ export function usePrintReport(type, project) {
       return printReport({ adapters, api, outbox }, { type, context, input, signal, onProgress: setProgress })
     },
   })
-  return { ...mutation, progress }
+
+  function cancel() {
+    controllerRef.current?.abort()
+    mutation.reset()
+  }
+
+  return { ...mutation, progress, cancel }
+}
+
+/** `useSnags`, except that unsent snags alone are no data: they would print as if they were the whole list. */
+export function useCompleteSnags(projectId) {
+  const { queryClient } = useMemberServices()
+  const query = useSnags(projectId)
+  const isProjectUnsent = useIsUnsent(projectId)
+  const hasServerList = Boolean(queryClient.getQueryData(getListKey(snagResource.name, projectId)))
+  return { ...query, data: hasServerList || isProjectUnsent ? query.data : undefined }
 }

@@ -7,6 +7,7 @@ const ENCODING_BY_SIZE = {
   large: { longEdge: 900, maxUriLength: 160_000, urlField: 'mediumUrl' },
   small: { longEdge: 400, maxUriLength: 48_000, urlField: 'thumbnailUrl' },
 }
+const RETAINED_DIRECTORY_KEY = 'report-images/retained'
 const FALLBACK_URL_FIELDS = ['url', 'mediumUrl', 'thumbnailUrl']
 
 /** Returns a function that resolves with a file URI of `photo`, or null if it is unavailable. */
@@ -14,9 +15,10 @@ function createPhotoLocator({ api, adapters: { files, printing } }, directoryKey
   let hasTimedOut = false
 
   async function downloadPhoto(photo, url) {
+    const localName = getDownloadName(photo.isRetained ? RETAINED_DIRECTORY_KEY : directoryKey, `${photo.id}.jpg`)
+    if (await files.hasFile(localName)) return files.getUri(localName)
     // After one timeout, waiting for each remaining photo would take minutes.
     if (hasTimedOut) return null
-    const localName = getDownloadName(directoryKey, `${photo.id}.jpg`)
     try {
       await api.download(url, { localName })
       return files.getUri(localName)
@@ -51,7 +53,8 @@ async function encodeWithinLimit(printing, fileUri, { longEdge, maxUriLength }) 
 
 /**
  * Returns a map from photo id to JPEG data URI for `requests` of `{ photo, size }`, because iOS prints
- * only inlined images. The map omits a photo that cannot be fetched or decoded.
+ * only inlined images. The map omits a photo that cannot be fetched or decoded. A download is
+ * deleted afterwards, unless its photo `isRetained` for documents that are printed offline.
  */
 export async function loadImages(services, requests, { signal, onProgress }) {
   const { device, files, printing } = services.adapters

@@ -4,10 +4,8 @@ import { loadImages } from './images'
 import { loadReportData } from './loadData'
 import { PAGE } from './styles'
 
-const LOGO_ID = 'logo'
-
 const listLogoRequests = ({ hasBranding, studio: { logoUrl } }) =>
-  hasBranding && logoUrl ? [{ photo: { id: LOGO_ID, thumbnailUrl: logoUrl }, size: 'small' }] : []
+  hasBranding && logoUrl ? [{ photo: { id: logoUrl, thumbnailUrl: logoUrl, isRetained: true }, size: 'small' }] : []
 
 /**
  * Prints the document `type` into the downloads area, and resolves with
@@ -30,7 +28,7 @@ export async function printReport(services, { type, context, input, signal, onPr
   onProgress({ step: 'pages', fraction: 0.9 })
   const { html, fileName } = renderReport(type, context, data, {
     imageUriById,
-    logoUri: imageUriById.get(LOGO_ID),
+    logoUri: imageUriById.get(context.studio.logoUrl),
     supportsPageRule: printing.supportsPageRule,
   })
   // The phone keeps only the latest document of each type.

@@ -28,7 +28,7 @@ export const STYLES = markup`<style>
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body { font: 9.5pt/1.5 ${FONT_FAMILY}; color: ${colors.text}; overflow-wrap: anywhere; }
   p, dd { white-space: pre-wrap; }
-  tr, figure, .unbroken, .photo-row, .notice, .signatures, .details > div { break-inside: avoid; }
+  tr, figure, .unbroken, .photo-row, .notice, .signatures, .closing, .details > div { break-inside: avoid; }
 
   .letterhead { display: flex; align-items: center; gap: 10pt; padding-bottom: 12pt; border-bottom: 0.75pt solid; }
   .letterhead img { height: 34pt; max-width: 130pt; object-fit: contain; }

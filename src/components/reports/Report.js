@@ -33,7 +33,7 @@ export default function Report({ type, project, input, optionsKey, includesUnsen
       onSuccess: (printed) => printed?.missingPhotoCount === 0 && shareResult(printed),
     })
 
-  const restart = useEffectEvent(() => (hasOptions ? printing.reset() : startPrinting()))
+  const restart = useEffectEvent(() => (hasOptions ? printing.cancel() : startPrinting()))
   useEffect(() => {
     restart()
   }, [optionsKey])

@@ -7,8 +7,8 @@ import RecordLoader from '../../components/records/RecordLoader'
 import ProjectReport from '../../components/reports/ProjectReport'
 import Report from '../../components/reports/Report'
 import SnagListReport from '../../components/reports/SnagListReport'
+import { useCompleteSnags } from '../../queries/reports'
 import { useIsOwner } from '../../queries/session'
-import { useSnags } from '../../queries/snags'
 import { useVisit } from '../../queries/visits'
 import { REPORT_TYPES } from '../../reports'
 
@@ -24,7 +24,7 @@ function VisitLoader({ title, projectId, id }) {
 
 function SnagListLoader({ title, projectId }) {
   return (
-    <RecordLoader title={title} projectId={projectId} query={useSnags(projectId)}>
+    <RecordLoader title={title} projectId={projectId} query={useCompleteSnags(projectId)}>
       {(snags, project) => <SnagListReport project={project} snags={snags} />}
     </RecordLoader>
   )
