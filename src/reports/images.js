@@ -15,7 +15,10 @@ function createPhotoLocator({ api, adapters: { files, printing } }, directoryKey
   let hasTimedOut = false
 
   async function downloadPhoto(photo, url) {
-    const localName = getDownloadName(photo.isRetained ? RETAINED_DIRECTORY_KEY : directoryKey, `${photo.id}.jpg`)
+    const localName = getDownloadName(
+      photo.isRetained ? RETAINED_DIRECTORY_KEY : directoryKey,
+      `${photo.id}.jpg`,
+    )
     if (await files.hasFile(localName)) return files.getUri(localName)
     // After one timeout, waiting for each remaining photo would take minutes.
     if (hasTimedOut) return null

@@ -5,7 +5,9 @@ import { loadReportData } from './loadData'
 import { PAGE } from './styles'
 
 const listLogoRequests = ({ hasBranding, studio: { logoUrl } }) =>
-  hasBranding && logoUrl ? [{ photo: { id: logoUrl, thumbnailUrl: logoUrl, isRetained: true }, size: 'small' }] : []
+  hasBranding && logoUrl
+    ? [{ photo: { id: logoUrl, thumbnailUrl: logoUrl, isRetained: true }, size: 'small' }]
+    : []
 
 /**
  * Prints the document `type` into the downloads area, and resolves with

@@ -2,7 +2,7 @@ const { randomUUID } = require('node:crypto')
 const { translations } = require('../../src/locales')
 const { REPORT_TYPES } = require('../../src/reports')
 const { createOwner, createProject } = require('./support/accounts')
-const { test, expect } = require('./support/fixtures')
+const { test, expect, readArtwork } = require('./support/fixtures')
 const { captureSharedDocument, printPdf, readPages } = require('./support/pdf')
 const { TYPED_NAME, renderSample } = require('./support/reportSamples')
 
@@ -91,4 +91,24 @@ test('keeps a visit report of 20 photos under 3 MB', async ({ app, page }) => {
 
   expect(html.match(/<img src="data:image\/jpeg/g)).toHaveLength(20)
   expect((await printPdf(page, html)).length).toBeLessThan(3_000_000)
+})
+
+test('shares the report of a visit logged offline, with its pending photos', async ({ app, page }) => {
+  const owner = await createOwner()
+  const { id: projectId } = await createProject(owner)
+  await app.open(owner, 'project', { projectId, tab: 'visits' })
+  await page.getByRole('button', { name: 'Log visit' }).click()
+  await app.setOffline(true)
+  await page.getByLabel('Note', { exact: true }).fill('Slab cast')
+  await app.chooseFiles('Library', [readArtwork('kitchen.jpg'), readArtwork('facade.jpg')])
+  await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible()
+  await page.getByRole('button', { name: 'Save visit' }).click()
+  await page.getByRole('button', { name: 'Slab cast' }).click()
+
+  const { html } = await captureSharedDocument(page, () =>
+    page.getByRole('button', { name: 'Share PDF' }).click(),
+  )
+
+  expect(html).toContain('Slab cast')
+  expect(html.match(/<img src="data:image\/jpeg/g)).toHaveLength(2)
 })

@@ -1,3 +1,4 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
 import EmptyState from '../../components/common/EmptyState'
@@ -7,6 +8,7 @@ import RecordLoader from '../../components/records/RecordLoader'
 import ProjectReport from '../../components/reports/ProjectReport'
 import Report from '../../components/reports/Report'
 import SnagListReport from '../../components/reports/SnagListReport'
+import { useIsUnsent } from '../../queries/records'
 import { useCompleteSnags } from '../../queries/reports'
 import { useIsOwner } from '../../queries/session'
 import { useVisit } from '../../queries/visits'
@@ -30,12 +32,12 @@ function SnagListLoader({ title, projectId }) {
   )
 }
 
-function Unavailable({ message }) {
+function Unavailable({ icon = Lock, message }) {
   const { t } = useTranslation()
   return (
     <Screen>
       <ScreenHeader title={t('common.sharePdf')} />
-      <EmptyState icon={Lock} tone="textMuted" title={t('reports.screen.unavailable')} message={message} />
+      <EmptyState icon={icon} tone="textMuted" title={t('reports.screen.unavailable')} message={message} />
     </Screen>
   )
 }
@@ -44,6 +46,8 @@ export default function ReportScreen({ route }) {
   const { t } = useTranslation()
   const isOwner = useIsOwner()
   const { type, projectId, id } = route.params ?? {}
+  const isProjectUnsent = useIsUnsent(projectId)
+  const isRecordUnsent = useIsUnsent(id)
   if (!REPORT_TYPES.includes(type)) return <Unavailable message={t('reports.screen.unknownType')} />
   if (OWNER_ONLY_TYPES.includes(type) && !isOwner) return <Unavailable message={t('errors.owner_only')} />
 
@@ -52,6 +56,9 @@ export default function ReportScreen({ route }) {
   const loaderProps = { title: t(`reports.titles.${type}`), projectId }
   if (type === 'visit') return <VisitLoader key={key} {...loaderProps} id={id} />
   if (type === 'snagList') return <SnagListLoader key={key} {...loaderProps} />
+  if (isProjectUnsent || isRecordUnsent) {
+    return <Unavailable icon={CloudUpload} message={t('reports.screen.notUploaded')} />
+  }
   return (
     <RecordLoader key={key} {...loaderProps}>
       {(_, project) =>
