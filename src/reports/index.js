@@ -1,3 +1,4 @@
+import { createDocumentFormat } from '../hooks/useDocumentFormat'
 import { createFormat } from '../hooks/useFormat'
 import { renderLayout } from './layout'
 import { renderApprovalRecord } from './templates/approvalRecord'
@@ -35,20 +36,15 @@ const truncateText = (text, length) => [...text].slice(0, length).join('').trim(
 export function createReportContext({ i18n, studio, plan, project, now }) {
   const t = i18n.getFixedT(studio.language)
   const format = createFormat({ t, language: studio.language, studio })
-  // A document outlives the year in which it was issued, so every date has one.
-  const formatDate = (date, options) => date && format.formatDate(date, { year: 'numeric', ...options })
+  const documentFormat = createDocumentFormat({ t, format, timeZone: studio.timeZone })
   return {
-    t,
+    ...documentFormat,
     studio,
     project,
     hasBranding: plan.features.includes('branding'),
     issueDate: format.getDate(now),
     getDate: format.getDate,
-    formatDate,
-    formatShortDate: (date) => formatDate(date, { month: 'short' }),
-    formatTimestamp: (time) =>
-      time && `${format.formatTimestamp(time, { year: 'numeric' })} (${studio.timeZone})`,
-    formatMoney: (amount, currency) => format.formatMoney(amount, { currency, showsDecimals: true }),
+    formatShortDate: (date) => documentFormat.formatDate(date, { month: 'short' }),
   }
 }
 
