@@ -1,6 +1,6 @@
 """What clients did on their links besides deciding and commenting, and which events the studio has read."""
 
-from dev.demo.approvals import ANJALI
+from dev.demo.approvals import ANJALI, ROHAN
 from dev.demo.clock import backdate, get_timestamp
 from dev.demo.photos import add_photo
 from dev.demo.projects import Projects
@@ -15,6 +15,10 @@ def seed_client_activity(team: Team, projects: Projects) -> None:
     todo = ClientTodo.objects.get(project=projects.baner, text="Choose the hob and chimney")
     with backdate(-4, hour=20):
         set_todo_done(projects.baner, {"id": todo.id, "done": True, "responder_name": ANJALI})
+
+    with backdate(-3, hour=11):
+        add_photo(todo.stage, "lounge", client_name=ROHAN)
+        create_client_event(todo.stage, Event.Type.PHOTO_ADDED, ROHAN)
 
     curtains = Spec.objects.get(project=projects.baner, code="FB-01")
     with backdate(-2, hour=19):

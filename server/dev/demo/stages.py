@@ -2,6 +2,7 @@ from typing import NamedTuple
 
 from dev.demo.approvals import ANJALI, FARAH, KETAN, NIKHIL, ROHAN, SUNITA, Approval, apply_approval
 from dev.demo.clock import backdate, get_date
+from dev.demo.photos import add_photo
 from dev.demo.projects import Projects
 from plinth.projects.access import save_record
 from plinth.projects.models import Project
@@ -17,13 +18,19 @@ class StageData(NamedTuple):
     end_offset: int
     approval: Approval | None = None
     todo_texts: tuple[str, ...] = ()
+    photo_names: tuple[str, ...] = ()
 
 
 BANER_STAGES = (
     StageData("Structure", "Whole house", -295, -195, Approval(-194, -191, ROHAN), ("Apply for site water",)),
     StageData("Walls and services", "Both floors", -194, -100, Approval(-99, -97, ANJALI)),
     StageData(
-        "Ceilings and floors", "Both floors", -99, -35, Approval(-34, -30, ANJALI, "Beautifully done.")
+        "Ceilings and floors",
+        "Both floors",
+        -99,
+        -35,
+        Approval(-34, -30, ANJALI, "Beautifully done."),
+        photo_names=("ceiling-framing",),
     ),
     StageData(
         "Joinery",
@@ -31,6 +38,7 @@ BANER_STAGES = (
         -34,
         49,
         todo_texts=("Choose the hob and chimney", "Confirm the wardrobe handles", "Send the television size"),
+        photo_names=("joinery", "kitchen"),
     ),
     StageData("Handover", "Whole house", 50, 79, todo_texts=("Pick a date for the walk-through",)),
 )
@@ -72,6 +80,8 @@ def add_stage(owner: Member, project: Project, data: StageData) -> None:
         save_record(stage, owner.name)
         if data.start_offset <= 0:
             start_stage(owner, stage)
+        for name in data.photo_names:
+            add_photo(stage, name)
         for text in data.todo_texts:
             todo = ClientTodo(project=project, stage=stage, text=text, done=data.end_offset < 0)
             save_record(todo, owner.name)
