@@ -1,10 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { ALL_PROJECTS } from '../services/cache/recordCache'
 import { useMemberServices } from '../services/contexts'
-import { useRecords } from './records'
+import { useOutboxState, useRecords } from './records'
+import { useRecordWrites } from './recordWrites'
 
 /** @type {import('./records').Resource} */
-const eventResource = { name: 'events', isPaged: true, getTitle: (event) => event.refTitle }
+const eventResource = { name: 'events', isPaged: true, getTitle: (event) => event.actor }
 
 /** Returns what clients did in every project, newest first. */
 export const useEvents = () => useRecords(eventResource, ALL_PROJECTS)
@@ -15,18 +16,22 @@ export function useUnreadCount() {
     queryKey: [eventResource.name, ALL_PROJECTS, 'unread-count'],
     queryFn: () => api.get('/events/unread-count'),
   })
-  return data?.unreadCount ?? 0
+  const unsentReadCount = useOutboxState(
+    ({ operations }) => operations.filter(({ resource }) => resource === eventResource.name).length,
+  )
+  return Math.max((data?.unreadCount ?? 0) - unsentReadCount, 0)
 }
 
-function useEventMutation(getPath) {
+/** Returns `markRead(event)`, which goes through the outbox. */
+export function useMarkEventRead() {
+  const { queueAction } = useRecordWrites(eventResource)
+  return (event) => queueAction(event, 'read', { localValues: { read: true } })
+}
+
+export function useMarkAllEventsRead() {
   const { api, queryClient } = useMemberServices()
   return useMutation({
-    mutationFn: (event) => api.post(getPath(event)),
+    mutationFn: () => api.post('/events/read-all'),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: [eventResource.name] }),
   })
 }
-
-/** Returns the mutation `mutate(event)`. */
-export const useMarkEventRead = () => useEventMutation((event) => `/events/${event.id}/read`)
-
-export const useMarkAllEventsRead = () => useEventMutation(() => '/events/read-all')

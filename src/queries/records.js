@@ -3,7 +3,7 @@ import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { getCursor } from '../services/api/client'
-import { getListKey, getRecordKey } from '../services/cache/recordCache'
+import { getListKey, getRecordKey, getScope } from '../services/cache/recordCache'
 import { useMemberServices } from '../services/contexts'
 import { applyOperations } from '../services/outbox/applyOperations'
 
@@ -16,6 +16,7 @@ import { applyOperations } from '../services/outbox/applyOperations'
  * @property {object} [defaults] What a new record shows for the fields that the server computes.
  * @property {string} [photoParentType] The `parentType` of its photos.
  * @property {(first: object, second: object) => number} [compare] The order of its lists.
+ * @property {string[]} [unlockedFields] The fields that can still change once a record is approved.
  * @property {boolean} [isPaged] Fetched page by page instead of whole.
  */
 
@@ -42,7 +43,7 @@ export const useOutboxState = (selectValue) =>
 function useOperations(resource, projectId) {
   const isInList = (operation) =>
     operation.resource === resource.name &&
-    (resource.name === 'projects' || operation.projectId === projectId)
+    getScope(resource.name, operation.projectId) === getScope(resource.name, projectId)
   return useOutboxState((state) => state.operations.filter(isInList))
 }
 

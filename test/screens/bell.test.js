@@ -48,3 +48,25 @@ it('loads the next page at the end of the list', async () => {
 
   expect(await screen.findByText('Rohan approved')).toBeOnTheScreen()
 })
+
+it('writes a visit’s date in words', async () => {
+  const event = buildEvent({ type: 'photo_added', refType: 'visit', refTitle: '2020-01-09' })
+
+  await renderApp(createPhone({ records: { events: [event] } }), ROUTES.bell)
+
+  expect(await screen.findByText('Site visit · 9 January 2020')).toBeOnTheScreen()
+})
+
+it('keeps an event that was opened offline read, and tells the server later', async () => {
+  const phone = createPhone({ records: { events: [buildEvent({ read: false })] } })
+  await renderApp(phone, ROUTES.bell)
+  const card = await screen.findByRole('button', { name: /^Unread\. Asha approved/ })
+  phone.adapters.network.setConnected(false)
+
+  fireEvent.press(card)
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Back' })).at(-1))
+  await screen.findByRole('button', { name: /^Asha approved/ })
+  phone.adapters.network.setConnected(true)
+
+  await waitFor(() => expect(phone.api.listRequests('POST /events/{id}/read')).toHaveLength(1))
+})

@@ -24,9 +24,10 @@ const APPEARANCE_BY_TYPE = {
 export default function EventCard({ event, onPress }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { formatTime } = useFormat()
+  const { formatDate, formatTime } = useFormat()
   const headline = t(`bell.events.${event.type}`, { name: event.actor, context: event.refType })
-  const itemName = joinWithDots(t(`bell.itemTypes.${event.refType}`), event.refTitle)
+  const itemTitle = event.refType === 'visit' ? formatDate(event.refTitle) : event.refTitle
+  const itemName = joinWithDots(t(`bell.itemTypes.${event.refType}`), itemTitle)
   const origin = joinWithDots(event.projectName, formatTime(event.createdAt))
   const label = [!event.read && t('bell.unread'), headline, itemName, event.text, origin]
     .filter(Boolean)

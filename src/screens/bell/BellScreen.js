@@ -37,8 +37,7 @@ export default function BellScreen({ navigation }) {
   }
 
   function openEvent(event) {
-    // Without a connection the item still opens, and the event stays unread.
-    if (!event.read) markRead.mutate(event)
+    if (!event.read) markRead(event).catch(showError)
     navigation.navigate(...getItemRoute({ ...event, itemType: event.refType, itemId: event.refId }))
   }
 

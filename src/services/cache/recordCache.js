@@ -7,7 +7,10 @@ const BURST_WINDOW_MS = 30
 const INVALIDATION_INTERVAL_MS = 300
 const EMPTY_LIST = { pages: [{ results: [], next: null }], pageParams: [null] }
 
-const getScope = (resource, projectId) => (resource === 'projects' ? ALL_PROJECTS : projectId)
+const STUDIO_WIDE_RESOURCES = ['projects', 'events']
+
+export const getScope = (resource, projectId) =>
+  STUDIO_WIDE_RESOURCES.includes(resource) ? ALL_PROJECTS : projectId
 export const getListKey = (resource, projectId) => [resource, getScope(resource, projectId), 'list']
 export const getRecordKey = (resource, projectId, id) => [
   resource,
