@@ -1,12 +1,16 @@
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useMemberServices } from '../services/contexts'
-import { getListOptions, useRecord, useRecords } from './records'
+import { isPhotoOperation } from '../services/outbox/operation'
+import { getListOptions, useOutboxState, useRecord, useRecords } from './records'
 import { useServerAction } from './recordWrites'
 
 export const APPROVABLE_DEFAULTS = { approvalStatus: 'draft', itemVersion: 1, sentAt: null }
 
-const hasEditOverApproval = (item) =>
-  item?.approvalStatus === 'approved' && item.sync && item.sync.failedOperation?.type !== 'delete'
+/** Returns whether `operation` changes what an approval covers. A Resource lists the `unlockedFields` that it does not. */
+function isCoveredEdit({ unlockedFields = [] }, operation) {
+  if (operation.type !== 'update') return isPhotoOperation(operation)
+  return Object.keys(operation.body).some((name) => !unlockedFields.includes(name))
+}
 
 /**
  * Returns the function that gives an approved item the server's values, which are the approved ones.
@@ -15,8 +19,13 @@ const hasEditOverApproval = (item) =>
 function useApprovedValues(resource, projectId) {
   const { api } = useMemberServices()
   const { data } = useInfiniteQuery({ ...getListOptions(api, resource, projectId), enabled: false })
+  const editedIds = useOutboxState(({ operations }) =>
+    operations
+      .filter((operation) => operation.resource === resource.name && isCoveredEdit(resource, operation))
+      .map(({ recordId }) => recordId),
+  )
   return (item) => {
-    if (!hasEditOverApproval(item)) return item
+    if (item?.approvalStatus !== 'approved' || !editedIds.includes(item.id)) return item
     const serverItem = data?.pages.flatMap((page) => page.results).find(({ id }) => id === item.id)
     return serverItem && { ...serverItem, unappliedEdit: item }
   }

@@ -1,4 +1,4 @@
-import { useRecord, useRecords } from './records'
+import { APPROVABLE_DEFAULTS, useApprovableRecord, useApprovableRecords } from './approvableRecords'
 import { useRecordWrites } from './recordWrites'
 
 /** @type {import('./records').Resource} */
@@ -7,14 +7,15 @@ export const stageResource = {
   photoParentType: 'stage',
   getTitle: (stage) => stage.title,
   // The server gives a new stage the last position.
-  defaults: { status: 'planned', approvalStatus: 'draft', itemVersion: 1, order: Number.MAX_SAFE_INTEGER },
+  defaults: { ...APPROVABLE_DEFAULTS, status: 'planned', order: Number.MAX_SAFE_INTEGER },
+  unlockedFields: ['order'],
   compare: (first, second) =>
     first.order - second.order || Date.parse(first.createdAt) - Date.parse(second.createdAt),
 }
 
-export const useStages = (projectId) => useRecords(stageResource, projectId)
+export const useStages = (projectId) => useApprovableRecords(stageResource, projectId)
 
-export const useStage = (projectId, id) => useRecord(stageResource, projectId, id)
+export const useStage = (projectId, id) => useApprovableRecord(stageResource, projectId, id)
 
 export function useStageWrites() {
   const writes = useRecordWrites(stageResource)

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
-import { buildMe, createPhone, renderApp } from '../renderApp'
+import { buildMe, createPhone, renderApp, restartApp } from '../renderApp'
 
 const LINK_URL = 'http://localhost/c/token'
 
@@ -113,4 +114,43 @@ it('refuses a stage that ends before it starts', async () => {
   await pressButton('Save stage')
 
   expect(await screen.findByText('The end date cannot be before the start date.')).toBeOnTheScreen()
+})
+
+it('shows an edit that a sign-off preceded apart from the signed-off values', async () => {
+  const { stage, ...phone } = await renderStage({ stageValues: SENT_VALUES, routeName: ROUTES.stageForm })
+  phone.api.handle('PATCH /stages/{id}', () => buildRefusal(409, 'item_locked'))
+  fireEvent.changeText(await screen.findByLabelText('Stage name'), 'Doors only')
+  await pressButton('Save stage')
+  await waitFor(() => expect(phone.api.listRequests('PATCH /stages/{id}')).toHaveLength(1))
+
+  Object.assign(stage, { status: 'signed_off', approvalStatus: 'approved' })
+  await restartApp(phone, ROUTES.stage, { projectId: stage.projectId, id: stage.id })
+
+  await screen.findByText('Your edit, not approved')
+  expect(screen.getByRole('heading', { name: 'Doors & windows' })).toBeOnTheScreen()
+})
+
+it('moves a signed-off stage offline', async () => {
+  const project = buildRecord('Project')
+  const values = { projectId: project.id, status: 'signed_off', approvalStatus: 'approved' }
+  const stages = ['Frame', 'Roof'].map((title, order) => buildRecord('Stage', { ...values, title, order }))
+  const phone = createPhone({ records: { projects: [project], stages } })
+  await renderApp(phone, ROUTES.project, { projectId: project.id, tab: 'stages' })
+  await pressButton(/^Reorder/)
+  phone.adapters.network.setConnected(false)
+
+  await pressButton('Move Roof up')
+  await screen.findByRole('button', { name: 'Move Frame down', disabled: true })
+  await pressButton('Done')
+
+  expect(screen.queryByText('Edit not applied')).toBeNull()
+})
+
+it('names the client’s photos before deleting their stage', async () => {
+  await renderStage({ stageValues: { photos: [buildRecord('Photo', { uploadedBy: 'client' })] } })
+  await pressButton('More options')
+
+  await pressButton('Delete')
+
+  expect(await screen.findByText(/1 photo from the client/)).toBeOnTheScreen()
 })

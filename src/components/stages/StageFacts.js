@@ -8,29 +8,25 @@ import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
 
+export function describeDates(t, formatDate, { startDate, endDate }) {
+  const spansYears = startDate && endDate && startDate.slice(0, 4) !== endDate.slice(0, 4)
+  const options = { month: 'short', ...(spansYears && { year: 'numeric' }) }
+  const [start, end] = [startDate, endDate].map((date) => date && formatDate(date, options))
+  if (start && end) return `${start} – ${end}`
+  if (start) return t('stages.fromDate', { date: start })
+  return end && t('stages.untilDate', { date: end })
+}
+
 /** The floor or room and the dates of `stage`, and how many of `todos` are done. */
-export default function StageFacts({
-  stage: { area, startDate, endDate },
-  todos = [],
-  variant = 'secondary',
-}) {
+export default function StageFacts({ stage, todos = [], variant = 'secondary' }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { formatDate } = useFormat()
 
-  function describeDates() {
-    const spansYears = startDate && endDate && startDate.slice(0, 4) !== endDate.slice(0, 4)
-    const options = { month: 'short', ...(spansYears && { year: 'numeric' }) }
-    const [start, end] = [startDate, endDate].map((date) => date && formatDate(date, options))
-    if (start && end) return `${start} – ${end}`
-    if (start) return t('stages.fromDate', { date: start })
-    return end && t('stages.untilDate', { date: end })
-  }
-
   const doneCount = todos.filter(({ done }) => done).length
   const facts = [
-    { key: 'area', icon: MapPin, text: area },
-    { key: 'dates', icon: Calendar, text: describeDates() },
+    { key: 'area', icon: MapPin, text: stage.area },
+    { key: 'dates', icon: Calendar, text: describeDates(t, formatDate, stage) },
     {
       key: 'todos',
       icon: ListChecks,

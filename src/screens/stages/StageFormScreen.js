@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
 import DateField from '../../components/forms/DateField'
@@ -6,43 +5,34 @@ import DraftHeader from '../../components/forms/DraftHeader'
 import FormScreen from '../../components/forms/FormScreen'
 import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
+import FormLoader from '../../components/lists/FormLoader'
+import { selectStudioPhotos } from '../../components/lists/itemPhotos'
+import { useItemForm } from '../../components/lists/useItemForm'
 import PhotoField from '../../components/photos/PhotoField'
 import ReadOnlyNotice from '../../components/records/ReadOnlyNotice'
-import RecordLoader from '../../components/records/RecordLoader'
-import { useDraftForm } from '../../hooks/useDraftForm'
-import { useStage, useStageWrites } from '../../queries/stages'
+import { stageResource } from '../../queries/stages'
 
-function StageForm({ stage, project }) {
+function StageForm({ screenTitle, stage, project }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const { createRecord, updateRecord } = useStageWrites()
-  const form = useDraftForm(`stage:${stage?.id ?? `new:${project.id}`}`, {
-    title: stage?.title ?? '',
-    area: stage?.area ?? '',
-    startDate: stage?.startDate ?? null,
-    endDate: stage?.endDate ?? null,
-    photos: stage?.photos ?? [],
+  const { title = '', area = '', startDate = null, endDate = null } = stage ?? {}
+  const { form, saveAndClose } = useItemForm(stageResource, {
+    project,
+    record: stage,
+    defaultValues: { title, area, startDate, endDate, photos: stage ? selectStudioPhotos(stage) : [] },
   })
+  const isLocked = stage?.approvalStatus === 'approved'
 
-  function validateEndDate(endDate) {
-    const startDate = form.getValues('startDate')
-    return startDate && endDate < startDate ? t('errors.end_before_start') : undefined
-  }
-
-  async function saveStage({ photos, ...values }) {
-    const { changes, photoChanges } = form.getChanges()
-    if (stage) await updateRecord(stage, changes, photoChanges)
-    else await createRecord({ projectId: project.id, ...values }, { photos })
-    form.clearDraft()
-    navigation.goBack()
+  function validateEndDate(date) {
+    const earliestDate = form.getValues('startDate')
+    return earliestDate && date < earliestDate ? t('errors.end_before_start') : undefined
   }
 
   return (
     <FormScreen
-      header={
-        <DraftHeader title={t(stage ? 'stages.edit' : 'stages.new')} subtitle={project.name} form={form} />
+      header={<DraftHeader title={screenTitle} subtitle={project.name} form={form} />}
+      footer={
+        <SubmitButton form={form} label={t('stages.save')} disabled={isLocked} onSubmit={saveAndClose} />
       }
-      footer={<SubmitButton form={form} label={t('stages.save')} onSubmit={saveStage} />}
     >
       <ReadOnlyNotice project={project} />
       <ApprovalEditNotice item={stage} />
@@ -72,22 +62,12 @@ function StageForm({ stage, project }) {
   )
 }
 
-function StageEditor({ projectId, id }) {
-  const { t } = useTranslation()
-  return (
-    <RecordLoader title={t('stages.edit')} projectId={projectId} query={useStage(projectId, id)}>
-      {(stage, project) => <StageForm stage={stage} project={project} />}
-    </RecordLoader>
-  )
-}
-
 export default function StageFormScreen({ route }) {
   const { t } = useTranslation()
-  const { projectId, id } = route.params
-  if (id) return <StageEditor projectId={projectId} id={id} />
+  const title = t(route.params.id ? 'stages.edit' : 'stages.new')
   return (
-    <RecordLoader title={t('stages.new')} projectId={projectId}>
-      {(_, project) => <StageForm project={project} />}
-    </RecordLoader>
+    <FormLoader resource={stageResource} route={route} title={title}>
+      {(stage, project) => <StageForm screenTitle={title} stage={stage} project={project} />}
+    </FormLoader>
   )
 }
