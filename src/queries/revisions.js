@@ -2,8 +2,13 @@ import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useAdapters, useAppServices, useMemberServices } from '../services/contexts'
 import { getDownloadStateKey, hasStoredPages, startDrawingDownloads } from '../services/drawingDownloads'
-import { useOutboxState, useRecord, useRecords } from './records'
+import { dependsOn } from '../services/outbox/operation'
+import { useApprovableRecord, useApprovableRecords } from './approvableRecords'
+import { useOutboxState } from './records'
 import { useRecordWrites } from './recordWrites'
+
+/** Returns whether the server refused the upload of `revision`, which is then only on this phone. */
+export const isRefusedUpload = ({ sync }) => Boolean(sync?.isNew && sync.failedOperation)
 
 const isQueued = ({ sync }) => Boolean(sync?.isNew && !sync.failedOperation)
 
@@ -21,9 +26,9 @@ export const revisionResource = {
 }
 
 /** Returns a project's revisions, newest first. */
-export const useRevisions = (projectId) => useRecords(revisionResource, projectId)
+export const useRevisions = (projectId) => useApprovableRecords(revisionResource, projectId)
 
-export const useRevision = (projectId, id) => useRecord(revisionResource, projectId, id)
+export const useRevision = (projectId, id) => useApprovableRecord(revisionResource, projectId, id)
 
 export function useDrawingRevisions(projectId, drawingId) {
   const query = useRevisions(projectId)
@@ -51,13 +56,20 @@ export function useRevisionWrites() {
   return { uploadRevision, updateRecord, deleteRecord }
 }
 
-/** Returns the `localName` of an unsent revision's file, and the `fraction` of it that has been sent. */
+/**
+ * Returns the `localName` of an unsent revision's file, the `fraction` of it that has been sent, and the
+ * `failure` that stops it: its own, or that of its drawing or project.
+ */
 export const useRevisionUpload = (revision) =>
   useOutboxState(({ operations, progress }) => {
     const operation = operations.find(({ type, recordId }) => type === 'create' && recordId === revision.id)
     if (!operation) return {}
     const currentFraction = progress?.operationId === operation.id ? progress.fraction : 0
-    return { localName: operation.upload.localName, fraction: operation.isUploaded ? 1 : currentFraction }
+    return {
+      localName: operation.upload.localName,
+      fraction: operation.isUploaded ? 1 : currentFraction,
+      failure: operations.find((each) => each.failure && dependsOn(operation, each))?.failure,
+    }
   })
 
 /** Returns whether the pages of `revision` are stored on this phone, or undefined until that is known. */

@@ -65,17 +65,55 @@ it('uploads a drawing that was saved offline, after a restart', async () => {
   expect(listBodies(phone, 'POST /revisions')[0]).toMatchObject({ drawingId, mediaId: upload.id })
 })
 
+async function uploadFile(openLabel, submitLabel = openLabel) {
+  if (openLabel) await pressButton(openLabel)
+  await pressButton('Choose a PDF or image')
+  await screen.findByRole('button', { name: 'Remove the file' })
+  await pressButton(submitLabel)
+}
+
 it('names the cause of a refused upload', async () => {
   const phone = createDrawingPhone()
   phone.api.handle('POST /media', () => buildRefusal(400, 'drawing_password_protected'))
   await renderApp(phone, ROUTES.drawing, drawingParams)
-  await pressButton('Upload revision')
-  await pressButton('Choose a PDF or image')
-  await screen.findByText('Ground_floor.pdf')
 
-  await pressButton('Upload revision')
+  await uploadFile('Upload revision')
 
   expect(await screen.findByText(/This PDF has a password/)).toBeOnTheScreen()
+})
+
+it('replaces a refused upload with the next file', async () => {
+  const phone = createDrawingPhone()
+  phone.api.handle('POST /media', () => buildRefusal(400, 'drawing_password_protected'))
+  await renderApp(phone, ROUTES.drawing, drawingParams)
+  await uploadFile('Upload revision')
+  await screen.findByText(/This PDF has a password/)
+  phone.api.handle('POST /media', () => undefined)
+
+  await uploadFile('Upload another file', 'Upload revision')
+
+  await waitFor(() => expect(listLocalNames(phone)).toEqual([]))
+  expect(listBodies(phone, 'POST /revisions')).toHaveLength(1)
+})
+
+it('shows the refusal of a new drawing instead of its upload’s progress', async () => {
+  const phone = createDrawingPhone()
+  phone.api.handle('POST /drawings', () => buildRefusal(403, 'project_archived'))
+  await renderApp(phone, ROUTES.drawingForm, { projectId })
+
+  await uploadFile(null, 'Upload drawing')
+
+  expect(await screen.findByText('This file was not uploaded')).toBeOnTheScreen()
+})
+
+it('names the client’s comments before deleting their revision', async () => {
+  await renderApp(createCommentPhone(), ROUTES.drawing, drawingParams)
+  await screen.findByText('Move this door')
+  await pressButton('More options')
+
+  await pressButton('Delete this revision')
+
+  expect(await screen.findByText(/1 comment from the client/)).toBeOnTheScreen()
 })
 
 it('names the cause of a failed rendering', async () => {

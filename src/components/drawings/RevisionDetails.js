@@ -3,6 +3,7 @@ import ApprovalHistory from '../approvals/ApprovalHistory'
 import AppText from '../common/AppText'
 import ErrorNotice from '../common/ErrorNotice'
 import Section from '../common/Section'
+import { UnappliedEditCard, UnappliedEditNotice } from '../lists/UnappliedEdit'
 import PhotoGallery from '../photos/PhotoGallery'
 import LastChange from '../records/LastChange'
 import ReadOnlyNotice from '../records/ReadOnlyNotice'
@@ -15,13 +16,16 @@ import RevisionIssues from './RevisionIssues'
 /** Everything about `revision` besides its pages. Other props go to CommentList. */
 export default function RevisionDetails({ drawing, revision, project, commentsQuery, ...listProps }) {
   const { t } = useTranslation()
+  const { unappliedEdit } = revision
   const comments = commentsQuery.data ?? []
 
   return (
     <>
       <ReadOnlyNotice project={project} />
       {!revision.sync?.isNew && <SyncNotice record={drawing.sync ? drawing : revision} />}
+      {unappliedEdit && <UnappliedEditNotice />}
       {isRendered(revision) && <ApprovalHistory itemType="revision" item={revision} />}
+      {unappliedEdit && <UnappliedEditCard edit={unappliedEdit} text={unappliedEdit.note} />}
       {revision.sentAt && !commentsQuery.data && (
         <ErrorNotice error={commentsQuery.error} onRetry={() => commentsQuery.refetch()} />
       )}

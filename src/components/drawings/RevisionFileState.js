@@ -18,9 +18,8 @@ export default function RevisionFileState({ revision }) {
   const navigation = useNavigation()
   const getErrorText = useErrorText()
   const isOnline = useIsOnline()
-  const { fraction } = useRevisionUpload(revision)
+  const { fraction, failure: refusal } = useRevisionUpload(revision)
   const isUnsent = revision.sync?.isNew
-  const refusal = isUnsent && revision.sync.failedOperation?.failure
 
   if (refusal || revision.processingStatus === 'failed') {
     return (

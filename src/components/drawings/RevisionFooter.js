@@ -3,21 +3,23 @@ import FileUp from 'lucide-react-native/icons/file-up'
 import HardHat from 'lucide-react-native/icons/hard-hat'
 import { useTranslation } from 'react-i18next'
 import { ROUTES } from '../../navigation/routeNames'
-import { revisionResource } from '../../queries/revisions'
+import { isRefusedUpload, revisionResource } from '../../queries/revisions'
 import ApprovalFooter from '../approvals/ApprovalFooter'
 import Button from '../common/Button'
 import Footer from '../common/Footer'
+import { UnappliedEditActions } from '../lists/UnappliedEdit'
 import { getRevisionTitle } from './describeRevision'
 
 /** The next step of `revision`: upload a replacement, send it for approval, or release it. */
 export default function RevisionFooter({ drawing, revision, project, onUpload }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { approvalStatus, processingStatus, canRelease, releasedAt, sync } = revision
-  const hasFailed = processingStatus === 'failed' || (sync?.isNew && sync.failedOperation)
+  const { approvalStatus, processingStatus, canRelease, releasedAt } = revision
+  const hasFailed = processingStatus === 'failed' || isRefusedUpload(revision)
   if (project.readOnlyReason || (approvalStatus === 'superseded' && !canRelease)) return null
 
   function renderButton() {
+    if (revision.unappliedEdit) return <UnappliedEditActions resource={revisionResource} item={revision} />
     if (hasFailed || approvalStatus === 'change_requested') {
       return (
         <Button

@@ -8,7 +8,10 @@ import { useFeedback } from '../../hooks/useFeedback'
 import { ROUTES } from '../../navigation/routeNames'
 import { useDecisions } from '../../queries/decisions'
 import { drawingResource, useDrawingWrites } from '../../queries/drawings'
+import { usePinComments } from '../../queries/pinComments'
 import { useRevisionWrites } from '../../queries/revisions'
+import { describeDeletion } from '../approvals/describeDeletion'
+import { selectClientPhotos } from '../lists/itemPhotos'
 import { getRevisionName } from './describeRevision'
 
 /** Returns the `editItems` and `deleteItems` of a drawing's menu. `revision` is the one shown, if any. */
@@ -19,10 +22,21 @@ export function useDrawingMenu({ drawing, revisions, revision, project, onUpload
   const drawingWrites = useDrawingWrites()
   const revisionWrites = useRevisionWrites()
   const decisions = useDecisions(project.id).data ?? []
+  const comments = usePinComments(project.id).data ?? []
   if (project.readOnlyReason) return { editItems: [], deleteItems: [] }
 
   const openForm = (routeName, params) => navigation.navigate(routeName, { projectId: project.id, ...params })
   const isDecided = ({ id }) => decisions.some(({ itemId }) => itemId === id)
+
+  function describeLoss(affectedRevisions) {
+    const revisionIds = affectedRevisions.map(({ id }) => id)
+    const affectedComments = comments.filter(({ revisionId }) => revisionIds.includes(revisionId))
+    return describeDeletion(t, {
+      revisions: revisionIds.length > 1 ? revisionIds.length : 0,
+      comments: affectedComments.length,
+      clientPhotos: [...affectedRevisions, ...affectedComments].flatMap(selectClientPhotos).length,
+    })
+  }
 
   function createDeleteItem({ title, name, affectedRevisions, deleteItem }) {
     if (affectedRevisions.some(isDecided)) return null
@@ -30,7 +44,7 @@ export function useDrawingMenu({ drawing, revisions, revision, project, onUpload
     async function confirmDeletion() {
       const isConfirmed = await confirm({
         title: t('drawings.deleteTitle', { name }),
-        message: t('common.deleteMessage'),
+        message: describeLoss(affectedRevisions),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       })

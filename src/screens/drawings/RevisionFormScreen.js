@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import FileX from 'lucide-react-native/icons/file-x'
 import Layers from 'lucide-react-native/icons/layers'
 import { useTranslation } from 'react-i18next'
 import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
@@ -14,17 +15,19 @@ import SubmitButton from '../../components/forms/SubmitButton'
 import { useItemForm } from '../../components/lists/useItemForm'
 import { useDraftForm } from '../../hooks/useDraftForm'
 import { drawingResource } from '../../queries/drawings'
-import { revisionResource, useRevisionWrites } from '../../queries/revisions'
+import { isRefusedUpload, revisionResource, useRevisionWrites } from '../../queries/revisions'
 
 function UploadForm({ drawing, revisions, project }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { uploadRevision } = useRevisionWrites()
-  const form = useDraftForm(`revisions:${drawing.id}:new`, { files: [], note: '' })
+  const { uploadRevision, deleteRecord } = useRevisionWrites()
+  const refusedRevision = revisions.find(isRefusedUpload)
+  const form = useDraftForm(`revisions:${drawing.id}:new`, { files: [], note: refusedRevision?.note ?? '' })
   const replacedRevision = revisions.find(isRendered)
 
   async function saveRevision({ files: [file], note }) {
     await uploadRevision({ projectId: project.id, drawingId: drawing.id, file, note })
+    if (refusedRevision) await deleteRecord(refusedRevision)
     form.clearDraft()
     navigation.goBack()
   }
@@ -42,6 +45,13 @@ function UploadForm({ drawing, revisions, project }) {
     >
       <DrawingFileField form={form} />
       <RevisionNoteField control={form.control} label={t('drawings.changeNote')} />
+      {refusedRevision && (
+        <Notice
+          tone="warning"
+          icon={FileX}
+          message={t('drawings.replacesRefused', { name: refusedRevision.fileName })}
+        />
+      )}
       {replacedRevision && (
         <Notice
           icon={Layers}
