@@ -88,6 +88,17 @@ describe('sending', () => {
 })
 
 describe('files', () => {
+  it('lets independent work pass an upload whose socket the server keeps closing', async () => {
+    server.selectFault = ({ url }) => (url.endsWith('/media') ? 'offline' : null)
+
+    await harness.createVisit({ note: 'First', photoCount: 1 })
+    await harness.createVisit({ note: 'Second' })
+    await harness.advanceTime()
+
+    expect(listNotes()).toEqual(['First', 'Second'])
+    expect(harness.listOperations()).toMatchObject([{ type: 'addPhoto' }])
+  })
+
   it('names a missing photo file and syncs the other visits', async () => {
     harness.setOnline(false)
     const { photos } = await harness.createVisit({ photoCount: 1 })
@@ -178,6 +189,44 @@ describe('a refused create', () => {
 
     expect([harness.phone.storage.rows.size, harness.phone.files.contentByName.size]).toEqual([0, 0])
   })
+})
+
+describe('a create that is refused for a value that a queued edit corrects', () => {
+  let visit
+
+  beforeEach(async () => {
+    harness.setOnline(false)
+    visit = await harness.createVisit({ note: 'Invalid' })
+    await harness.updateVisit(visit.id, { changes: { note: 'Corrected' } })
+    server.selectFault = ({ body }) => (body.note === 'Invalid' ? 'refusal' : null)
+    await harness.advanceTime()
+  })
+
+  it('is sent by Retry', async () => {
+    await harness.outbox.retry(harness.listOperations())
+    await harness.advanceTime()
+
+    expect(listNotes()).toEqual(['Corrected'])
+  })
+
+  it('is sent by saving its form unchanged', async () => {
+    await harness.updateVisit(visit.id, { changes: {} })
+    await harness.advanceTime()
+
+    expect(listNotes()).toEqual(['Corrected'])
+  })
+})
+
+it('keeps the photos of a visit that was sent before its Discard was confirmed', async () => {
+  harness.setOnline(false)
+  await harness.createVisit({ photoCount: 1 })
+  const [createOperation] = harness.listOperations()
+  server.selectFault = ({ url }) => (url.endsWith('/media') ? 'serverError' : null)
+  await harness.advanceTime()
+
+  await harness.outbox.discard(createOperation)
+
+  expect(harness.listOperations()).toMatchObject([{ type: 'addPhoto' }])
 })
 
 it('shows nothing that could not be stored', async () => {

@@ -57,6 +57,7 @@ export function createSimulatedServer() {
     const fault = server.faults.length > 0 ? server.faults.shift() : server.selectFault(request)
     server.requestCount += 1
     if (fault === 'offline') throw new TypeError('Network request failed')
+    if (collection === 'health') return respond({ status: 'ok' })
     const isReplayedRefusal = fault === 'refusal' && recordIdByKey.has(key)
     if (RESPONSE_BY_FAULT[fault] && !isReplayedRefusal) return RESPONSE_BY_FAULT[fault]()
 

@@ -30,11 +30,24 @@ export function createApiClient({ adapters, token, onReachability, onUnauthorize
       return await transfer(controller.signal, restartTimeout)
     } catch (cause) {
       if (controller.signal.aborted) throw new TransientError('timeout', `No response in ${timeoutMs} ms.`)
-      onReachability(false)
       throw new TransientError('network', `The request failed: ${cause.message}`, { cause })
     } finally {
       clearTimeout(timer)
     }
+  }
+
+  function reportTransferError(error) {
+    if (error.code === 'network') onReachability(false)
+    throw error
+  }
+
+  /** A server or proxy that refuses an upload before reading it closes the socket, as a lost signal does. */
+  async function reportUploadError(error) {
+    if (error.code !== 'network') throw error
+    await request('get', '/health').catch(() => reportTransferError(error))
+    throw new TransientError('upload_interrupted', 'The upload failed while the server was reachable.', {
+      cause: error,
+    })
   }
 
   function handleResponse(status, body) {
@@ -46,7 +59,7 @@ export function createApiClient({ adapters, token, onReachability, onUnauthorize
   async function request(method, path, options) {
     const { response, data, error } = await runTransfer(REQUEST_TIMEOUT_MS, (signal) =>
       client.request(method, path, { ...options, parseAs: 'text', signal }),
-    )
+    ).catch(reportTransferError)
     return handleResponse(response.status, response.ok ? parseJson(data) : error)
   }
 
@@ -62,7 +75,7 @@ export function createApiClient({ adapters, token, onReachability, onUnauthorize
           onProgress?.(fraction)
         },
       }),
-    )
+    ).catch(reportUploadError)
     return handleResponse(status, parseJson(body))
   }
 
@@ -77,7 +90,7 @@ export function createApiClient({ adapters, token, onReachability, onUnauthorize
           onProgress?.(fraction)
         },
       }),
-    )
+    ).catch(reportTransferError)
 
   /** Returns the records of every page of the collection at `path`. */
   async function getAll(path, query) {

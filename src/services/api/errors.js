@@ -11,7 +11,7 @@ export class ApiError extends Error {
 
 /**
  * The request may succeed later, and may already have been applied.
- * `code` is `network`, `timeout`, `server_error`, `throttled` or `unexpected_response`.
+ * `code` is `network`, `timeout`, `server_error`, `throttled`, `upload_interrupted` or `unexpected_response`.
  * `options.serverCode` is the code in a 5xx response's body, which may name the cause.
  */
 export class TransientError extends Error {

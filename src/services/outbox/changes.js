@@ -22,23 +22,39 @@ export function planCreate(target, { photos = [], ...values }) {
   return { added: [createOperation(target, 'create', values), ...photoAdditions] }
 }
 
+const hasFieldValues = ({ type, body }) => body && (type === 'create' || type === 'update')
+
+/** Returns `refusedOperation` ready to be sent again. Edits that wait behind it may correct its values. */
+function prepareRetry(operations, refusedOperation) {
+  const operation = { ...refusedOperation, failure: undefined }
+  if (!hasFieldValues(operation)) return operation
+  const laterEntries = selectOperationsOf(operations, operation)
+    .filter((each) => each.sequence > operation.sequence && hasFieldValues(each))
+    .flatMap(({ body }) => Object.entries(body))
+    .filter(([name]) => name in operation.body)
+  return { ...operation, body: { ...operation.body, ...Object.fromEntries(laterEntries) } }
+}
+
+export const planRetry = (operations, operationIds) => ({
+  updated: operations
+    .filter(({ id, failure }) => failure && operationIds.includes(id))
+    .map((operation) => prepareRetry(operations, operation)),
+})
+
 /** An edit of a refused write corrects that write, because a new one would wait behind it for ever. */
 function planFieldChanges(recordOperations, target, changes) {
   const changedNames = Object.keys(changes)
-  if (changedNames.length === 0) return {}
-  const writes = recordOperations.filter(({ type, body }) => body && (type === 'create' || type === 'update'))
+  const writes = recordOperations.filter(hasFieldValues)
   const refusedIndex = writes.findIndex(({ failure }) => failure)
-  if (refusedIndex === -1) return { added: [createOperation(target, 'update', { body: changes })] }
+  if (refusedIndex === -1) {
+    return changedNames.length > 0 ? { added: [createOperation(target, 'update', { body: changes })] } : {}
+  }
 
   const [refusedWrite, ...laterWrites] = writes.slice(refusedIndex)
+  const retriedWrite = prepareRetry(writes, refusedWrite)
   return {
     updated: [
-      {
-        ...refusedWrite,
-        title: target.title,
-        body: { ...refusedWrite.body, ...changes },
-        failure: undefined,
-      },
+      { ...retriedWrite, title: target.title, body: { ...retriedWrite.body, ...changes } },
       ...laterWrites.map((write) => ({ ...write, body: omitKeys(write.body, changedNames) })),
     ],
   }
@@ -59,6 +75,13 @@ export function planUpdate(operations, target, { changes = {}, addedPhotos = [],
 }
 
 export const planAction = (target, values) => ({ added: [createOperation(target, 'action', values)] })
+
+/** An operation that was sent while the user was confirming discards nothing. */
+export const planDiscard = (operations, operationId) => ({
+  removed: operations
+    .filter(({ id }) => id === operationId)
+    .flatMap((operation) => collectDiscardedOperations(operations, operation)),
+})
 
 export function planDelete(operations, target) {
   const recordOperations = selectOperationsOf(operations, target)

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand'
 import { createTaskQueue } from '../../utils/async'
 import { deleteLocalFile } from '../localFiles'
-import { collectDiscardedOperations } from './operation'
+import { planDiscard, planRetry } from './changes'
 import { createSender } from './sender'
 import { createOutboxStorage } from './storage'
 
@@ -84,14 +84,12 @@ export function createOutbox({ adapters, api, memberId, onSuccess }) {
 
   /** Sends `chosenOperations` again, even if they were refused. */
   async function retry(chosenOperations) {
-    await Promise.all(
-      chosenOperations.map(({ id, failure }) => failure && updateOperation(id, { failure: undefined })),
-    )
+    const operationIds = chosenOperations.map(({ id }) => id)
+    await commit((operations) => planRetry(operations, operationIds))
     retryPending()
   }
 
-  const discard = (operation) =>
-    commit((operations) => ({ removed: collectDiscardedOperations(operations, operation) }))
+  const discard = ({ id }) => commit((operations) => planDiscard(operations, id))
 
   return { store, restore, start: sender.start, commit, release, retry, retryPending, discard }
 }

@@ -2,7 +2,8 @@ import { computeBackoffMs } from '../../utils/async'
 import { dependsOn } from './operation'
 
 const MAX_RETRY_DELAY_MS = 60_000
-// After this many server errors or timeouts, the fault is presumed to be the operation's own.
+// After SKIP_THRESHOLD failures with these codes, the fault is presumed to be the operation's own.
+const SERVER_FAILURE_CODES = ['server_error', 'timeout', 'upload_interrupted']
 const SKIP_THRESHOLD = 3
 
 /** Returns the retry state of an operation after one more transient failure with the error `code`. */
@@ -10,7 +11,7 @@ export function scheduleRetry({ attemptCount = 0, serverFailureCount = 0 } = {},
   return {
     code,
     attemptCount: attemptCount + 1,
-    serverFailureCount: serverFailureCount + (code === 'server_error' || code === 'timeout' ? 1 : 0),
+    serverFailureCount: serverFailureCount + (SERVER_FAILURE_CODES.includes(code) ? 1 : 0),
     retryAt: now + computeBackoffMs(attemptCount + 1, MAX_RETRY_DELAY_MS),
   }
 }
