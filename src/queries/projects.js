@@ -34,6 +34,22 @@ export const useUnsentCount = (projectId) =>
     ({ operations }) => operations.filter((operation) => operation.projectId === projectId).length,
   )
 
+/** Returns `project` with the `sync` state of all its records, and with the date of a later unsent visit. */
+export function useProjectWithUnsentWork(project) {
+  const operations = useOutboxState((state) =>
+    state.operations.filter(({ projectId }) => projectId === project.id),
+  )
+  if (operations.length === 0) return project
+  const visitDates = operations
+    .filter(({ resource, type }) => resource === 'visits' && type === 'create')
+    .map(({ body }) => body.date)
+  return {
+    ...project,
+    lastVisitDate: [project.lastVisitDate, ...visitDates].filter(Boolean).sort().at(-1),
+    sync: { ...project.sync, failedOperation: operations.find(({ failure }) => failure) },
+  }
+}
+
 /** Returns `deleteProject(project, typedName)`. It needs a connection, because the server checks the name. */
 export function useDeleteProject() {
   const { api, queryClient, recordCache } = useMemberServices()

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
 import { buildMe, createPhone, renderApp, restartApp } from '../renderApp'
 import { installFakeTimers } from '../services/outboxHarness'
@@ -165,6 +166,86 @@ describe('photos', () => {
 
     expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen()
   })
+
+  it('includes a photo that is still being resized when Save is pressed', async () => {
+    const phone = await openForm()
+    let finishResize
+    phone.adapters.photos.resizePhoto.mockReturnValue(new Promise((resolve) => (finishResize = resolve)))
+    await press('Camera')
+    await waitFor(() => expect(phone.adapters.photos.resizePhoto).toHaveBeenCalled())
+
+    await press('Save visit')
+    finishResize('file:///cache/resized.jpg')
+
+    expect(await waitForBody(phone, 'POST /media')).toMatchObject({ file: 'file:///cache/resized.jpg' })
+  })
+
+  it("keeps a client's photo when its removal is cancelled", async () => {
+    const visit = buildVisit({ photos: [buildRecord('Photo', { uploadedBy: 'client', status: 'ready' })] })
+    const phone = createPhone({ records: { projects: [project], visits: [visit] } })
+    await renderApp(phone, ROUTES.visitForm, { projectId: project.id, id: visit.id })
+    await press('Remove photo 1')
+    await screen.findByText(/Your client added it/)
+
+    await press('Cancel')
+
+    expect(await screen.findByText('From client')).toBeOnTheScreen()
+  })
+
+  it('deletes the file of a new photo once its removal is confirmed', async () => {
+    const phone = await openForm()
+    await press('Camera')
+    await press('Remove photo 1')
+
+    await press('Remove')
+
+    expect(await screen.findByText('Photos · 0 of 20')).toBeOnTheScreen()
+    expect(phone.adapters.files.contentByName.size).toBe(0)
+  })
+})
+
+describe('a visit that is saved offline', () => {
+  let phone
+
+  beforeEach(async () => {
+    phone = await openForm()
+    await typeNote('Slab')
+    await waitFor(() => expect([...phone.adapters.storage.rows.values()].join()).toContain(project.name))
+    phone.api.isOnline = false
+    await saveVisit()
+  })
+
+  it("shows on its project's card", async () => {
+    await restartApp(phone, ROUTES.projects)
+
+    expect(await screen.findByText(/Visited today/)).toBeOnTheScreen()
+    expect(screen.getByText('Pending')).toBeOnTheScreen()
+  })
+
+  it('is shared from the Sync screen with its latest edit', async () => {
+    await restartApp(phone, ROUTES.sync)
+    await press('More options')
+    await press('Edit')
+    await typeNote('Slab cast')
+    await saveVisit()
+
+    fireEvent.press((await screen.findAllByRole('button', { name: 'More options' }))[0])
+    await press('Share')
+
+    expect(phone.adapters.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('Slab cast'))
+  })
+
+  it('can be shared but not edited once its project is deleted', async () => {
+    phone.api.records.projects = []
+    phone.api.handle('POST /visits', () => buildRefusal(404, 'not_found'))
+    phone.api.isOnline = true
+
+    await restartApp(phone, ROUTES.sync)
+
+    expect(await screen.findByText(/Its project has been deleted/)).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen()
+    expect(screen.queryAllByRole('button', { name: 'Edit' })).toHaveLength(0)
+  })
 })
 
 describe('saved visits', () => {
@@ -211,17 +292,4 @@ describe('saved visits', () => {
 
     expect((await screen.findAllByText(/^Note \d+$/)).length).toBeLessThanOrEqual(40)
   })
-})
-
-it('includes a photo that is still being resized when Save is pressed', async () => {
-  const phone = await openForm()
-  let finishResize
-  phone.adapters.photos.resizePhoto.mockReturnValue(new Promise((resolve) => (finishResize = resolve)))
-  await press('Camera')
-  await waitFor(() => expect(phone.adapters.photos.resizePhoto).toHaveBeenCalled())
-
-  await press('Save visit')
-  finishResize('file:///cache/resized.jpg')
-
-  expect(await waitForBody(phone, 'POST /media')).toMatchObject({ file: 'file:///cache/resized.jpg' })
 })

@@ -69,7 +69,7 @@ it('uploads, after a restart, a recording that was running at an offline save', 
   await startRecording()
   phone.adapters.network.setConnected(false)
   await press('Save visit')
-  await screen.findByText('Visit saved')
+  await screen.findByText('Saved on this phone. It will upload when you have signal.')
 
   screen.unmount()
   phone.api.isOnline = true

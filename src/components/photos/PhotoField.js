@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { MAX_PHOTOS_PER_RECORD } from '../../constants/config'
 import { TOUCH_TARGET, radius, spacing } from '../../constants/spacing'
+import { useFeedback } from '../../hooks/useFeedback'
 import { useIsTablet } from '../../hooks/useIsTablet'
 import { usePhotoPicker } from '../../hooks/usePhotoPicker'
 import { useTheme } from '../../hooks/useTheme'
@@ -35,6 +36,7 @@ export default function PhotoField({ form, side }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { files } = useAdapters()
+  const { confirm } = useFeedback()
   const { takePhoto, pickPhotos, importingCount, waitForImports } = usePhotoPicker({
     side,
     draftTarget: form.draftTarget,
@@ -46,12 +48,18 @@ export default function PhotoField({ form, side }) {
   const usedCount = photos.filter(({ uploadedBy }) => uploadedBy !== 'client').length + importingCount
   const remainingCount = MAX_PHOTOS_PER_RECORD - usedCount
 
-  function removePhoto(photo) {
-    form.setValue(
-      'photos',
-      photos.filter(({ id }) => id !== photo.id),
-    )
+  async function removePhoto(photo) {
     const isNew = !form.initialValues.photos.some(({ id }) => id === photo.id)
+    const savedMessageKey = photo.uploadedBy === 'client' ? 'photos.removeFromClient' : 'photos.removeSaved'
+    const isConfirmed = await confirm({
+      title: t('photos.removeTitle'),
+      message: t(isNew ? 'photos.removeNew' : savedMessageKey),
+      confirmLabel: t('photos.removeConfirm'),
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    const keptPhotos = form.getValues('photos').filter(({ id }) => id !== photo.id)
+    form.setValue('photos', keptPhotos)
     if (isNew && photo.localName) deleteLocalFile(files, photo.localName)
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
+import { useProjectWithUnsentWork } from '../../queries/projects'
 import { countDaysBetween } from '../../utils/dates'
 import { joinWithDots } from '../../utils/text'
 import AppText from '../common/AppText'
@@ -30,8 +31,9 @@ function StatusBadge({ project: { readOnlyReason, waitingCount } }) {
   return waitingCount > 0 && <Badge tone="warning" label={t('projects.waitingCount', { waitingCount })} />
 }
 
-export default function ProjectCard({ project, onPress }) {
+export default function ProjectCard({ project: listedProject, onPress }) {
   const { t } = useTranslation()
+  const project = useProjectWithUnsentWork(listedProject)
   const lastVisit = describeLastVisit(t, useFormat(), project.lastVisitDate)
 
   return (
@@ -72,6 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.small,
+    rowGap: spacing.tiny,
+    marginBottom: 2,
   },
   title: { maxWidth: '100%' },
 })

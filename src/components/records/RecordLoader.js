@@ -3,6 +3,7 @@ import QueryFallback from '../common/QueryFallback'
 import Screen from '../common/Screen'
 import ScreenHeader from '../common/ScreenHeader'
 import ScrollContent from '../common/ScrollContent'
+import SyncBanner from '../sync/SyncBanner'
 
 /** Renders `children(record, project)` once `query` and the project have data, and their state until then. */
 export default function RecordLoader({ title, projectId, query, children }) {
@@ -14,6 +15,7 @@ export default function RecordLoader({ title, projectId, query, children }) {
     <Screen>
       <ScreenHeader title={title} />
       <ScrollContent>
+        {waitingQuery.data === null && <SyncBanner />}
         <QueryFallback query={waitingQuery} />
       </ScrollContent>
     </Screen>

@@ -25,7 +25,7 @@ export default function OperationCard({ operation }) {
   const { formatTimestamp } = useFormat()
   const getErrorText = useErrorText()
   const project = useProject(operation.projectId).data
-  const actions = useOperationActions(operation)
+  const actions = useOperationActions(operation, project)
   const { retryCode, fraction, isBehindFailure } = useOutboxState(({ operations, retryById, progress }) => ({
     retryCode: retryById[operation.id]?.code,
     fraction: progress?.operationId === operation.id ? progress.fraction : null,
@@ -33,9 +33,13 @@ export default function OperationCard({ operation }) {
       (each) => each.failure && each.sequence < operation.sequence && dependsOn(operation, each),
     ),
   }))
-  const { type, resource, title, failure, upload } = operation
+  const { type, resource, failure, upload } = operation
+  const isProject = resource === 'projects'
+  const title = (isProject && project?.name) || operation.title
+  const projectName = isProject ? null : project?.name
 
   function describeReason() {
+    if (failure && project === null) return t('sync.projectDeleted')
     if (failure) return getErrorText(failure)
     if (operation.isHeld) return t('sync.waitingForLocation')
     if (isBehindFailure) return t('sync.waitingForEarlier')
@@ -53,8 +57,9 @@ export default function OperationCard({ operation }) {
           />
         }
         title={joinWithDots(t(`sync.resources.${resource}`), title)}
-        subtitle={joinWithDots(t(`sync.types.${type}`), project?.name, formatTimestamp(operation.createdAt))}
-        trailing={!failure && <MenuButton variant="raised" items={actions} />}
+        subtitle={joinWithDots(t(`sync.types.${type}`), projectName, formatTimestamp(operation.createdAt))}
+        // The key closes an open menu when the list recycles this card for another operation.
+        trailing={!failure && <MenuButton key={operation.id} variant="raised" items={actions} />}
       />
       <View style={styles.details}>
         <View style={styles.row}>

@@ -8,6 +8,7 @@ import { useFeedback } from '../../hooks/useFeedback'
 import { ROUTES } from '../../navigation/routeNames'
 import { useAdapters, useMemberServices } from '../../services/contexts'
 import { collectDiscardedOperations } from '../../services/outbox/operation'
+import { joinWithDots } from '../../utils/text'
 
 const FORM_BY_RESOURCE = {
   projects: ROUTES.projectForm,
@@ -22,36 +23,39 @@ const FORM_BY_RESOURCE = {
   payments: ROUTES.paymentForm,
 }
 
-/** Returns what the user typed or chose for `operation`, without ids and timestamps. */
-function getSharedText({ body = {}, title }) {
+/** Returns what the user typed or chose for the record of `operation`, without ids and timestamps. */
+function listTypedValues(operations, operation) {
+  const bodies = operations.filter(({ recordId }) => recordId === operation.recordId).map(({ body }) => body)
   const isTyped = ([name, value]) => typeof value === 'string' && value && !/^id$|Id$|At$/.test(name)
-  return (
-    Object.entries(body)
-      .filter(isTyped)
-      .map(([, value]) => value)
-      .join('\n') || title
-  )
+  const entries = Object.entries(Object.assign({}, ...bodies)).filter(isTyped)
+  return entries.length > 0 ? entries.map(([, value]) => value) : [operation.title]
 }
 
-/** Returns Retry, Edit, Share and Discard, as far as they apply to `operation`, as menu items. */
-export function useOperationActions(operation) {
+/**
+ * Returns Retry, Edit, Share and Discard, as far as they apply to `operation`, as menu items.
+ * `project` is null once it is deleted.
+ */
+export function useOperationActions(operation, project) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { outbox } = useMemberServices()
   const { files, sharing } = useAdapters()
   const { confirm, showError } = useFeedback()
   const { resource, projectId, recordId, upload, failure } = operation
-  const formRoute = operation.type !== 'delete' && FORM_BY_RESOURCE[resource]
+  const isEditable = operation.type !== 'delete' && project !== null && failure?.code !== 'not_found'
+  const formRoute = isEditable && FORM_BY_RESOURCE[resource]
+  const getOperations = () => outbox.store.getState().operations
 
   async function shareContent() {
-    if (upload && failure?.code !== 'file_missing')
-      await sharing.shareFile(await files.getUri(upload.localName))
-    else await sharing.shareText(getSharedText(operation))
+    if (upload && failure?.code !== 'file_missing') {
+      return sharing.shareFile(await files.getUri(upload.localName))
+    }
+    const heading = joinWithDots(t(`sync.resources.${resource}`), project?.name)
+    return sharing.shareText([heading, ...listTypedValues(getOperations(), operation)].join('\n'))
   }
 
   async function confirmDiscard() {
-    const dependantCount =
-      collectDiscardedOperations(outbox.store.getState().operations, operation).length - 1
+    const dependantCount = collectDiscardedOperations(getOperations(), operation).length - 1
     const isConfirmed = await confirm({
       title: t('sync.discardTitle'),
       message:
@@ -65,7 +69,7 @@ export function useOperationActions(operation) {
   }
 
   return [
-    { title: t('common.retry'), icon: RefreshCw, onPress: () => outbox.retry([operation]) },
+    { title: t('common.retry'), icon: RefreshCw, onPress: () => outbox.retry([operation]).catch(showError) },
     formRoute && {
       title: t('common.edit'),
       icon: Pencil,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useFormat } from '../../hooks/useFormat'
+import { useIsOnline } from '../../queries/session'
 import { useVoiceNoteWrites } from '../../queries/voiceNotes'
 import Card from '../common/Card'
 import SwitchRow from '../common/SwitchRow'
@@ -32,6 +33,7 @@ export default function VisitForm({
   const navigation = useNavigation()
   const { getToday } = useFormat()
   const { showToast } = useFeedback()
+  const isOnline = useIsOnline()
   const { attachRecordings } = useVoiceNoteWrites()
   const { projectId, showToClient } = form.values
   const recorder = useRecorder((recording) => form.addAttachment('recordings', { ...recording, projectId }))
@@ -43,7 +45,7 @@ export default function VisitForm({
     await attachRecordings({ id, projectId }, recordings)
     form.clearDraft({ ...values, recordings: [] })
     navigation.goBack()
-    showToast(t('visits.saved'))
+    showToast(t(isOnline ? 'visits.saved' : 'sync.savedOnPhone'))
   }
 
   return (
