@@ -68,7 +68,7 @@ export default function ClientLinkSheet({ project, onClose }) {
               label={t('clientLink.enable')}
               isLoading={isRunning}
               disabled={isBlocked}
-              onPress={() => runAction('enable-link', t('clientLink.enabled'))}
+              onPress={() => runAction('enable-link')}
             />
           )}
         </>
@@ -93,7 +93,7 @@ export default function ClientLinkSheet({ project, onClose }) {
               trailing={null}
               isDestructive
               disabled={isBlocked}
-              onPress={() => runAction('disable-link', t('clientLink.disabled'))}
+              onPress={() => runAction('disable-link')}
             />
           )}
         </RowGroup>

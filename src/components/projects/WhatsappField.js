@@ -2,6 +2,7 @@ import BookUser from 'lucide-react-native/icons/book-user'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
+import { useSettingsPrompt } from '../../hooks/useSettingsPrompt'
 import { useMe } from '../../queries/session'
 import { useAdapters } from '../../services/contexts'
 import { formatPhoneNumber, parseWhatsappNumber } from '../../utils/phoneNumbers'
@@ -23,8 +24,9 @@ function listDistinctPhones(phones, countryCode) {
 /** The `clientWhatsapp` field of `form`. Picking a contact also fills an empty `clientName`. */
 export default function WhatsappField({ form }) {
   const { t } = useTranslation()
-  const { contacts, sharing } = useAdapters()
-  const { confirm, showError } = useFeedback()
+  const { contacts } = useAdapters()
+  const { showError } = useFeedback()
+  const offerSettings = useSettingsPrompt()
   const { countryCode } = useMe().studio
   const [contactToChooseFrom, setContactToChooseFrom] = useState(null)
 
@@ -34,17 +36,10 @@ export default function WhatsappField({ form }) {
     if (!form.getValues('clientName').trim()) form.setValue('clientName', name)
   }
 
-  async function offerSettings() {
-    const prompt = {
-      title: t('projects.contactsOffTitle'),
-      message: t('projects.contactsOff'),
-      confirmLabel: t('common.openSettings'),
-    }
-    if (await confirm(prompt)) sharing.openSettings()
-  }
-
   async function pickContact() {
-    if (!(await contacts.requestPermission())) return offerSettings()
+    if (!(await contacts.requestPermission())) {
+      return offerSettings({ title: t('projects.contactsOffTitle'), message: t('projects.contactsOff') })
+    }
     const contact = await contacts.pickContact()
     if (!contact) return
     const phones = listDistinctPhones(contact.phones, countryCode)

@@ -9,7 +9,7 @@ export function useProjectRequest(project) {
 
   const runAction = (action, successMessage) =>
     mutateAsync({ record: project, action }).then(
-      () => showToast(successMessage),
+      () => successMessage && showToast(successMessage),
       (error) => showError(error, () => runAction(action, successMessage)),
     )
 
