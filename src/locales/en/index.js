@@ -7,6 +7,7 @@ import drawings from './drawings.json'
 import extraWork from './extraWork.json'
 import fees from './fees.json'
 import insights from './insights.json'
+import lists from './lists.json'
 import overview from './overview.json'
 import plans from './plans.json'
 import projects from './projects.json'
@@ -30,6 +31,7 @@ export default [
   extraWork,
   fees,
   insights,
+  lists,
   overview,
   plans,
   projects,
