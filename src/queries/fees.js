@@ -1,12 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useMemberServices } from '../services/contexts'
-import { usePayments } from './payments'
+import { paymentResource, usePayments } from './payments'
 import { useIsUnsent, useRecord, useRecords } from './records'
-import { useRecordWrites } from './recordWrites'
 import { useIsOwner } from './session'
-
-const DRAFT_KEY_PREFIX = 'fees:'
 
 /** @type {import('./records').Resource} */
 export const feeResource = {
@@ -21,7 +18,9 @@ export const feeResource = {
 function attachPayments(fee, projectPayments = []) {
   const payments = projectPayments.filter(({ feeStageId }) => feeStageId === fee.id)
   const syncStates = [fee, ...payments].map(({ sync }) => sync).filter(Boolean)
-  return { ...fee, payments, sync: syncStates.find((sync) => sync.failedOperation) ?? syncStates[0] }
+  const sync = syncStates.find(({ failedOperation }) => failedOperation) ?? syncStates[0]
+  // A fee stage has no `balance` until the server has it.
+  return { balance: fee.amount, ...fee, payments, sync }
 }
 
 const combineQueries = (feeQuery, paymentQuery, data) => ({
@@ -59,10 +58,8 @@ export function useFeeSummary(projectId) {
   return useQuery({ ...getFeeSummaryOptions(api, projectId), enabled: !isProjectUnsent })
 }
 
-export const useFeeWrites = () => useRecordWrites(feeResource)
-
-/** Returns the draft key of a fee or payment form, by which `useFeeDraftCleanup` recognises it. */
-export const getFeeDraftKey = (...parts) => DRAFT_KEY_PREFIX + parts.join(':')
+// A form's draft key starts with the name of its resource.
+const isFeeDraftKey = (key) => [feeResource.name, paymentResource.name].includes(key.split(':')[0])
 
 /** Removes the fee and payment drafts of an owner who has become a teammate. */
 export function useFeeDraftCleanup() {
@@ -73,7 +70,7 @@ export function useFeeDraftCleanup() {
     if (isOwner) return
     const { draftByKey, removeDraft } = drafts.getState()
     Object.keys(draftByKey)
-      .filter((key) => key.startsWith(DRAFT_KEY_PREFIX))
+      .filter(isFeeDraftKey)
       .forEach((key) => removeDraft(key))
   }, [drafts, isOwner])
 }

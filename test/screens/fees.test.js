@@ -42,6 +42,28 @@ async function openFeeOffline(phone) {
   act(() => phone.adapters.network.setConnected(false))
 }
 
+it('shows the edited amount of an unsent fee stage as its balance', async () => {
+  const phone = createFeePhone()
+  await renderApp(phone, ROUTES.project, { projectId: phone.params.projectId, tab: 'fees' })
+  await screen.findByText('Site supervision')
+  act(() => phone.adapters.network.setConnected(false))
+  await pressButton('Add')
+  await fillField('Stage name', 'Handover')
+  await fillField('Amount', '500')
+  await pressButton(/^Due date/)
+  act(() => screen.getByTestId('date-picker').props.onChange('2027-03-30'))
+  await pressButton('Save fee stage')
+  await pressButton(/Handover/)
+
+  await pressButton('More options')
+  await pressButton('Edit')
+  await fillField('Amount', '750')
+  await pressButton('Save fee stage')
+
+  await screen.findByText(/^₹0 received of ₹750/)
+  expect(screen.queryByText('₹500')).toBeNull()
+})
+
 describe('payments', () => {
   it('refuses more than the balance less unsent payments', async () => {
     await openFeeOffline(createFeePhone())
@@ -141,17 +163,23 @@ describe('a teammate', () => {
     expect(readStorage(phone)).not.toContain('Site supervision')
   })
 
-  it('has no fee data or fee draft in storage after giving up ownership', async () => {
-    const phone = createFeePhone()
-    await renderApp(phone, ROUTES.feeForm, phone.params)
-    await fillField('Stage name', 'Handover')
-    await waitFor(() => expect(readStorage(phone)).toContain('Site supervision'))
-    expect(readStorage(phone)).toContain('Handover')
+  it.each([
+    [ROUTES.feeForm, 'Stage name', ({ params }) => params],
+    [ROUTES.paymentForm, 'Reference', ({ params }) => ({ projectId: params.projectId })],
+  ])(
+    'has no fee data or draft of %s in storage after giving up ownership',
+    async (name, label, getParams) => {
+      const phone = createFeePhone()
+      await renderApp(phone, name, getParams(phone))
+      await fillField(label, 'Handover')
+      await waitFor(() => expect(readStorage(phone)).toContain('Site supervision'))
+      expect(readStorage(phone)).toContain('Handover')
 
-    phone.api.handle('GET /me', () => ({ ...phone.me, role: 'teammate' }))
-    act(() => phone.adapters.network.receiveMessage({ type: 'change', resource: 'studio' }))
+      phone.api.handle('GET /me', () => ({ ...phone.me, role: 'teammate' }))
+      act(() => phone.adapters.network.receiveMessage({ type: 'change', resource: 'studio' }))
 
-    await waitFor(() => expect(readStorage(phone)).toContain(`${phone.me.memberId}:teammate`))
-    expect(readStorage(phone)).not.toMatch(/Site supervision|Handover/)
-  })
+      await waitFor(() => expect(readStorage(phone)).toContain(`${phone.me.memberId}:teammate`))
+      expect(readStorage(phone)).not.toMatch(/Site supervision|Handover/)
+    },
+  )
 })

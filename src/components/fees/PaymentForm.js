@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useDraftForm } from '../../hooks/useDraftForm'
 import { useFormat } from '../../hooks/useFormat'
 import { useUpgradePrompt } from '../../hooks/useUpgradePrompt'
-import { getFeeDraftKey } from '../../queries/fees'
-import { PAYMENT_METHODS, usePaymentWrites } from '../../queries/payments'
+import { PAYMENT_METHODS, paymentResource, usePaymentWrites } from '../../queries/payments'
 import { useMe } from '../../queries/session'
 import { canTakePayment, computeUnpaidAmount } from '../../utils/fees'
 import { formatAmountInput, parseAmount } from '../../utils/money'
@@ -13,11 +12,8 @@ import ErrorNotice from '../common/ErrorNotice'
 import AmountField from '../forms/AmountField'
 import ChoiceField from '../forms/ChoiceField'
 import DateField from '../forms/DateField'
-import DraftHeader from '../forms/DraftHeader'
-import FormScreen from '../forms/FormScreen'
-import SubmitButton from '../forms/SubmitButton'
 import TextField from '../forms/TextField'
-import ReadOnlyNotice from '../records/ReadOnlyNotice'
+import ItemForm from '../lists/ItemForm'
 
 /** Records a payment against one of `fees`, at first `feeId`, or corrects the refused `payment`. */
 export default function PaymentForm({ project, fees, feeId, payment }) {
@@ -27,7 +23,7 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
   const { currency } = useMe().studio
   const { checkFeature } = useUpgradePrompt()
   const { recordPayment, correctPayment } = usePaymentWrites(project.id)
-  const form = useDraftForm(getFeeDraftKey('payment', project.id, payment?.id ?? feeId ?? 'new'), {
+  const form = useDraftForm(`${paymentResource.name}:${project.id}:${payment?.id ?? feeId ?? 'new'}`, {
     feeStageId: payment?.feeStageId ?? feeId ?? (fees.find(canTakePayment) ?? fees[0]).id,
     amount: payment ? formatAmountInput(payment.amount) : '',
     paidOn: payment?.paidOn ?? getToday(),
@@ -64,24 +60,12 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
   )
 
   return (
-    <FormScreen
-      header={
-        <DraftHeader
-          title={t(payment ? 'payments.correct' : 'payments.record')}
-          subtitle={project.name}
-          form={form}
-        />
-      }
-      footer={
-        <SubmitButton
-          form={form}
-          label={t('payments.save')}
-          disabled={Boolean(project.readOnlyReason)}
-          onSubmit={savePayment}
-        />
-      }
+    <ItemForm
+      title={t(payment ? 'payments.correct' : 'payments.record')}
+      project={project}
+      form={form}
+      action={{ label: t('payments.save'), onSubmit: savePayment }}
     >
-      <ReadOnlyNotice project={project} />
       <ErrorNotice error={payment?.sync?.failedOperation?.failure} />
       <ChoiceField
         control={control}
@@ -121,6 +105,6 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
         hint={t('payments.referenceHint')}
         autoCorrect={false}
       />
-    </FormScreen>
+    </ItemForm>
   )
 }

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
 import Notice from '../../components/common/Notice'
 import { useImpactText } from '../../components/extraWork/useImpactText'
 import AmountField from '../../components/forms/AmountField'
-import DraftHeader from '../../components/forms/DraftHeader'
-import FormScreen from '../../components/forms/FormScreen'
-import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
 import FormLoader from '../../components/lists/FormLoader'
+import ItemForm from '../../components/lists/ItemForm'
 import { selectStudioPhotos } from '../../components/lists/itemPhotos'
 import { useItemForm } from '../../components/lists/useItemForm'
 import PhotoField from '../../components/photos/PhotoField'
@@ -37,16 +34,15 @@ function ExtraWorkForm({ title, item, project }) {
     parsers: { cost: (text) => parseAmount(text, currency, { allowsNegative: true }), days: parseDayCount },
   })
   const dayCount = parseDayCount(form.values.days)
-  const isLocked = item?.approvalStatus === 'approved'
 
   return (
-    <FormScreen
-      header={<DraftHeader title={title} subtitle={project.name} form={form} />}
-      footer={
-        <SubmitButton form={form} label={t('extraWork.save')} disabled={isLocked} onSubmit={saveAndClose} />
-      }
+    <ItemForm
+      title={title}
+      project={project}
+      approvableItem={item}
+      form={form}
+      action={{ label: t('extraWork.save'), onSubmit: saveAndClose }}
     >
-      <ApprovalEditNotice item={item} />
       {item?.approvalStatus === 'change_requested' && (
         <Notice message={t('extraWork.clientAsked', { comment: item.clientComment })} />
       )}
@@ -75,7 +71,7 @@ function ExtraWorkForm({ title, item, project }) {
         autoCorrect={false}
       />
       <PhotoField form={form} />
-    </FormScreen>
+    </ItemForm>
   )
 }
 

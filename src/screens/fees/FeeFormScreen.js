@@ -1,33 +1,32 @@
-import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import AmountField from '../../components/forms/AmountField'
 import DateField from '../../components/forms/DateField'
-import DraftHeader from '../../components/forms/DraftHeader'
-import FormScreen from '../../components/forms/FormScreen'
-import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
-import ReadOnlyNotice from '../../components/records/ReadOnlyNotice'
+import ItemForm from '../../components/lists/ItemForm'
+import { useItemForm } from '../../components/lists/useItemForm'
 import RecordLoader from '../../components/records/RecordLoader'
 import OwnerOnly from '../../components/studio/OwnerOnly'
-import { useDraftForm } from '../../hooks/useDraftForm'
 import { useFormat } from '../../hooks/useFormat'
 import { useUpgradePrompt } from '../../hooks/useUpgradePrompt'
-import { getFeeDraftKey, useFee, useFeeWrites } from '../../queries/fees'
+import { feeResource, useFee } from '../../queries/fees'
 import { useMe } from '../../queries/session'
 import { computeUnpaidAmount } from '../../utils/fees'
 import { formatAmountInput, parseAmount, subtractAmounts } from '../../utils/money'
 
 function FeeForm({ project, fee }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const { formatMoney } = useFormat()
   const { currency } = useMe().studio
   const { checkFeature } = useUpgradePrompt()
-  const { createRecord, updateRecord } = useFeeWrites()
-  const form = useDraftForm(getFeeDraftKey('stage', project.id, fee?.id ?? 'new'), {
-    title: fee?.title ?? '',
-    amount: fee ? formatAmountInput(fee.amount) : '',
-    dueDate: fee?.dueDate ?? null,
+  const { form, saveAndClose } = useItemForm(feeResource, {
+    project,
+    record: fee,
+    defaultValues: {
+      title: fee?.title ?? '',
+      amount: fee ? formatAmountInput(fee.amount) : '',
+      dueDate: fee?.dueDate ?? null,
+    },
+    parsers: { amount: (text) => parseAmount(text, currency) },
   })
 
   function validateAmount(amount) {
@@ -36,32 +35,17 @@ function FeeForm({ project, fee }) {
     if (Number(amount) < Number(paidAmount)) return t('fees.belowPaid', { paid: formatMoney(paidAmount) })
   }
 
-  async function saveFee(values) {
-    if (!checkFeature('fees')) return
-    const amount = parseAmount(values.amount, currency)
-    if (fee) {
-      const { changes } = form.getChanges()
-      await updateRecord(fee, 'amount' in changes ? { ...changes, amount } : changes)
-    } else {
-      await createRecord({ ...values, amount, projectId: project.id }, { localValues: { balance: amount } })
-    }
-    form.clearDraft()
-    navigation.goBack()
+  async function saveFee() {
+    if (checkFeature('fees')) await saveAndClose()
   }
 
   return (
-    <FormScreen
-      header={<DraftHeader title={t(fee ? 'fees.edit' : 'fees.new')} subtitle={project.name} form={form} />}
-      footer={
-        <SubmitButton
-          form={form}
-          label={t('fees.save')}
-          disabled={Boolean(project.readOnlyReason)}
-          onSubmit={saveFee}
-        />
-      }
+    <ItemForm
+      title={t(fee ? 'fees.edit' : 'fees.new')}
+      project={project}
+      form={form}
+      action={{ label: t('fees.save'), onSubmit: saveFee }}
     >
-      <ReadOnlyNotice project={project} />
       <TextField
         control={form.control}
         name="title"
@@ -77,7 +61,7 @@ function FeeForm({ project, fee }) {
         validateAmount={validateAmount}
       />
       <DateField control={form.control} name="dueDate" label={t('fees.dueDate')} isRequired />
-    </FormScreen>
+    </ItemForm>
   )
 }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 import AppText from '../../components/common/AppText'
@@ -14,6 +13,7 @@ import FeePlanNotice from '../../components/fees/FeePlanNotice'
 import PaymentRow from '../../components/fees/PaymentRow'
 import ReminderButton from '../../components/fees/ReminderButton'
 import { useCanEditFees } from '../../components/fees/useCanEditFees'
+import { useEditItem } from '../../components/lists/useEditItem'
 import DetailLayout from '../../components/records/DetailLayout'
 import RecordLoader from '../../components/records/RecordLoader'
 import { useDeleteItem } from '../../components/records/useDeleteItem'
@@ -38,11 +38,7 @@ function FeeDetail({ fee, project, onRefresh }) {
   const canEdit = useCanEditFees(project)
   const paymentQuery = usePayments(project.id)
   const deleteItem = useDeleteItem(feeResource, fee, t('fees.deleteTitle'))
-  const editItem = {
-    title: t('common.edit'),
-    icon: Pencil,
-    onPress: () => navigation.navigate(ROUTES.feeForm, { projectId: project.id, id: fee.id }),
-  }
+  const editItem = useEditItem(ROUTES.feeForm, fee)
   const hasNoPayments = paymentQuery.data && fee.payments.length === 0
   const isPending = Boolean(fee.sync)
   const recordPayment = () =>

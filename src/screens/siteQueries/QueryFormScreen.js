@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import DateField from '../../components/forms/DateField'
-import DraftHeader from '../../components/forms/DraftHeader'
-import FormScreen from '../../components/forms/FormScreen'
-import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
 import FormLoader from '../../components/lists/FormLoader'
+import ItemForm from '../../components/lists/ItemForm'
 import Suggestions from '../../components/lists/Suggestions'
 import { useItemForm } from '../../components/lists/useItemForm'
 import PhotoField from '../../components/photos/PhotoField'
@@ -34,9 +32,11 @@ function QueryForm({ title, siteQuery, project }) {
   }))
 
   return (
-    <FormScreen
-      header={<DraftHeader title={title} subtitle={project.name} form={form} />}
-      footer={<SubmitButton form={form} label={t('queries.save')} onSubmit={saveAndClose} />}
+    <ItemForm
+      title={title}
+      project={project}
+      form={form}
+      action={{ label: t('queries.save'), onSubmit: saveAndClose }}
     >
       <TextField
         control={form.control}
@@ -51,7 +51,7 @@ function QueryForm({ title, siteQuery, project }) {
       </Suggestions>
       {siteQuery && <TextField control={form.control} name="answer" label={t('queries.answer')} multiline />}
       <PhotoField form={form} />
-    </FormScreen>
+    </ItemForm>
   )
 }
 

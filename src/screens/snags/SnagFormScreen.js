@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import DraftHeader from '../../components/forms/DraftHeader'
-import FormScreen from '../../components/forms/FormScreen'
-import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
-import ButtonRow, { ROW_BUTTON } from '../../components/lists/ButtonRow'
 import FormLoader from '../../components/lists/FormLoader'
+import ItemForm from '../../components/lists/ItemForm'
 import Suggestions from '../../components/lists/Suggestions'
 import { useItemForm } from '../../components/lists/useItemForm'
 import PhotoField from '../../components/photos/PhotoField'
@@ -38,22 +35,12 @@ function SnagForm({ title, snag, project }) {
   }
 
   return (
-    <FormScreen
-      header={<DraftHeader title={title} subtitle={project.name} form={form} />}
-      footer={
-        <ButtonRow>
-          {!snag && (
-            <SubmitButton
-              form={form}
-              variant="secondary"
-              label={t('snags.saveAndAddAnother')}
-              onSubmit={saveAndAddAnother}
-              style={ROW_BUTTON}
-            />
-          )}
-          <SubmitButton form={form} label={t('snags.save')} onSubmit={saveAndClose} style={ROW_BUTTON} />
-        </ButtonRow>
-      }
+    <ItemForm
+      title={title}
+      project={project}
+      form={form}
+      action={{ label: t('snags.save'), onSubmit: saveAndClose }}
+      secondaryAction={!snag && { label: t('snags.saveAndAddAnother'), onSubmit: saveAndAddAnother }}
     >
       <PhotoField form={form} side="before" />
       <TextField
@@ -78,7 +65,7 @@ function SnagForm({ title, snag, project }) {
           autoCapitalize="words"
         />
       </Suggestions>
-    </FormScreen>
+    </ItemForm>
   )
 }
 

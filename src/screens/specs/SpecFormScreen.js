@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
-import DraftHeader from '../../components/forms/DraftHeader'
-import FormScreen from '../../components/forms/FormScreen'
-import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
 import FormLoader from '../../components/lists/FormLoader'
+import ItemForm from '../../components/lists/ItemForm'
 import { selectStudioPhotos } from '../../components/lists/itemPhotos'
 import Suggestions from '../../components/lists/Suggestions'
 import { useItemForm } from '../../components/lists/useItemForm'
@@ -23,16 +20,15 @@ function SpecForm({ screenTitle, spec, project }) {
     record: spec,
     defaultValues: { code, title, location, description, photos: spec ? selectStudioPhotos(spec) : [] },
   })
-  const isLocked = spec?.approvalStatus === 'approved'
 
   return (
-    <FormScreen
-      header={<DraftHeader title={screenTitle} subtitle={project.name} form={form} />}
-      footer={
-        <SubmitButton form={form} label={t('specs.save')} disabled={isLocked} onSubmit={saveAndClose} />
-      }
+    <ItemForm
+      title={screenTitle}
+      project={project}
+      approvableItem={spec}
+      form={form}
+      action={{ label: t('specs.save'), onSubmit: saveAndClose }}
     >
-      <ApprovalEditNotice item={spec} />
       <PhotoField form={form} />
       <TextField
         control={form.control}
@@ -69,7 +65,7 @@ function SpecForm({ screenTitle, spec, project }) {
         placeholder={t('specs.descriptionPlaceholder')}
         multiline
       />
-    </FormScreen>
+    </ItemForm>
   )
 }
 
