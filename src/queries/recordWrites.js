@@ -47,7 +47,9 @@ export function useRecordWrites(resource) {
 
     /** Queues `POST /<resource>/<id>/<action>`. `options` may hold its `body` and `localValues`. */
     queueAction: (record, action, options) =>
-      outbox.commit(() => planAction(describeTarget(resource, record), { action, ...options })),
+      outbox.commit((operations) =>
+        planAction(operations, describeTarget(resource, record), { action, ...options }),
+      ),
 
     deleteRecord: (record) =>
       outbox.commit((operations) => planDelete(operations, describeTarget(resource, record))),

@@ -52,8 +52,11 @@ export function useVoiceNoteWrites() {
       outbox.commit(() => ({ added: recordings.flatMap((each) => planAttachment(visit, each).added) })),
 
     retryVoiceNote: (visit, { id }) =>
-      outbox.commit(() =>
-        planAction(describeTarget(visit, id), { action: 'retry', localValues: { status: 'processing' } }),
+      outbox.commit((operations) =>
+        planAction(operations, describeTarget(visit, id), {
+          action: 'retry',
+          localValues: { status: 'processing' },
+        }),
       ),
 
     deleteVoiceNote: (visit, { id }) =>

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
 import { createPhone, renderApp, restartApp } from '../renderApp'
 
@@ -54,6 +55,27 @@ it('attaches the "after" photo when the process dies while the camera is open', 
 
   await waitFor(() => expect(phone.api.listRequests('POST /media')).toHaveLength(1))
   expect(phone.api.listRequests('POST /media')[0].body).toMatchObject({ parentId: snag.id, side: 'after' })
+})
+
+it('closes a snag with a new photo after the server has refused its close', async () => {
+  const afterPhoto = buildRecord('Photo', { side: 'after', status: 'ready' })
+  const snag = buildRecord('Snag', { projectId, status: 'open', photos: [afterPhoto] })
+  const phone = createPhone({ records: { projects: [project], snags: [snag] } })
+  phone.api.handle('POST /snags/{id}/close', () =>
+    phone.api.listRequests('POST /media').length === 0
+      ? buildRefusal(400, 'after_photo_required')
+      : { ...snag, status: 'closed' },
+  )
+  await renderApp(phone, ROUTES.snag, { projectId, id: snag.id })
+  await pressButton('Close snag')
+  await screen.findByText(/not sent\. A snag needs an “after” photo/)
+
+  await pressButton('Add another')
+  await pressButton('Take photo and close')
+
+  await waitFor(() => expect(phone.api.listRequests('POST /snags/{id}/close')).toHaveLength(2))
+  expect(phone.api.listRequests('POST /media')).toHaveLength(1)
+  expect(screen.queryByText(/not sent/)).toBeNull()
 })
 
 it('sends an answer without the other fields of its query', async () => {

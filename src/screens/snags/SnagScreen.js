@@ -25,6 +25,9 @@ function SnagDetail({ snag, project, onRefresh }) {
   const deleteItem = useDeleteItem(snagResource, snag, t('snags.deleteQuestion'))
   const isWritable = !project.readOnlyReason
   const isClosed = snag.status === 'closed'
+  // A photo alone would wait behind a refused close, so it repeats that close.
+  const isCloseRefused = snag.sync?.failedOperation?.action === 'close'
+  const addAfterPhoto = () => afterPhoto.requestPhoto({ closesSnag: isCloseRefused })
 
   return (
     <DetailLayout
@@ -36,12 +39,7 @@ function SnagDetail({ snag, project, onRefresh }) {
       footer={isWritable && <SnagActions snag={snag} afterPhoto={afterPhoto} />}
     >
       <ItemHeading text={snag.title} badges={<SnagBadge snag={snag} />} />
-      <BeforeAfter
-        snag={snag}
-        onAddAfter={
-          isWritable && !isClosed ? () => afterPhoto.requestPhoto({ closesSnag: false }) : undefined
-        }
-      />
+      <BeforeAfter snag={snag} onAddAfter={isWritable && !isClosed ? addAfterPhoto : undefined} />
       <RowGroup>
         <Row icon={UserRound} title={snag.assignee || t('snags.unassigned')} subtitle={t('snags.assignee')} />
         <Row

@@ -1,4 +1,4 @@
-function applyToFields(record, { type, body, localValues, photo, upload }) {
+function applyToFields(record, { type, body, localValues, photo, upload, failure }) {
   const otherPhotos = () => record.photos.filter(({ id }) => id !== photo.id)
   switch (type) {
     case 'create':
@@ -11,7 +11,8 @@ function applyToFields(record, { type, body, localValues, photo, upload }) {
     case 'removePhoto':
       return { ...record, photos: otherPhotos() }
     default:
-      return { ...record, ...localValues }
+      // A refused action has changed nothing, so the record keeps the server's status.
+      return failure ? record : { ...record, ...localValues }
   }
 }
 

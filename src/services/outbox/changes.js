@@ -74,7 +74,11 @@ export function planUpdate(operations, target, { changes = {}, addedPhotos = [],
   }
 }
 
-export const planAction = (target, values) => ({ added: [createOperation(target, 'action', values)] })
+/** An action replaces the record's refused action, because it would wait behind that one for ever. */
+export const planAction = (operations, target, values) => ({
+  added: [createOperation(target, 'action', values)],
+  removed: selectOperationsOf(operations, target).filter(({ type, failure }) => type === 'action' && failure),
+})
 
 /** An operation that was sent while the user was confirming discards nothing. */
 export const planDiscard = (operations, operationId) => ({
