@@ -1,9 +1,17 @@
 import { useRecord, useRecords } from './records'
 
+export const QUERY_STATUSES = ['overdue', 'open', 'answered']
+
+/** Reads `answer` instead of the server's `status`, which an unsent answer has not changed yet. */
+export function getQueryStatus({ answer, isOverdue }) {
+  if (answer) return 'answered'
+  return isOverdue ? 'overdue' : 'open'
+}
+
 function compareByUrgency(first, second) {
-  if (first.status !== second.status) return first.status === 'open' ? -1 : 1
+  if (Boolean(first.answer) !== Boolean(second.answer)) return first.answer ? 1 : -1
   const dateOrder = first.neededBy.localeCompare(second.neededBy)
-  return first.status === 'open' ? dateOrder : -dateOrder
+  return first.answer ? -dateOrder : dateOrder
 }
 
 /** @type {import('./records').Resource} */
@@ -11,7 +19,7 @@ export const siteQueryResource = {
   name: 'queries',
   photoParentType: 'query',
   getTitle: (siteQuery) => siteQuery.question,
-  defaults: { status: 'open', isOverdue: false, answer: '', answeredByName: '', answeredAt: null },
+  defaults: { isOverdue: false, answer: '', answeredByName: '', answeredAt: null },
   compare: compareByUrgency,
 }
 

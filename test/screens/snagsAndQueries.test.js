@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
@@ -89,4 +89,21 @@ it('sends an answer without the other fields of its query', async () => {
 
   await waitFor(() => expect(phone.api.listRequests('PATCH /queries/{id}')).toHaveLength(1))
   expect(phone.api.listRequests('PATCH /queries/{id}')[0].body).toEqual({ answer: '750 mm' })
+})
+
+it('counts an overdue query as answered before its answer has synced', async () => {
+  const values = { projectId, question: 'Switch height?', status: 'open', answer: '', isOverdue: true }
+  const phone = createPhone({ records: { projects: [project], queries: [buildRecord('SiteQuery', values)] } })
+  await renderApp(phone, ROUTES.project, { projectId, tab: 'queries' })
+  await pressButton(/Switch height/)
+  act(() => phone.adapters.network.setConnected(false))
+  await pressButton('Answer query')
+  fireEvent.changeText(await screen.findByLabelText('Answer'), '750 mm')
+
+  await pressButton('Save answer')
+  await screen.findByRole('button', { name: 'Edit answer' })
+  await pressButton('Back')
+
+  expect(await screen.findByRole('radio', { name: /Answered/ })).toBeOnTheScreen()
+  expect(screen.queryByRole('radio', { name: /Overdue/ })).toBeNull()
 })

@@ -2,17 +2,19 @@ import Check from 'lucide-react-native/icons/check'
 import ClockAlert from 'lucide-react-native/icons/clock-alert'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
+import { getQueryStatus } from '../../queries/siteQueries'
 import { countDaysBetween } from '../../utils/dates'
 import Badge from '../common/Badge'
 
-export default function QueryBadge({ siteQuery: { status, isOverdue, neededBy } }) {
+export default function QueryBadge({ siteQuery }) {
   const { t } = useTranslation()
   const { getToday } = useFormat()
-  const overdueDayCount = countDaysBetween(neededBy, getToday())
+  const status = getQueryStatus(siteQuery)
+  const overdueDayCount = countDaysBetween(siteQuery.neededBy, getToday())
 
   if (status === 'answered')
     return <Badge tone="success" icon={Check} label={t('queries.statuses.answered')} />
-  if (isOverdue && overdueDayCount > 0) {
+  if (status === 'overdue' && overdueDayCount > 0) {
     return (
       <Badge tone="danger" icon={ClockAlert} label={t('queries.overdueBy', { count: overdueDayCount })} />
     )

@@ -3,6 +3,7 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
 import { ROUTES } from '../../navigation/routeNames'
+import { getQueryStatus } from '../../queries/siteQueries'
 import ItemCard from '../lists/ItemCard'
 import Quote from '../lists/Quote'
 import SyncBadge from '../sync/SyncBadge'
@@ -11,6 +12,7 @@ import QueryBadge from './QueryBadge'
 export default function QueryCard({ siteQuery }) {
   const { t } = useTranslation()
   const { formatDate } = useFormat()
+  const isOverdue = getQueryStatus(siteQuery) === 'overdue'
   return (
     <ItemCard
       record={siteQuery}
@@ -18,12 +20,13 @@ export default function QueryCard({ siteQuery }) {
       title={siteQuery.question}
       subtitle={t('queries.neededByDate', { date: formatDate(siteQuery.neededBy) })}
       photo={siteQuery.photos[0]}
-      icon={siteQuery.isOverdue ? ClockAlert : MessageCircleQuestionMark}
-      tone={siteQuery.isOverdue ? 'danger' : 'textMuted'}
+      icon={isOverdue ? ClockAlert : MessageCircleQuestionMark}
+      tone={isOverdue ? 'danger' : 'textMuted'}
       badges={
-        <SyncBadge record={siteQuery}>
+        <>
           <QueryBadge siteQuery={siteQuery} />
-        </SyncBadge>
+          <SyncBadge record={siteQuery} />
+        </>
       }
     >
       <Quote text={siteQuery.answer} tone="success" />

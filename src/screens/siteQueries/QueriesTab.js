@@ -7,18 +7,14 @@ import ListFooter from '../../components/lists/ListFooter'
 import StatusFilter, { useStatusFilter } from '../../components/lists/StatusFilter'
 import QueryCard from '../../components/siteQueries/QueryCard'
 import { ROUTES } from '../../navigation/routeNames'
-import { useSiteQueries } from '../../queries/siteQueries'
+import { QUERY_STATUSES, getQueryStatus, useSiteQueries } from '../../queries/siteQueries'
 import QueryScreen from './QueryScreen'
-
-const STATUSES = ['overdue', 'open', 'answered']
-
-const getStatus = ({ isOverdue, status }) => (isOverdue ? 'overdue' : status)
 
 export default function QueriesTab({ project }) {
   const { t } = useTranslation()
   const query = useSiteQueries(project.id)
-  const statuses = STATUSES.map((value) => ({ value, label: t(`queries.statuses.${value}`) }))
-  const filter = useStatusFilter(query.data, statuses, getStatus)
+  const statuses = QUERY_STATUSES.map((value) => ({ value, label: t(`queries.statuses.${value}`) }))
+  const filter = useStatusFilter(query.data, statuses, getQueryStatus)
 
   return (
     <SplitView

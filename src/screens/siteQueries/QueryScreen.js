@@ -15,7 +15,6 @@ import { useDeleteItem } from '../../components/records/useDeleteItem'
 import AnswerCard from '../../components/siteQueries/AnswerCard'
 import AnswerSheet from '../../components/siteQueries/AnswerSheet'
 import QueryBadge from '../../components/siteQueries/QueryBadge'
-import SyncBadge from '../../components/sync/SyncBadge'
 import { useFormat } from '../../hooks/useFormat'
 import { ROUTES } from '../../navigation/routeNames'
 import { siteQueryResource, useSiteQuery } from '../../queries/siteQueries'
@@ -46,14 +45,7 @@ function QueryDetail({ siteQuery, project, onRefresh }) {
         )
       }
     >
-      <ItemHeading
-        text={siteQuery.question}
-        badges={
-          <SyncBadge record={siteQuery}>
-            <QueryBadge siteQuery={siteQuery} />
-          </SyncBadge>
-        }
-      />
+      <ItemHeading text={siteQuery.question} badges={<QueryBadge siteQuery={siteQuery} />} />
       <AnswerCard siteQuery={siteQuery} />
       <PhotoGallery photos={siteQuery.photos} />
       <RowGroup>
