@@ -87,13 +87,3 @@ export function usePushTokenSync() {
     })
   }, [isOn, push, queryClient])
 }
-
-/** Returns the function that marks the event `id` as read and resolves with it. */
-export function useReadAlertEvent() {
-  const { api, recordCache } = useMemberServices()
-  return async (id) => {
-    const event = await api.post('/events/{id}/read', { params: { path: { id } } })
-    recordCache.invalidateChange({ resource: 'events' })
-    return event
-  }
-}

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
-import { createPhone, renderApp } from '../renderApp'
+import { createPhone, renderApp, restartApp } from '../renderApp'
 
 const appStateListeners = new Set()
 
@@ -85,7 +85,7 @@ describe('alerts', () => {
     const stage = buildRecord('Stage', { projectId: project.id, title: 'Joinery' })
     const event = buildRecord('Event', { projectId: project.id, refType: 'stage', refId: stage.id })
     Object.assign(api.records, { projects: [project], stages: [stage], events: [event] })
-    adapters.push.tapAlert({ eventId: event.id })
+    adapters.push.tapAlert({ eventId: event.id, projectId: project.id, refType: 'stage', refId: stage.id })
   }
 
   function createAlertPhone(alertsOn) {
@@ -101,6 +101,36 @@ describe('alerts', () => {
     await renderApp(phone)
 
     expect(await screen.findByRole('heading', { name: 'Joinery' })).toBeOnTheScreen()
+  })
+
+  it('marks the event of a tap as read', async () => {
+    const phone = createPhone()
+    tapAlertBeforeStart(phone)
+
+    await renderApp(phone)
+
+    const listPaths = () => phone.api.listRequests('POST /events/{id}/read').map(({ pathname }) => pathname)
+    await waitFor(() => expect(listPaths()).toEqual([`/events/${phone.api.records.events[0].id}/read`]))
+  })
+
+  it('opens the cached drawing of a revision without a connection', async () => {
+    const project = buildRecord('Project')
+    const projectId = project.id
+    const drawing = buildRecord('Drawing', { projectId, number: 'A-101', title: 'Ground floor' })
+    const revision = buildRecord('Revision', { projectId, drawingId: drawing.id })
+    const phone = createPhone({
+      records: { projects: [project], drawings: [drawing], revisions: [revision] },
+    })
+    await renderApp(phone, ROUTES.drawing, { projectId, id: drawing.id })
+    await screen.findByRole('heading', { name: /Ground floor/ })
+    await waitFor(() => expect([...phone.adapters.storage.rows.values()].join()).toContain(revision.id))
+    phone.api.isOnline = false
+    const tapData = { eventId: 'event-1', projectId, refType: 'revision', refId: revision.id }
+
+    await restartApp(phone)
+    act(() => phone.adapters.push.tapAlert({ ...tapData, drawingId: drawing.id }))
+
+    expect(await screen.findByRole('heading', { name: /Ground floor/ })).toBeOnTheScreen()
   })
 
   it('handles a tap only after unlocking', async () => {

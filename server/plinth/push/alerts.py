@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from plinth.drawings.models import Revision
 from plinth.notifications.models import Event
 
 # With these lengths, in code points, a payload stays under both providers' limit of 4,096 bytes.
@@ -51,14 +52,22 @@ def describe_event(event: Event, language: str) -> str:
     return f"{summary}: {truncate_text(event.text, MAX_COMMENT_LENGTH)}" if event.text else summary
 
 
+def build_tap_data(event: Event) -> dict[str, str]:
+    """Return all that the app needs to open the event's item without a connection."""
+    tap_data = {
+        "eventId": str(event.id),
+        "projectId": str(event.project_id),
+        "refType": event.ref_type,
+        "refId": str(event.ref_id),
+    }
+    if revision := Revision.objects.filter(id=event.ref_id).first():
+        tap_data["drawingId"] = str(revision.drawing_id)
+    return tap_data
+
+
 def build_alert(event: Event) -> Alert:
     return Alert(
         title=truncate_text(event.project.name, MAX_LABEL_LENGTH),
         body=describe_event(event, event.studio.language),
-        tap_data={
-            "eventId": str(event.id),
-            "projectId": str(event.project_id),
-            "refType": event.ref_type,
-            "refId": str(event.ref_id),
-        },
+        tap_data=build_tap_data(event),
     )

@@ -8,6 +8,7 @@ from django.utils import timezone
 from plinth.accounts.sessions import end_sessions
 from plinth.core.models import Job
 from plinth.studios.models import Member
+from tests.drawings.factories import RevisionFactory
 from tests.factories import MemberFactory
 from tests.job_attempts import run_next_attempt
 from tests.push.factories import DeviceFactory
@@ -52,6 +53,14 @@ def test_tap_data_names_the_event_and_its_item(sender, device, project, record_e
         "refType": "spec",
         "refId": str(event.ref_id),
     }
+
+
+def test_tap_data_of_a_revision_names_its_drawing(sender, device, project, record_event):
+    revision = RevisionFactory(drawing__project=project)
+
+    record_event(ref_type="revision", ref_id=revision.id)
+
+    assert get_last_alert(sender).tap_data["drawingId"] == str(revision.drawing_id)
 
 
 @pytest.mark.parametrize(
