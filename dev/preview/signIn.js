@@ -3,16 +3,16 @@ import AppText from '../../src/components/common/AppText'
 import Touchable from '../../src/components/common/Touchable'
 import { radius } from '../../src/constants/spacing'
 
-function AppleButton({ isDark, style, onPress }) {
+function ProviderButton({ labelKey, isWhite, style, onPress }) {
   const { t } = useTranslation()
-  const backgroundColor = isDark ? 'white' : 'black'
+  const backgroundColor = isWhite ? 'white' : 'black'
   return (
     <Touchable
       onPress={onPress}
       style={[style, { backgroundColor, borderRadius: radius.button, justifyContent: 'center' }]}
     >
-      <AppText variant="strong" isCentered style={{ fontSize: 16, color: isDark ? 'black' : 'white' }}>
-        {t('auth.continueWithApple')}
+      <AppText variant="strong" isCentered style={{ fontSize: 16, color: isWhite ? 'black' : 'white' }}>
+        {t(labelKey)}
       </AppText>
     </Touchable>
   )
@@ -27,7 +27,10 @@ const serializeCredential = (request) =>
 /** The development server accepts any Apple or Google token. Passkeys are the browser's real ones. */
 export const signIn = {
   platform: 'ios',
-  AppleButton,
+  AppleButton: (props) => (
+    <ProviderButton labelKey="auth.continueWithApple" isWhite={props.isDark} {...props} />
+  ),
+  GoogleButton: (props) => <ProviderButton labelKey="auth.continueWithGoogle" isWhite {...props} />,
   getSupport: async () => ({ apple: true, google: true, passkey: 'PublicKeyCredential' in window }),
   getAppleCredential: async () => ({ identityToken: 'preview', authorizationCode: 'preview' }),
   getGoogleCredential: async () => ({ identityToken: 'preview' }),

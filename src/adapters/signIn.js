@@ -32,10 +32,21 @@ function AppleButton({ isDark, style, onPress }) {
   )
 }
 
+// The module throws on import in Expo Go, which lacks its native part.
+const loadGoogleModule = () => require('@react-native-google-signin/google-signin')
+
+/** Google's own button, which follows its branding rules. Its SDK supplies the label. */
+function GoogleButton({ style, onPress }) {
+  const { GoogleSigninButton } = loadGoogleModule()
+  const { Color, Size } = GoogleSigninButton
+  return <GoogleSigninButton color={Color.Light} size={Size.Wide} style={style} onPress={onPress} />
+}
+
 /** Each `get…` and `create…` function resolves with null when the user cancels. */
 export const signIn = {
   platform: Platform.OS,
   AppleButton,
+  GoogleButton,
 
   /** Resolves with whether this phone and this build support each method. */
   async getSupport() {
@@ -65,8 +76,7 @@ export const signIn = {
   },
 
   async getGoogleCredential({ webClientId, iosClientId }) {
-    // The module throws on import in Expo Go, which lacks its native part.
-    const { GoogleSignin } = await import('@react-native-google-signin/google-signin')
+    const { GoogleSignin } = loadGoogleModule()
     GoogleSignin.configure({ webClientId, iosClientId: iosClientId || undefined })
     await GoogleSignin.hasPlayServices()
     const { type, data } = await GoogleSignin.signIn()

@@ -7,6 +7,9 @@ export const createFakeSignIn = () => ({
   AppleButton: ({ onPress }) => (
     <Pressable role="button" aria-label="Continue with Apple" onPress={onPress} />
   ),
+  GoogleButton: ({ onPress }) => (
+    <Pressable role="button" aria-label="Continue with Google" onPress={onPress} />
+  ),
   getSupport: mockResolved({ apple: true, google: true, passkey: true }),
   getAppleCredential: mockResolved({ identityToken: 'apple-token', authorizationCode: 'apple-code' }),
   getGoogleCredential: mockResolved({ identityToken: 'google-token' }),

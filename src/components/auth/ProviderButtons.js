@@ -9,7 +9,6 @@ import { useAdapters } from '../../services/contexts'
 import AppText from '../common/AppText'
 import Button from '../common/Button'
 import ErrorNotice from '../common/ErrorNotice'
-import GoogleButton from './GoogleButton'
 
 function Divider() {
   const { t } = useTranslation()
@@ -29,7 +28,7 @@ function Divider() {
 export default function ProviderButtons({ offeredMethods, hasDivider }) {
   const { t } = useTranslation()
   const { isDark } = useTheme()
-  const { AppleButton } = useAdapters().signIn
+  const { AppleButton, GoogleButton } = useAdapters().signIn
   const { methods, getCredential } = useProviders()
   const { signIn } = useAuthActions()
   const {
@@ -47,8 +46,8 @@ export default function ProviderButtons({ offeredMethods, hasDivider }) {
   if (shownMethods.length === 0) return null
 
   const buttonByMethod = {
-    apple: <AppleButton isDark={isDark} style={styles.appleButton} onPress={() => signInWith('apple')} />,
-    google: <GoogleButton onPress={() => signInWith('google')} />,
+    apple: <AppleButton isDark={isDark} style={styles.providerButton} onPress={() => signInWith('apple')} />,
+    google: <GoogleButton style={styles.providerButton} onPress={() => signInWith('google')} />,
     passkey: (
       <Button
         label={t('auth.signInWithPasskey')}
@@ -79,7 +78,8 @@ export default function ProviderButtons({ offeredMethods, hasDivider }) {
 const styles = StyleSheet.create({
   buttons: { gap: 10 },
   pending: { pointerEvents: 'none' },
-  appleButton: { width: '100%', height: 52 },
+  // Google's iOS button has this fixed height.
+  providerButton: { width: '100%', height: 48 },
   divider: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, marginBottom: spacing.small },
   line: { flex: 1, height: StyleSheet.hairlineWidth },
 })
