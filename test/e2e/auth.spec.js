@@ -1,24 +1,11 @@
 const { randomUUID } = require('node:crypto')
-const { existsSync, readFileSync, readdirSync } = require('node:fs')
-const path = require('node:path')
 const { createAccount, createOwner } = require('./support/accounts')
 const { test, expect } = require('./support/fixtures')
+const { waitForMailedCode } = require('./support/mail')
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click()
 const fillField = (page, label, text) => page.getByLabel(label, { exact: true }).last().fill(text)
 const expectOverview = (page) => expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible()
-
-/** Resolves with the text that matches `codePattern` in the mail to `email`. */
-async function waitForMailedCode(email, codePattern) {
-  const directory = process.env.PLINTH_MAIL_DIRECTORY
-  const findCode = () =>
-    (existsSync(directory) ? readdirSync(directory) : [])
-      .map((name) => readFileSync(path.join(directory, name), 'utf8'))
-      .find((text) => text.includes(email))
-      ?.match(codePattern)?.[0]
-  await expect.poll(findCode).toBeTruthy()
-  return findCode()
-}
 
 test('a new account creates a studio, takes the tour and sees the empty Overview', async ({ app, page }) => {
   await app.open(null)

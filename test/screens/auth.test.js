@@ -23,14 +23,16 @@ async function createPhoneWithUnsentWork() {
   return phone
 }
 
+const buildProviders = (methods) => ({
+  ios: methods,
+  android: [],
+  googleWebClientId: '',
+  googleIosClientId: '',
+})
+
 function createSignedOutPhone(methods) {
   const phone = createPhone({ me: null })
-  phone.api.handle('GET /auth/providers', () => ({
-    ios: methods,
-    android: [],
-    googleWebClientId: '',
-    googleIosClientId: '',
-  }))
+  phone.api.handle('GET /auth/providers', () => buildProviders(methods))
   return phone
 }
 
@@ -56,6 +58,21 @@ it('signs in on Retry after the provider was unreachable', async () => {
   await screen.findByText(/Apple or Google could not be reached/)
 
   await pressButton('Retry')
+
+  expect(await findOverview()).toBeOnTheScreen()
+})
+
+it('signs in with the return key of the password field', async () => {
+  const phone = createSignedOutPhone(['password'])
+  const me = buildMe()
+  phone.api.handle('GET /me', () => me)
+  phone.api.handle('POST /auth/session', () => ({ token: 'new-token' }))
+  await renderApp(phone)
+  await pressButton('I already have an account')
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'meera@example.com')
+  fireEvent.changeText(screen.getByLabelText('Password'), 'teak-and-granite')
+
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing')
 
   expect(await findOverview()).toBeOnTheScreen()
 })
@@ -125,4 +142,80 @@ it('removes the outbox and drafts of a deleted account', async () => {
 
   await screen.findByText('I already have an account')
   await waitFor(() => expect(listKeys(phone, /^(outbox|drafts):/)).toEqual([]))
+})
+
+describe('account', () => {
+  const identity = buildRecord('Identity', { provider: 'google', email: 'meera@example.com' })
+  const passkey = buildRecord('Passkey', { name: 'Pixel 9' })
+  const buildMethods = (values) => ({ hasPassword: true, identities: [], passkeys: [], ...values })
+  const isButtonShown = (name) => screen.queryByRole('button', { name }) !== null
+
+  async function openAccount(methods, sessions = []) {
+    const phone = createPhone()
+    phone.api.handle('GET /auth/providers', () => buildProviders(['google']))
+    phone.api.handle('GET /account/sign-in-methods', () => buildMethods(methods))
+    phone.api.handle('GET /account/sessions', () => ({ results: sessions, next: null }))
+    await renderApp(phone, ROUTES.account)
+    return phone
+  }
+
+  async function confirmAction(question, name) {
+    await screen.findByText(question)
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1))
+  }
+
+  it("links a provider with the phone's token", async () => {
+    const { api } = await openAccount()
+    api.handle('POST /account/identities', () => buildMethods({ identities: [identity] }))
+
+    await pressButton('Link: Google')
+
+    await waitFor(() => expect(isButtonShown('Unlink: Google')).toBe(true))
+    expect(api.listRequests('POST /account/identities')[0].body.identityToken).toBe('google-token')
+  })
+
+  it('explains why the only way to sign in cannot be unlinked', async () => {
+    const { api } = await openAccount({ hasPassword: false, identities: [identity] })
+    api.handle('DELETE /account/identities/{id}', () => buildRefusal(409, 'last_sign_in_method'))
+
+    await pressButton('Unlink: Google')
+    await confirmAction('Unlink Google?', 'Unlink')
+
+    expect(await screen.findByText(/This is your only way to sign in/)).toBeOnTheScreen()
+  })
+
+  it('removes a passkey', async () => {
+    const { api } = await openAccount({ passkeys: [passkey] })
+    api.handle('DELETE /account/passkeys/{id}', () => buildMethods())
+
+    await pressButton('Remove: Pixel 9')
+    await confirmAction('Remove this passkey?', 'Remove')
+
+    await waitFor(() => expect(isButtonShown('Remove: Pixel 9')).toBe(false))
+  })
+
+  it('shows a wrong current password in the sheet', async () => {
+    const { api } = await openAccount()
+    const fieldErrors = { currentPassword: ['password_incorrect'] }
+    api.handle('POST /account/password', () => buildRefusal(400, 'password_incorrect', fieldErrors))
+    await pressButton('Change password')
+    fireEvent.changeText(await screen.findByLabelText('Current password'), 'wrong')
+    fireEvent.changeText(screen.getByLabelText('New password'), 'lime-and-sandstone')
+
+    await pressButton('Save password')
+
+    expect(await screen.findByText('This is not your current password.')).toBeOnTheScreen()
+  })
+
+  it('signs another device out', async () => {
+    const session = buildRecord('Session', { deviceName: 'iPad Air', isCurrent: false })
+    const { api } = await openAccount({}, [session])
+    api.handle('DELETE /account/sessions/{id}', () => new Response(null, { status: 204 }))
+
+    await pressButton('Sign out: iPad Air')
+    await confirmAction('Sign out iPad Air?', 'Sign out')
+
+    const listPaths = () => api.listRequests('DELETE /account/sessions/{id}').map(({ pathname }) => pathname)
+    await waitFor(() => expect(listPaths()).toEqual([`/account/sessions/${session.id}`]))
+  })
 })

@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useAccountActions } from '../../queries/account'
-import { getNextFieldProps } from '../auth/getNextFieldProps'
 import PasswordField from '../auth/PasswordField'
+import { getNextFieldProps, useSubmitKey } from '../auth/returnKey'
 import Sheet from '../common/Sheet'
 import SubmitButton from '../forms/SubmitButton'
 
@@ -12,6 +12,7 @@ export default function PasswordSheet({ title, hasPassword, onClose }) {
   const { showToast } = useFeedback()
   const { changePassword } = useAccountActions()
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } })
+  const { submitRef, lastFieldProps } = useSubmitKey()
 
   async function savePassword(values) {
     await changePassword(values)
@@ -29,8 +30,14 @@ export default function PasswordSheet({ title, hasPassword, onClose }) {
           {...getNextFieldProps(form, 'newPassword')}
         />
       )}
-      <PasswordField control={form.control} name="newPassword" label={t('auth.newPassword')} isNew />
-      <SubmitButton form={form} label={t('account.savePassword')} onSubmit={savePassword} />
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        isNew
+        {...lastFieldProps}
+      />
+      <SubmitButton ref={submitRef} form={form} label={t('account.savePassword')} onSubmit={savePassword} />
     </Sheet>
   )
 }

@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { useImperativeHandle, useRef } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useErrorText } from '../../hooks/useErrorText'
@@ -8,8 +8,9 @@ import Button from '../common/Button'
 /**
  * Validates `form` and awaits `onSubmit(values)`, once however fast it is tapped. If that throws, the
  * server's field errors appear beside their fields and any other error in a toast, with Retry.
+ * `ref` receives `{ submitForm }`.
  */
-export default function SubmitButton({ form, onSubmit, ...buttonProps }) {
+export default function SubmitButton({ ref, form, onSubmit, ...buttonProps }) {
   const { t } = useTranslation()
   const getErrorText = useErrorText()
   const { showError } = useFeedback()
@@ -34,6 +35,8 @@ export default function SubmitButton({ form, onSubmit, ...buttonProps }) {
       .catch(reportError)
     isRunningRef.current = false
   }
+
+  useImperativeHandle(ref, () => ({ submitForm }))
 
   return <Button isLoading={isSubmitting} onPress={submitForm} {...buttonProps} />
 }

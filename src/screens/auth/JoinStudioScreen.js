@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import AuthForm from '../../components/auth/AuthForm'
+import { useSubmitKey } from '../../components/auth/returnKey'
 import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
 import { useOnboardingActions } from '../../queries/auth'
@@ -11,12 +12,13 @@ export default function JoinStudioScreen() {
   const { t } = useTranslation()
   const { joinStudio } = useOnboardingActions()
   const form = useForm({ defaultValues: { code: '' } })
+  const { submitRef, lastFieldProps } = useSubmitKey()
 
   return (
     <AuthForm
       title={t('onboarding.joinTitle')}
       message={t('onboarding.joinMessage')}
-      footer={<SubmitButton form={form} label={t('onboarding.join')} onSubmit={joinStudio} />}
+      footer={<SubmitButton ref={submitRef} form={form} label={t('onboarding.join')} onSubmit={joinStudio} />}
     >
       <TextField
         control={form.control}
@@ -28,6 +30,7 @@ export default function JoinStudioScreen() {
         maxLength={MAX_CODE_LENGTH}
         autoCapitalize="characters"
         autoCorrect={false}
+        {...lastFieldProps}
       />
     </AuthForm>
   )

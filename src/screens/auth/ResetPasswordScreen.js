@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import AuthForm from '../../components/auth/AuthForm'
 import EmailField from '../../components/auth/EmailField'
 import PasswordField from '../../components/auth/PasswordField'
+import { getNextFieldProps, useSubmitKey } from '../../components/auth/returnKey'
 import Button from '../../components/common/Button'
 import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
@@ -15,6 +16,7 @@ function EmailStep({ initialEmail, onSent }) {
   const { t } = useTranslation()
   const { sendResetCode } = useAuthActions()
   const form = useForm({ defaultValues: { email: initialEmail } })
+  const { submitRef, lastFieldProps } = useSubmitKey()
 
   async function sendCode({ email }) {
     await sendResetCode(email.trim())
@@ -25,9 +27,9 @@ function EmailStep({ initialEmail, onSent }) {
     <AuthForm
       title={t('auth.resetTitle')}
       message={t('auth.resetMessage')}
-      footer={<SubmitButton form={form} label={t('auth.sendCode')} onSubmit={sendCode} />}
+      footer={<SubmitButton ref={submitRef} form={form} label={t('auth.sendCode')} onSubmit={sendCode} />}
     >
-      <EmailField control={form.control} />
+      <EmailField control={form.control} {...lastFieldProps} />
     </AuthForm>
   )
 }
@@ -37,6 +39,7 @@ function CodeStep({ email }) {
   const { showError, showToast } = useFeedback()
   const { resetPassword, sendResetCode } = useAuthActions()
   const form = useForm({ defaultValues: { code: '', password: '' } })
+  const { submitRef, lastFieldProps } = useSubmitKey()
   const savePassword = (values) => resetPassword({ email, ...values })
   const { mutate: resendCode, isPending } = useMutation({
     mutationFn: () => sendResetCode(email),
@@ -48,7 +51,9 @@ function CodeStep({ email }) {
     <AuthForm
       title={t('auth.codeTitle')}
       message={t('auth.codeMessage', { email })}
-      footer={<SubmitButton form={form} label={t('auth.resetPassword')} onSubmit={savePassword} />}
+      footer={
+        <SubmitButton ref={submitRef} form={form} label={t('auth.resetPassword')} onSubmit={savePassword} />
+      }
     >
       <TextField
         control={form.control}
@@ -57,8 +62,9 @@ function CodeStep({ email }) {
         isRequired
         inputMode="numeric"
         autoComplete="one-time-code"
+        {...getNextFieldProps(form, 'password')}
       />
-      <PasswordField control={form.control} label={t('auth.newPassword')} isNew />
+      <PasswordField control={form.control} label={t('auth.newPassword')} isNew {...lastFieldProps} />
       <Button
         label={t('auth.resendCode')}
         variant="link"

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import AuthForm from '../../components/auth/AuthForm'
 import EmailField from '../../components/auth/EmailField'
-import { getNextFieldProps } from '../../components/auth/getNextFieldProps'
 import PasswordField from '../../components/auth/PasswordField'
 import ProviderButtons from '../../components/auth/ProviderButtons'
+import { getNextFieldProps, useSubmitKey } from '../../components/auth/returnKey'
 import Button from '../../components/common/Button'
 import SubmitButton from '../../components/forms/SubmitButton'
 import { spacing } from '../../constants/spacing'
@@ -16,6 +16,7 @@ export default function SignInScreen({ navigation }) {
   const { t } = useTranslation()
   const { signIn } = useAuthActions()
   const form = useForm({ defaultValues: { email: '', password: '' } })
+  const { submitRef, lastFieldProps } = useSubmitKey()
 
   async function signInWithPassword({ email, password }) {
     try {
@@ -30,10 +31,12 @@ export default function SignInScreen({ navigation }) {
     <AuthForm
       title={t('auth.signInTitle')}
       message={t('auth.signInMessage')}
-      footer={<SubmitButton form={form} label={t('auth.signIn')} onSubmit={signInWithPassword} />}
+      footer={
+        <SubmitButton ref={submitRef} form={form} label={t('auth.signIn')} onSubmit={signInWithPassword} />
+      }
     >
       <EmailField control={form.control} {...getNextFieldProps(form, 'password')} />
-      <PasswordField control={form.control} />
+      <PasswordField control={form.control} {...lastFieldProps} />
       <Button
         label={t('auth.forgotPassword')}
         variant="link"

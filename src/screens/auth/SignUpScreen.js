@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import AuthForm from '../../components/auth/AuthForm'
 import EmailField from '../../components/auth/EmailField'
-import { getNextFieldProps } from '../../components/auth/getNextFieldProps'
 import PasswordField from '../../components/auth/PasswordField'
+import { getNextFieldProps, useSubmitKey } from '../../components/auth/returnKey'
 import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
 import { useAuthActions } from '../../queries/auth'
@@ -12,13 +12,14 @@ export default function SignUpScreen() {
   const { t } = useTranslation()
   const { signUp } = useAuthActions()
   const form = useForm({ defaultValues: { name: '', email: '', password: '' } })
+  const { submitRef, lastFieldProps } = useSubmitKey()
   const createAccount = (values) => signUp({ ...values, email: values.email.trim() })
 
   return (
     <AuthForm
       title={t('auth.signUpTitle')}
       message={t('auth.signUpMessage')}
-      footer={<SubmitButton form={form} label={t('auth.signUp')} onSubmit={createAccount} />}
+      footer={<SubmitButton ref={submitRef} form={form} label={t('auth.signUp')} onSubmit={createAccount} />}
     >
       <TextField
         control={form.control}
@@ -31,7 +32,7 @@ export default function SignUpScreen() {
         {...getNextFieldProps(form, 'email')}
       />
       <EmailField control={form.control} {...getNextFieldProps(form, 'password')} />
-      <PasswordField control={form.control} isNew />
+      <PasswordField control={form.control} isNew {...lastFieldProps} />
     </AuthForm>
   )
 }
