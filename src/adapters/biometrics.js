@@ -14,6 +14,9 @@ export const biometrics = {
 
   /** Android takes the app switcher's preview before a cover can be drawn. This also blocks screenshots. */
   async setWindowSecure(isSecure) {
-    if (Platform.OS === 'android') await (isSecure ? preventScreenCaptureAsync() : allowScreenCaptureAsync())
+    if (Platform.OS !== 'android') return
+    // The module skips a repeated `prevent`, although a recreated activity has a new, unprotected window.
+    await allowScreenCaptureAsync()
+    if (isSecure) await preventScreenCaptureAsync()
   },
 }

@@ -18,7 +18,7 @@ export default function AppLock({ isSignedIn, children }) {
   const isCovered = isLocked || (isEnabled && !isActive)
 
   useEffect(() => {
-    biometrics.setWindowSecure(isEnabled)
+    biometrics.setWindowSecure(isEnabled).catch((error) => console.warn('Could not set FLAG_SECURE.', error))
   }, [biometrics, isEnabled])
 
   return (
