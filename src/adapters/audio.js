@@ -21,12 +21,18 @@ const RECORDER_OPTIONS = {
 const SILENCE_DB = -50
 const KEEP_AWAKE_TAG = 'voice-note'
 
+const setRecordingAllowed = (allowsRecording) =>
+  setAudioModeAsync({ allowsRecording, playsInSilentMode: true })
+
+// Not set at each playback: on iOS, a mode without `allowsRecording` stops a recording in progress.
+setRecordingAllowed(false)
+
 export const audio = {
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
 
   /** Returns `getLevel()`, from 0 to 1, and `stop()`, which resolves with the file's `{ uri, fileName }`. */
   async startRecording({ maxDurationSeconds }) {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true })
+    await setRecordingAllowed(true)
     // `useAudioRecorder` releases its recorder on unmount, before a closing form could finish the file.
     // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
     const recorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS)
@@ -43,8 +49,7 @@ export const audio = {
         await recorder.stop()
         const { uri } = recorder
         recorder.release()
-        // While recording is allowed, iOS plays through the earpiece.
-        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true })
+        await setRecordingAllowed(false)
         return { uri, fileName: 'voice-note.m4a' }
       },
     }
@@ -52,8 +57,8 @@ export const audio = {
 
   /** Plays the local file `uri`. Returns `stop()`, which must be called once, also after `onEnd` or `onError`. */
   async startPlayback(uri, { onProgress, onEnd, onError }) {
-    await setAudioModeAsync({ playsInSilentMode: true })
-    const player = createAudioPlayer({ uri }, { updateInterval: 250 })
+    // Deactivating iOS's audio session at the end of playback would also stop a recording in progress.
+    const player = createAudioPlayer({ uri }, { updateInterval: 250, keepAudioSessionActive: true })
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (status.error) onError(new Error(status.error))
       else if (status.didJustFinish) onEnd()
