@@ -1,15 +1,9 @@
 const { browserOptions } = require('./browser')
 
-/** Returns the options of a Chromium whose microphone plays the WAV file `filePath`, or else a test tone. */
-const getMicrophoneOptions = (filePath) => ({
+/** Returns the options of a Chromium whose microphone plays a test tone. */
+const getMicrophoneOptions = () => ({
   permissions: ['microphone'],
-  launchOptions: {
-    ...browserOptions.launchOptions,
-    args: [
-      '--use-fake-device-for-media-stream',
-      ...(filePath ? [`--use-file-for-fake-audio-capture=${filePath}`] : []),
-    ],
-  },
+  launchOptions: { ...browserOptions.launchOptions, args: ['--use-fake-device-for-media-stream'] },
 })
 
 module.exports = { getMicrophoneOptions }
