@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import { getCursor } from '../services/api/client'
 import { ALL_PROJECTS } from '../services/cache/recordCache'
 import { useMemberServices } from '../services/contexts'
+import { CURSOR_PAGING, buildListQuery, flattenPages } from './paging'
 
 const PATH_BY_SECTION = {
   waitingOnClients: '/overview/waiting-on-clients',
@@ -19,20 +19,12 @@ export function useOverview() {
 /** Returns all rows of one `section`, which is its key in the Overview. */
 export function useOverviewSection(section) {
   const { api } = useMemberServices()
-  const { data, error, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['overview', ALL_PROJECTS, section],
     queryFn: ({ pageParam }) =>
       api.get(PATH_BY_SECTION[section], { params: { query: { cursor: pageParam ?? undefined } } }),
-    initialPageParam: null,
-    getNextPageParam: (page) => getCursor(page.next),
-    select: ({ pages }) => pages.flatMap((page) => page.results),
+    ...CURSOR_PAGING,
+    select: flattenPages,
   })
-  return {
-    data,
-    error,
-    isFetching,
-    hasNextPage,
-    refetch,
-    loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
-  }
+  return buildListQuery(query, query.data)
 }

@@ -2,10 +2,10 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
-import { getCursor } from '../services/api/client'
 import { getListKey, getRecordKey, getScope } from '../services/cache/recordCache'
 import { useMemberServices } from '../services/contexts'
 import { applyOperations } from '../services/outbox/applyOperations'
+import { CURSOR_PAGING, buildListQuery, flattenPages } from './paging'
 
 /**
  * A collection that the app caches and edits offline. Each is described once, in its query module.
@@ -32,8 +32,7 @@ export function getListOptions(api, resource, projectId) {
   return {
     queryKey: getListKey(resource.name, projectId),
     queryFn: ({ pageParam }) => (resource.isPaged ? fetchPage(pageParam) : fetchAll()),
-    initialPageParam: null,
-    getNextPageParam: (page) => getCursor(page.next),
+    ...CURSOR_PAGING,
   }
 }
 
@@ -64,21 +63,13 @@ export function useRecords(resource, projectId) {
   const query = useInfiniteQuery({ ...getListOptions(api, resource, projectId), enabled: !isProjectUnsent })
 
   const data = useMemo(() => {
-    const serverRecords = query.data?.pages.flatMap((page) => page.results)
+    const serverRecords = query.data && flattenPages(query.data)
     const records = applyOperations(serverRecords ?? NO_RECORDS, operations)
     if (!serverRecords && records.length === 0 && !isProjectUnsent) return undefined
     return resource.compare ? records.sort(resource.compare) : records
   }, [query.data, operations, isProjectUnsent, resource])
 
-  const { error, isFetching, hasNextPage, refetch, fetchNextPage } = query
-  return {
-    data,
-    error,
-    isFetching,
-    hasNextPage,
-    refetch,
-    loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
-  }
+  return buildListQuery(query, data)
 }
 
 /**
