@@ -2,6 +2,7 @@
 
 import csv
 import json
+import re
 from collections.abc import Iterable
 from datetime import datetime
 from io import TextIOWrapper
@@ -9,6 +10,19 @@ from typing import IO, Any
 from zoneinfo import ZoneInfo
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+# Quotes do not stop a spreadsheet from parsing these: `000451` becomes 451, and `1/2` and `MAR-01` dates.
+NUMBER_OR_DATE = re.compile(
+    r"[(.]?\d[\d\s.,:/%)-]*(e[+-]?\d+)?|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[ /-]?\d+",
+    re.IGNORECASE,
+)
+# Excel displays a longer integer in scientific notation.
+LOSSLESS_INTEGER = re.compile(r"[1-9][0-9]{0,10}")
+
+
+def is_altered_by_spreadsheet(text: str) -> bool:
+    if text.startswith(FORMULA_PREFIXES):
+        return True
+    return bool(NUMBER_OR_DATE.fullmatch(text)) and not LOSSLESS_INTEGER.fullmatch(text)
 
 
 def format_header(column: str) -> str:
@@ -22,7 +36,7 @@ def format_cell(value: Any, zone_info: ZoneInfo) -> Any:
         return f"{value.astimezone(zone_info):%Y-%m-%d %H:%M:%S}"
     if isinstance(value, dict):
         return json.dumps(value, ensure_ascii=False)
-    if isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES):
+    if isinstance(value, str) and is_altered_by_spreadsheet(value.strip()):
         return f"'{value}"
     return value
 

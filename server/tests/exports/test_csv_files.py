@@ -71,6 +71,22 @@ def test_text_that_resembles_a_formula_is_escaped(owner_client, project, note):
     assert read_csv(download_archive(owner_client, project), "visits.csv")[0]["Note"] == f"'{note}"
 
 
+@pytest.mark.parametrize("reference", ["000451", "412345678901234567", "1E5", "1/2", "2.10", "MAR-01"])
+def test_text_that_resembles_a_number_or_date_is_escaped(owner_client, project, reference):
+    PaymentFactory(fee_stage__project=project, reference=reference)
+
+    payment = read_csv(download_archive(owner_client, project), "payments.csv")[0]
+
+    assert payment["Reference"] == f"'{reference}"
+
+
+@pytest.mark.parametrize("code", ["101", "VN-02", "12 mm ply"])
+def test_text_that_a_spreadsheet_preserves_is_not_escaped(owner_client, project, code):
+    SpecFactory(project=project, code=code)
+
+    assert read_csv(download_archive(owner_client, project), "specs.csv")[0]["Code"] == code
+
+
 def test_negative_number_stays_a_number(owner_client, studio):
     project = ProjectFactory(studio=studio, pin_lat=-23.55)
 
