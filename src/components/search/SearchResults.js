@@ -7,10 +7,26 @@ import Notice from '../common/Notice'
 import RowGroup from '../common/RowGroup'
 import Section from '../common/Section'
 import ItemRow from '../overview/ItemRow'
+import MarkedText from './MarkedText'
 
-export default function SearchResults({ results, hasMore }) {
-  const { t } = useTranslation()
+function ResultRow({ result, searchText }) {
   const { formatDate } = useFormat()
+  const { type, title, projectName, date, excerpt } = result
+  const source = type === 'project' ? '' : joinWithDots(projectName, formatDate(date))
+  const subtitle = (source || excerpt) && (
+    <>
+      {source}
+      {source && excerpt && '\n'}
+      <MarkedText text={excerpt} searchText={searchText} />
+    </>
+  )
+  return (
+    <ItemRow item={result} title={<MarkedText text={title} searchText={searchText} />} subtitle={subtitle} />
+  )
+}
+
+export default function SearchResults({ results, hasMore, searchText }) {
+  const { t } = useTranslation()
   if (results.length === 0) {
     return (
       <EmptyState
@@ -22,11 +38,6 @@ export default function SearchResults({ results, hasMore }) {
     )
   }
 
-  function describeResult({ type, projectName, date, excerpt }) {
-    const source = type === 'project' ? null : joinWithDots(projectName, formatDate(date))
-    return [source, excerpt].filter(Boolean).join('\n')
-  }
-
   const types = [...new Set(results.map(({ type }) => type))]
   return (
     <>
@@ -36,12 +47,7 @@ export default function SearchResults({ results, hasMore }) {
             {results
               .filter((result) => result.type === type)
               .map((result) => (
-                <ItemRow
-                  key={result.id}
-                  item={result}
-                  title={result.title}
-                  subtitle={describeResult(result)}
-                />
+                <ResultRow key={result.id} result={result} searchText={searchText} />
               ))}
           </RowGroup>
         </Section>

@@ -13,6 +13,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue'
 import { useProjects } from '../../queries/projects'
 import { useSearch } from '../../queries/search'
 import { useIsOnline } from '../../queries/session'
+import { matchesSearch } from '../../utils/searchText'
 
 const TYPING_DELAY_MS = 200
 const OFFLINE_RESULT_COUNT = 20
@@ -22,7 +23,7 @@ function OfflineResults({ text }) {
   const { t } = useTranslation()
   const projects = useProjects().data ?? []
   const results = projects
-    .filter(({ name, clientName }) => `${name} ${clientName}`.toLowerCase().includes(text.toLowerCase()))
+    .filter(({ name, clientName }) => matchesSearch(`${name} ${clientName}`, text))
     .slice(0, OFFLINE_RESULT_COUNT)
     .map(({ id, name, clientName, coverThumbnailUrl }) => ({
       type: 'project',
@@ -36,7 +37,7 @@ function OfflineResults({ text }) {
   return (
     <>
       <Notice tone="textMuted" icon={CloudOff} message={t('search.offline')} />
-      <SearchResults results={results} />
+      <SearchResults results={results} searchText={text} />
     </>
   )
 }
@@ -52,7 +53,11 @@ export default function SearchScreen() {
     if (!searchedText)
       return <EmptyState icon={Search} title={t('search.promptTitle')} message={t('search.prompt')} />
     if (!isOnline) return <OfflineResults text={searchedText} />
-    return query.data ? <SearchResults {...query.data} /> : <QueryFallback query={query} />
+    return query.data ? (
+      <SearchResults {...query.data} searchText={searchedText} />
+    ) : (
+      <QueryFallback query={query} />
+    )
   }
 
   return (

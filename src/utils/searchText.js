@@ -1,0 +1,34 @@
+// The server matches a shorter term only at the start of a word.
+const MIN_SUBSTRING_LENGTH = 3
+
+/** Lowers the case, and drops the nukta and the zero-width joiners, which Hindi keyboards type inconsistently. */
+const foldText = (text) =>
+  text
+    .normalize('NFC')
+    .replace(/\u093c|\u200c|\u200d/g, '')
+    .toLowerCase()
+
+const splitTerms = (searchText) =>
+  foldText(searchText)
+    .split(/\s+/)
+    .filter((term) => /[^-/]/.test(term))
+
+function matchesTerm(word, term) {
+  const foldedWord = foldText(word)
+  if (term.length >= MIN_SUBSTRING_LENGTH) return foldedWord.includes(term)
+  return [foldedWord, ...foldedWord.split(/[-/(]/)].some((part) => part.startsWith(term))
+}
+
+export const matchesSearch = (text, searchText) =>
+  splitTerms(searchText).every((term) => text.split(/\s+/).some((word) => matchesTerm(word, term)))
+
+/**
+ * Splits `text` into `{ text, isMatch }` per word and gap. A match is a whole word, because a change of
+ * style inside a word would separate a Devanagari letter from its vowel sign.
+ */
+export function splitAtMatches(text, searchText) {
+  const terms = splitTerms(searchText)
+  return text
+    .split(/(\s+)/)
+    .map((word) => ({ text: word, isMatch: terms.some((term) => matchesTerm(word, term)) }))
+}
