@@ -32,7 +32,8 @@ const DESCRIBE_BY_SECTION = {
   unvisitedSites: (row, t, { formatDate }) => ({
     title: row.projectName,
     subtitle: row.date ? t('overview.lastVisit', { date: formatDate(row.date) }) : t('overview.neverVisited'),
-    badge: { label: describeAge(t, row), tone: 'warning' },
+    badge:
+      row.ageDays > 0 ? { label: describeAge(t, row), tone: 'warning' } : { label: t('overview.newSite') },
   }),
   recentVisits: (row, t) => ({
     title: row.projectName,
