@@ -20,7 +20,7 @@ export function renderLayout(context, { title, subtitle, body, closingNote }) {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${joinWithDots(title, project.name)}</title>
-        ${supportsPageRule && renderPageRule(joinWithDots(title, issueText))} ${STYLES}
+        ${supportsPageRule && renderPageRule(joinWithDots(title, project.name, issueText))} ${STYLES}
       </head>
       <body>
         <header class="letterhead">

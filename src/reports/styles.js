@@ -6,7 +6,10 @@ export const PAGE = { width: 595, height: 842, margins: { top: 38, right: 44, bo
 
 const FONT_FAMILY = markup`-apple-system, Roboto, 'Noto Sans Devanagari', sans-serif`
 
-/** `footerText` becomes a CSS string, so it must never hold users' text. */
+/** Writes every character as its code point, so that users' text cannot end the string or the style element. */
+const escapeCssString = (text) =>
+  [...text].map((character) => `\\${character.codePointAt(0).toString(16)} `).join('')
+
 export function renderPageRule(footerText) {
   const { top, right, bottom, left } = PAGE.margins
   return markup`<style>
@@ -15,8 +18,8 @@ export function renderPageRule(footerText) {
       margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
       font: 8pt ${FONT_FAMILY};
       color: ${colors.textMuted};
-      @bottom-left { content: '${footerText}'; }
-      @bottom-right { content: counter(page) ' / ' counter(pages); }
+      @bottom-left { content: '${escapeCssString(footerText)}'; }
+      @bottom-right { content: counter(page) ' / ' counter(pages); white-space: nowrap; padding-left: 12pt; }
     }
   </style>`
 }

@@ -8,7 +8,7 @@ const { TYPED_NAME, renderSample } = require('./support/reportSamples')
 
 const HEADER_BY_TYPE = {
   project: /Date Site notes/,
-  feeStatement: /Fee stage (Due|Paid by) Amount/,
+  feeStatement: /Fee stage (Due|Payment method) Amount/,
   drawingRegister: /Drawing number Title|Date Drawing Issued to/,
   extraWork: /Decision Who decided/,
   contractorSheet: /Sample Code Item Location/,
@@ -50,6 +50,16 @@ test('prints 200 rows unsplit, with the table header on each page', async ({ pag
       expect(text, type).toMatch(HEADER_BY_TYPE[type] ?? /Extra work · Pantry shelving/)
     }
   }
+})
+
+test('names the project, as typed, on every page', async ({ page }) => {
+  const projectName = `D'Souza & "Sons" \\ </style>`
+  const html = renderSample('contractorSheet', { language: 'en', rowCount: 40, projectName })
+
+  const pages = readPages(await printPdf(page, html))
+
+  expect(pages.length).toBeGreaterThan(1)
+  for (const text of pages) expect(text).toContain(`Contractor sheet · ${projectName}`)
 })
 
 test('shares a receipt with the amount and the name as typed', async ({ app, page }) => {

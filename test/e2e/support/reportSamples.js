@@ -166,7 +166,10 @@ function buildDataByType({ language, rowCount, photoCount }) {
 }
 
 /** Returns the HTML of the document `type` with `rowCount` rows of `photoCount` photos, taken from `imageUris`. */
-function renderSample(type, { language, rowCount, photoCount = 0, imageUris = [] }) {
+function renderSample(
+  type,
+  { language, rowCount, photoCount = 0, imageUris = [], projectName = 'Baner Residence' },
+) {
   const context = createReportContext({
     i18n: createI18n(),
     studio: {
@@ -178,7 +181,7 @@ function renderSample(type, { language, rowCount, photoCount = 0, imageUris = []
     },
     plan: { features: [] },
     project: {
-      name: 'Baner Residence',
+      name: projectName,
       clientName: TYPED_NAME,
       address: '14 Pancard Club Road, Baner, Pune',
     },
