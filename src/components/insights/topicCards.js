@@ -62,7 +62,8 @@ export function DecisionsCard({ decisions, bucketSize }) {
     { label: t('insights.approved'), color: 'success', getValue: (bucket) => bucket.approvedCount },
     {
       label: t('insights.changeRequested'),
-      color: 'warning',
+      // In the light theme, `warning` is as dark as `success`, so colour-blind readers could not separate them.
+      color: 'accent',
       getValue: (bucket) => bucket.changeRequestedCount,
     },
   ]
