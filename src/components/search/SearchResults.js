@@ -12,7 +12,7 @@ import MarkedText from './MarkedText'
 function ResultRow({ result, searchText }) {
   const { formatDate } = useFormat()
   const { type, title, projectName, date, excerpt } = result
-  const source = type === 'project' ? '' : joinWithDots(projectName, formatDate(date))
+  const source = type === 'project' ? '' : joinWithDots(projectName, formatDate(date, { month: 'short' }))
   const subtitle = (source || excerpt) && (
     <>
       {source}
