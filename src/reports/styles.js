@@ -93,6 +93,6 @@ export const STYLES = markup`<style>
   .decision:first-of-type { padding-top: 0; }
   .decision header { display: flex; align-items: baseline; gap: 10pt; padding: 5pt 0; border-top: 0.75pt solid; break-after: avoid; }
   .decision h3 { flex: 1; }
-  .signatures { display: flex; justify-content: flex-end; gap: 10%; padding-top: 60pt; }
+  .signatures { display: flex; justify-content: flex-end; gap: 10%; padding-top: 44pt; break-before: avoid; }
   .signatures small { flex: 0 0 45%; padding-top: 4pt; border-top: 0.75pt solid ${colors.text}; }
 </style>`
