@@ -63,10 +63,10 @@ test('a project is deleted only by its typed name', async ({ app, page }) => {
   await pressButton(page, 'Delete project')
 
   await page.getByLabel('Project name').fill('Baner')
-  await pressButton(page, 'Delete for ever')
+  await pressButton(page, 'Delete for good')
   await expect(page.getByText('The name does not match.')).toBeVisible()
   await page.getByLabel('Project name').fill('baner residence ')
-  await pressButton(page, 'Delete for ever')
+  await pressButton(page, 'Delete for good')
 
   await expect(page.getByText('Project deleted')).toBeVisible()
   await expect(page.getByRole('dialog')).toBeHidden()

@@ -22,7 +22,7 @@ TEMPLATES_BY_LANGUAGE: dict[str, dict[str, str]] = {
     "hi": {
         Event.Type.APPROVED: "{actor} ने {item} को मंज़ूरी दी",
         Event.Type.CHANGE_REQUESTED: "{actor} ने {item} में बदलाव माँगा",
-        Event.Type.COMMENT_ADDED: "{actor} ने {item} पर टिप्पणी की",
+        Event.Type.COMMENT_ADDED: "{actor} ने {item} पर कमेंट किया",
         Event.Type.PHOTO_ADDED: "{actor} ने {item} में फ़ोटो जोड़ी",
         SIGNED_OFF: "{actor} ने {item} को साइन-ऑफ़ किया",
     },

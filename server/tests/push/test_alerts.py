@@ -74,7 +74,7 @@ def test_tap_data_of_a_revision_names_its_drawing(sender, device, project, recor
         ("hi", {}, "Asha ने Teak veneer को मंज़ूरी दी"),
         ("hi", {"ref_type": "stage", "ref_title": "फ़र्श"}, "Asha ने फ़र्श को साइन-ऑफ़ किया"),
         ("hi", {"type": "change_requested"}, "Asha ने Teak veneer में बदलाव माँगा"),
-        ("hi", {"type": "comment_added"}, "Asha ने Teak veneer पर टिप्पणी की"),
+        ("hi", {"type": "comment_added"}, "Asha ने Teak veneer पर कमेंट किया"),
         ("hi", {"type": "photo_added", "ref_type": "visit"}, "Asha ने साइट विज़िट में फ़ोटो जोड़ी"),
     ],
 )
