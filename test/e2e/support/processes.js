@@ -17,9 +17,9 @@ async function findFreePort() {
   return port
 }
 
-async function waitUntilHealthy(url) {
+async function waitUntilHealthy(url, headers) {
   const deadline = Date.now() + START_TIMEOUT_MS
-  while (!(await fetch(url).catch(() => null))?.ok) {
+  while (!(await fetch(url, { headers }).catch(() => null))?.ok) {
     if (Date.now() > deadline) throw new Error(`${url} did not answer within ${START_TIMEOUT_MS} ms.`)
     await sleep(POLL_INTERVAL_MS)
   }
