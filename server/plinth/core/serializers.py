@@ -1,4 +1,5 @@
 import re
+from datetime import UTC
 from decimal import Decimal
 from functools import cache
 from typing import Any
@@ -21,6 +22,9 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = super().get_fields()
         for name, field in fields.items():
+            if isinstance(field, serializers.DateTimeField):
+                # DRF would otherwise look up the request's time zone, always UTC, for every value.
+                field.timezone = UTC
             if isinstance(field, serializers.SerializerMethodField):
                 field.method_name = field.method_name or f"get_{name}"
             elif field.source is None and "_" in name:

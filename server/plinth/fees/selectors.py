@@ -1,5 +1,6 @@
 from datetime import date
 from decimal import Decimal
+from typing import Any
 
 from django.db.models import DecimalField, F, Func, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
@@ -27,6 +28,12 @@ def select_fee_stages() -> QuerySet[FeeStage]:
         paid_amount=Coalesce(payment_sum, Decimal("0.00"), output_field=MONEY_FIELD),
         balance=F("amount") - F("paid_amount"),
     )
+
+
+def select_fee_balances() -> QuerySet[Any]:
+    """Return the `balance` of `select_fee_stages()` by a join: faster for a sum, slower for one page."""
+    paid_amount = Sum("payments__amount", filter=Q(payments__voided_at__isnull=True), default=0)
+    return FeeStage.objects.annotate(balance=F("amount") - paid_amount)
 
 
 def build_overdue_filter(today: date) -> Q:

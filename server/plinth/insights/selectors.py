@@ -10,7 +10,7 @@ from plinth.billing.entitlements import select_active_projects
 from plinth.fees.models import FeeStage
 from plinth.fees.selectors import select_valid_payments
 from plinth.insights.periods import Period, sum_into_series
-from plinth.overview.selectors import calculate_overdue_amount, select_unpaid_fees
+from plinth.overview.selectors import sum_unpaid_fees
 from plinth.studios.models import Member, Studio
 from plinth.visits.models import Visit
 
@@ -97,8 +97,7 @@ def summarize_fees(studio: Studio, period: Period) -> dict[str, Any]:
     ]
     return {
         **sum_into_series(period, daily_rows, ("received_amount", "due_amount")),
-        **select_unpaid_fees(studio).aggregate(outstanding_amount=Sum("balance", default=0)),
-        "overdue_amount": calculate_overdue_amount(studio),
+        **sum_unpaid_fees(studio),
     }
 
 

@@ -1,3 +1,5 @@
+from functools import cache
+
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef
 from django.db.models.functions import JSONObject
@@ -5,6 +7,7 @@ from django.db.models.functions import JSONObject
 from plinth.media.models import Media
 
 
+@cache
 def select_photos(parent_type: Media.ParentType) -> ArraySubquery:
     """Select each row's photos in the row's own query. Annotate it as `photos`, for `PhotosField`."""
     photos = Media.objects.filter(

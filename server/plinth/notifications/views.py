@@ -8,12 +8,14 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from plinth.core.expressions import select_row_count
 from plinth.core.live import publish_change
 from plinth.core.viewsets import StudioViewSet
 from plinth.drawings.models import Revision
 from plinth.notifications.models import Event
 from plinth.notifications.serializers import EventSerializer, UnreadCountSerializer
 from plinth.projects.record_views import ProjectFilterBackend
+from plinth.studios.models import Member
 
 EventRead = Event.read_by.through
 
@@ -41,7 +43,11 @@ class EventViewSet(mixins.ListModelMixin, StudioViewSet):
         return self.get_queryset().filter(read=False)
 
     def respond_with_unread_count(self) -> Response:
-        return Response({"unreadCount": self.select_unread_events().count()})
+        # Two counts are several times faster than finding the events that have no read mark.
+        event_count = select_row_count(Event.objects.filter(studio_id=self.member.studio_id))
+        read_count = select_row_count(EventRead.objects.filter(member=self.member))
+        unread_count = Member.objects.values_list(event_count - read_count, flat=True).get(id=self.member.id)
+        return Response({"unreadCount": unread_count})
 
     def mark_as_read(self, events: QuerySet[Event]) -> None:
         event_ids = events.values_list("id", flat=True)

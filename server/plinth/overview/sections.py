@@ -39,26 +39,28 @@ def build_rows(studio: Studio, records_by_section: dict[Section, list[Any]]) -> 
     return rows_by_section
 
 
-def summarize_sections(studio: Studio, sections: list[Section]) -> dict[Section, dict[str, Any]]:
+def build_overview(member: Member) -> dict[str, Any]:
+    studio = member.studio
+    sections = [WAITING_ON_CLIENTS, RECENT_VISITS, UNVISITED_SITES, CHANGED_PROJECTS]
     selections = {section: section.select_records(studio) for section in sections}
+    counts = {section: records.count() for section, records in selections.items()}
+    overdue_amount = None
+    if member.is_owner:
+        fee_totals = selectors.sum_unpaid_fees(studio)
+        selections[FEES] = FEES.select_records(studio)
+        counts[FEES], overdue_amount = fee_totals["count"], fee_totals["overdue_amount"]
     first_records = {
         section: list(records.order_by(*section.ordering)[:FIRST_ROW_COUNT])
         for section, records in selections.items()
     }
-    return {
-        section: {"count": selections[section].count(), "rows": section_rows}
+    summaries = {
+        section: {"count": counts[section], "rows": section_rows}
         for section, section_rows in build_rows(studio, first_records).items()
     }
-
-
-def build_overview(member: Member) -> dict[str, Any]:
-    studio = member.studio
-    sections = [WAITING_ON_CLIENTS, RECENT_VISITS, UNVISITED_SITES, CHANGED_PROJECTS]
-    summaries = summarize_sections(studio, [*sections, FEES] if member.is_owner else sections)
     return {
         "today": studio.get_today(),
         "project_count": studio.projects.count(),
-        "overdue_amount": selectors.calculate_overdue_amount(studio) if member.is_owner else None,
+        "overdue_amount": overdue_amount,
         "waiting_on_clients": summaries[WAITING_ON_CLIENTS],
         "recent_visits": summaries[RECENT_VISITS],
         "unvisited_sites": summaries[UNVISITED_SITES],

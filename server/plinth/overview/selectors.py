@@ -1,17 +1,16 @@
 """The records of each Overview section. Archived projects appear in none."""
 
 from datetime import timedelta
-from decimal import Decimal
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, QuerySet, Sum
+from django.db.models import Count, Exists, F, OuterRef, QuerySet, Sum
 from django.db.models.functions import Coalesce, TruncDate
 
 from plinth.approvals.item_types import MODEL_BY_ITEM_TYPE
 from plinth.approvals.models import ApprovalStatus
 from plinth.billing.entitlements import select_active_projects
 from plinth.drawings.models import Revision
-from plinth.fees.selectors import build_overdue_filter, select_fee_stages
+from plinth.fees.selectors import build_overdue_filter, select_fee_balances, select_fee_stages
 from plinth.overview.merged_query_sets import MergedQuerySets
 from plinth.projects.models import Project
 from plinth.projects.selectors import select_last_visit_date
@@ -38,6 +37,7 @@ def select_sent_items(model: Any) -> QuerySet[Any]:
 WAITING_ITEMS = MergedQuerySets([select_sent_items(model) for model in MODEL_BY_ITEM_TYPE.values()])
 VISITS = restrict_to_active_projects(Visit.objects.only("project_id", "date", "note", "verified"))
 UNPAID_FEES = restrict_to_active_projects(select_fee_stages()).filter(balance__gt=0)
+UNPAID_FEE_BALANCES = select_fee_balances().filter(project__status=Project.Status.ACTIVE, balance__gt=0)
 
 
 def select_waiting_items(studio: Studio) -> MergedQuerySets:
@@ -67,6 +67,10 @@ def select_unpaid_fees(studio: Studio) -> QuerySet[Any]:
     return UNPAID_FEES.filter(project__studio_id=studio.id)
 
 
-def calculate_overdue_amount(studio: Studio) -> Decimal:
-    overdue_fees = select_unpaid_fees(studio).filter(build_overdue_filter(studio.get_today()))
-    return overdue_fees.aggregate(total=Sum("balance", default=0))["total"]
+def sum_unpaid_fees(studio: Studio) -> dict[str, Any]:
+    """Return the `count`, `outstanding_amount` and `overdue_amount` of `select_unpaid_fees`."""
+    return UNPAID_FEE_BALANCES.filter(project__studio_id=studio.id).aggregate(
+        count=Count("id"),
+        outstanding_amount=Sum("balance", default=0),
+        overdue_amount=Sum("balance", filter=build_overdue_filter(studio.get_today()), default=0),
+    )

@@ -22,10 +22,8 @@ FIRST_PHOTOS = (
 
 def find_thumbnail_urls(records: Sequence[Record]) -> dict[UUID, str]:
     """Return a URL by record id: a project's cover, a drawing's first page, or a record's first photo."""
-    photo_ids = [
-        *COVER_PHOTOS.filter(id__in=[record.id for record in records if isinstance(record, Project)]),
-        *FIRST_PHOTOS.filter(parent_id__in=[record.id for record in records]),
-    ]
+    covers = COVER_PHOTOS.filter(id__in=[record.id for record in records if isinstance(record, Project)])
+    photo_ids = FIRST_PHOTOS.filter(parent_id__in=[record.id for record in records]).union(covers, all=True)
     urls = {record_id: get_media_url(photo_id, "thumbnail") for record_id, photo_id in photo_ids if photo_id}
     for record in records:
         revision = record.current_revision if isinstance(record, Drawing) else record

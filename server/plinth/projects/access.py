@@ -52,8 +52,8 @@ def require_write_access(member: Member, project: Project) -> None:
 
 def notify_change(project: Project, resource: str) -> None:
     """Mark the project as changed and tell open apps. Teammates must not learn when fees change."""
-    if resource not in OWNER_ONLY_RESOURCES:
-        Project.objects.filter(id=project.id).update(updated_at=timezone.now())
+    field_name = "owner_records_updated_at" if resource in OWNER_ONLY_RESOURCES else "updated_at"
+    Project.objects.filter(id=project.id).update(**{field_name: timezone.now()})
     publish_change(project.studio_id, resource, project.id)
 
 

@@ -24,6 +24,8 @@ class Project(Record):
     client_token = models.CharField(max_length=32, null=True, blank=True, unique=True)
     link_enabled = models.BooleanField(default=False)
     status = models.CharField(max_length=10, choices=Status, default=Status.ACTIVE)
+    # When a record that only the owner sees, such as a fee, last changed. No response includes it.
+    owner_records_updated_at = models.DateTimeField(null=True, editable=False)
 
     class Meta:
         indexes = [

@@ -27,16 +27,15 @@ class CurrentStageSerializer(CamelCaseSerializer):
     is_complete = serializers.BooleanField()
 
 
-def describe_current_stage(stages: list[dict[str, str]]) -> dict[str, Any] | None:
+def describe_current_stage(stages: list[list[str]]) -> dict[str, Any] | None:
     """Return the `CurrentStageSerializer` data for the `select_stage_summaries` annotation."""
     if not stages:
         return None
-    open_indexes = [
-        i for i, stage in enumerate(stages) if stage["approval_status"] != ApprovalStatus.APPROVED
-    ]
+    open_indexes = [index for index, (_, status) in enumerate(stages) if status != ApprovalStatus.APPROVED]
     index = open_indexes[0] if open_indexes else len(stages) - 1
+    title, _ = stages[index]
     return {
-        "title": stages[index]["title"],
+        "title": title,
         "number": index + 1,
         "stageCount": len(stages),
         "isComplete": not open_indexes,
@@ -92,6 +91,10 @@ class ProjectSerializer(RecordSerializer):
     def is_member_over_limit(self) -> bool:
         return is_member_read_only(self.member)
 
+    @cached_property
+    def link_prefix(self) -> str:
+        return self.context["request"].build_absolute_uri("/c/")
+
     def validate(self, values: dict[str, Any]) -> dict[str, Any]:
         pin_values = [values[name] for name in ("pin_lat", "pin_lng") if name in values]
         if len(pin_values) == 1 or pin_values.count(None) == 1:
@@ -105,7 +108,7 @@ class ProjectSerializer(RecordSerializer):
     def get_client_link_url(self, project: Project) -> str | None:
         if not project.link_enabled:
             return None
-        return self.context["request"].build_absolute_uri(f"/c/{project.client_token}")
+        return f"{self.link_prefix}{project.client_token}"
 
     @extend_schema_field(serializers.ChoiceField(READ_ONLY_REASONS, allow_null=True))
     def get_read_only_reason(self, project: Project) -> str | None:

@@ -13,12 +13,18 @@ def build_folding_sql(text_sql: str) -> str:
     return f"lower({text_sql})"
 
 
-class SearchText(Func):
-    """The folded text of the fields, each after a space. The indexes are on exactly this expression."""
+class JoinedText(Func):
+    """The text of the fields, each after a space."""
 
-    template = build_folding_sql("' ' || %(expressions)s")
+    template = "(' ' || %(expressions)s)"
     arg_joiner = " || ' ' || "
     output_field = TextField()
+
+
+class SearchText(JoinedText):
+    """The folded `JoinedText`. The indexes are on exactly this expression."""
+
+    template = build_folding_sql(JoinedText.template)
 
 
 class ContainsAny(Lookup):

@@ -25,6 +25,16 @@ class Stage(ApprovableRecord):
     end_date = models.DateField(null=True, blank=True)
     is_started = models.BooleanField(default=False, editable=False)
 
+    class Meta(ApprovableRecord.Meta):
+        indexes = [
+            *ApprovableRecord.Meta.indexes,
+            models.Index(
+                fields=["project", "order", "created_at"],
+                include=["title", "approval_status"],
+                name="stage_summary",
+            ),
+        ]
+
     @property
     def status(self) -> str:
         if self.approval_status == ApprovalStatus.APPROVED:

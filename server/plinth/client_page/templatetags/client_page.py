@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from decimal import Decimal
+from functools import cache, lru_cache
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -13,6 +14,9 @@ from plinth.client_page.translations import translate_message
 LOCALE_BY_LANGUAGE = {"en": "en_GB", "hi": "hi_IN"}
 
 register = Library()
+
+format_date_with_cache = lru_cache(maxsize=4096)(dates.format_date)
+format_interval_with_cache = lru_cache(maxsize=4096)(dates.format_interval)
 
 
 def get_date_locale(context: Context) -> str:
@@ -34,13 +38,13 @@ def format_date(context: Context, iso_date: str, with_weekday: bool = False) -> 
     value = date.fromisoformat(iso_date)
     is_current_year = value.year == timezone.localdate(timezone=get_time_zone(context)).year
     pattern = ("EEE, " if with_weekday else "") + ("d MMMM" if is_current_year else "d MMMM y")
-    return dates.format_date(value, pattern, get_date_locale(context))
+    return format_date_with_cache(value, pattern, get_date_locale(context))
 
 
 @register.simple_tag(takes_context=True)
 def format_date_range(context: Context, iso_start: str, iso_end: str) -> str:
     start, end = date.fromisoformat(iso_start), date.fromisoformat(iso_end)
-    return dates.format_interval(start, end, "yMMMd", locale=get_date_locale(context))
+    return format_interval_with_cache(start, end, "yMMMd", locale=get_date_locale(context))
 
 
 @register.simple_tag(takes_context=True)
@@ -65,6 +69,7 @@ def format_money(amount_text: str, currency: str) -> str:
 
 
 @register.simple_tag
+@cache
 def render_icon(name: str) -> str:
     return format_html('<svg class="icon" aria-hidden="true"><use href="#icon-{}"/></svg>', name)
 
