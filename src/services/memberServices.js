@@ -2,7 +2,9 @@ import { QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { createDraftStore } from '../store/drafts'
 import { createCachePersistence } from './cache/persistence'
+import { createProjectRefetch } from './cache/projectRefetch'
 import { createRecordCache } from './cache/recordCache'
+import { createStartupRefetch } from './cache/startupRefetch'
 import { startLiveUpdates } from './liveUpdates'
 import { createOutbox } from './outbox/outbox'
 import { getCacheOwner } from './session'
@@ -22,7 +24,8 @@ export const createQueryClient = () =>
 export function createMemberServices({ adapters, connection, session }) {
   const { api, token, me } = session.store.getState()
   const queryClient = createQueryClient()
-  const recordCache = createRecordCache(queryClient)
+  const recordCache = createRecordCache(queryClient, createProjectRefetch({ api, queryClient }))
+  const startupRefetch = createStartupRefetch(queryClient)
   const persistence = createCachePersistence({
     queryClient,
     storage: adapters.storage,
@@ -43,6 +46,7 @@ export function createMemberServices({ adapters, connection, session }) {
   const restore = () => Promise.all([persistence.restore(), outbox.restore(), drafts.persist.rehydrate()])
 
   function refreshAll() {
+    startupRefetch.endDelay()
     outbox.retryPending()
     queryClient.invalidateQueries()
   }
@@ -56,6 +60,7 @@ export function createMemberServices({ adapters, connection, session }) {
     const stopFunctions = [
       persistence.start(),
       outbox.start(),
+      startupRefetch.start(),
       connection.subscribeToReconnect(refreshAll),
       startLiveUpdates({
         adapters,

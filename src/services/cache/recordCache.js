@@ -19,19 +19,47 @@ export const getRecordKey = (resource, projectId, id) => [
   id,
 ]
 
-function isAffected({ queryKey: [keyResource, keyProjectId] }, { resource, projectId }) {
-  if (resource === 'studio') return true
-  if (!projectId) return keyResource === resource
-  return keyProjectId === projectId || keyProjectId === ALL_PROJECTS
+export const PROJECT_LIST_KEY = getListKey('projects')
+
+// A change to one of these resources alters only those that share a group with it.
+const RESOURCE_GROUPS = [
+  ['visits', 'voice-notes'],
+  ['snags'],
+  ['queries'],
+  ['fees', 'payments'],
+  ['stages', 'todos', 'decisions'],
+  ['specs', 'decisions'],
+  ['extra-work', 'decisions'],
+  ['drawings', 'revisions', 'pin-comments', 'register-entries', 'decisions'],
+]
+
+/** A resource in no group, such as `projects`, is related to all. */
+function areRelated(firstResource, secondResource) {
+  const [firstGroups, secondGroups] = [firstResource, secondResource].map((resource) =>
+    RESOURCE_GROUPS.filter((group) => group.includes(resource)),
+  )
+  if (firstGroups.length === 0 || secondGroups.length === 0) return true
+  return firstGroups.some((group) => secondGroups.includes(group))
 }
 
-const mapPages = (list, mapResults) => ({
+/** A change to a project's records alters only that project's row in the project list. */
+const isRecordChange = ({ resource, projectId }) => Boolean(projectId) && resource !== 'projects'
+
+function isAffected({ queryKey: [keyResource, keyProjectId, keyKind] }, change) {
+  const { resource, projectId } = change
+  if (resource === 'studio') return true
+  if (!projectId) return keyResource === resource
+  if (keyResource === 'projects' && keyKind === 'list') return !isRecordChange(change)
+  return keyProjectId === ALL_PROJECTS || (keyProjectId === projectId && areRelated(keyResource, resource))
+}
+
+export const mapPages = (list, mapResults) => ({
   ...list,
   pages: list.pages.map((page, pageIndex) => ({ ...page, results: mapResults(page.results, pageIndex) })),
 })
 
 /** Writes the server's answers into the cached lists, and invalidates what a change makes stale. */
-export function createRecordCache(queryClient) {
+export function createRecordCache(queryClient, refetchProjects) {
   let pendingChanges = []
   let invalidationTimer = null
 
@@ -93,6 +121,7 @@ export function createRecordCache(queryClient) {
     queryClient.invalidateQueries({
       predicate: (query) => changes.some((change) => isAffected(query, change)),
     })
+    refetchProjects(changes.filter(isRecordChange).map(({ projectId }) => projectId))
   }
 
   /** Refetches what `{ resource, projectId }` affects. A burst of changes shares its refetches. */
