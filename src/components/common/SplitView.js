@@ -7,15 +7,15 @@ import { DetailPaneContext } from '../../navigation/detailPane'
 
 /**
  * On a tablet, shows the list `children` beside the `DetailScreen` of the record that `openDetail` chose,
- * or beside `placeholder`. On a phone it shows the list alone.
+ * or beside `placeholder`. On a phone, or while the list `isEmpty`, it shows the list alone.
  */
-export default function SplitView({ DetailScreen, placeholder, children }) {
+export default function SplitView({ DetailScreen, placeholder, isEmpty, children }) {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const isTablet = useIsTablet()
   const [selection, setSelection] = useState(null)
   const listContext = useMemo(() => ({ selection, setSelection, isInPane: false }), [selection])
-  if (!isTablet) return children
+  if (!isTablet || (isEmpty && !selection)) return children
 
   return (
     <View style={styles.row}>

@@ -22,6 +22,7 @@ export default function ExtraWorkTab({ project }) {
   return (
     <SplitView
       DetailScreen={ExtraWorkScreen}
+      isEmpty={query.data?.length === 0}
       placeholder={
         <EmptyState
           icon={Hammer}

@@ -27,12 +27,11 @@ import { useIsOwner } from '../../queries/session'
 import { canTakePayment, isFeeOperation } from '../../utils/fees'
 import FeeScreen from './FeeScreen'
 
-function FeeList({ project }) {
+function FeeList({ project, query }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { selectedId } = useDetailPane()
   const canEdit = useCanEditFees(project)
-  const query = useFees(project.id)
   const summaryQuery = useFeeSummary(project.id)
   const isPending = useOutboxState(({ operations }) =>
     operations.some((operation) => isFeeOperation(operation) && operation.projectId === project.id),
@@ -83,9 +82,9 @@ function FeeList({ project }) {
   )
 }
 
-export default function FeesTab({ project }) {
+function FeeSplitView({ project }) {
   const { t } = useTranslation()
-  if (!useIsOwner()) return null
+  const query = useFees(project.id)
 
   const placeholder = (
     <EmptyState
@@ -96,10 +95,14 @@ export default function FeesTab({ project }) {
     />
   )
   return (
-    <SplitView DetailScreen={FeeScreen} placeholder={placeholder}>
-      <FeeList project={project} />
+    <SplitView DetailScreen={FeeScreen} isEmpty={query.data?.length === 0} placeholder={placeholder}>
+      <FeeList project={project} query={query} />
     </SplitView>
   )
+}
+
+export default function FeesTab({ project }) {
+  return useIsOwner() && <FeeSplitView project={project} />
 }
 
 const styles = StyleSheet.create({

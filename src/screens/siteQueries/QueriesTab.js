@@ -19,6 +19,7 @@ export default function QueriesTab({ project }) {
   return (
     <SplitView
       DetailScreen={QueryScreen}
+      isEmpty={query.data?.length === 0}
       placeholder={
         <EmptyState
           icon={MessageCircleQuestionMark}

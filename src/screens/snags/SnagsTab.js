@@ -19,6 +19,7 @@ export default function SnagsTab({ project }) {
   return (
     <SplitView
       DetailScreen={SnagScreen}
+      isEmpty={query.data?.length === 0}
       placeholder={
         <EmptyState
           icon={Wrench}

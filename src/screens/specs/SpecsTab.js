@@ -48,6 +48,7 @@ export default function SpecsTab({ project }) {
   return (
     <SplitView
       DetailScreen={SpecScreen}
+      isEmpty={query.data?.length === 0}
       placeholder={
         <EmptyState
           icon={SwatchBook}
