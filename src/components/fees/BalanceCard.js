@@ -56,7 +56,13 @@ export default function BalanceCard({ summary: { total, paid, balance, overdue }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.gutter, gap: 10 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.small },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
   balance: { fontSize: 32, lineHeight: 44 },
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: radius.pill, overflow: 'hidden' },
   segment: { minWidth: 4 },

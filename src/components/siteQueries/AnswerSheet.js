@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDraftForm } from '../../hooks/useDraftForm'
 import { useRecordWrites } from '../../queries/recordWrites'
 import { siteQueryResource } from '../../queries/siteQueries'
+import AppText from '../common/AppText'
 import Sheet from '../common/Sheet'
 import SubmitButton from '../forms/SubmitButton'
 import TextField from '../forms/TextField'
@@ -21,6 +22,9 @@ export default function AnswerSheet({ siteQuery, onClose }) {
 
   return (
     <Sheet title={t(hasAnswer ? 'queries.editAnswer' : 'queries.addAnswer')} onClose={onClose}>
+      <AppText color="textMuted" numberOfLines={4}>
+        {siteQuery.question}
+      </AppText>
       <TextField
         control={form.control}
         name="answer"
