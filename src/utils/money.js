@@ -2,9 +2,9 @@ import { normalizeNumberText } from './text'
 
 const MAX_WHOLE_DIGITS = 12
 const UNITS = [
-  { pattern: /(k|thousand|हज़ार|हजार)$/, exponent: 3 },
-  { pattern: /(l|lacs?|lakhs?|लाख)$/, exponent: 5 },
-  { pattern: /(cr|crores?|करोड़|करोड)$/, exponent: 7 },
+  { pattern: /(k|thousand|हज़ार|हजार)\.?$/, exponent: 3 },
+  { pattern: /(l|lacs?|lakhs?|लाख)\.?$/, exponent: 5 },
+  { pattern: /(cr|crores?|करोड़|करोड)\.?$/, exponent: 7 },
 ]
 // Longer marks come first, because the first match is removed.
 const RUPEE_MARKS = ['rupees', 'rupee', 'rs.', 'rs', 'रुपये', 'रुपए', 'रु.', 'रु', 'रू.', 'रू']
