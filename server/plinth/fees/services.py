@@ -11,7 +11,7 @@ from plinth.fees.selectors import get_paid_amount
 from plinth.projects.access import notify_change, save_record
 
 
-def take_receipt_number(studio_id: UUID) -> int:
+def allocate_receipt_number(studio_id: UUID) -> int:
     """Return the studio's next receipt number. A rollback of the caller's transaction returns it unused."""
     counter, _ = ReceiptCounter.objects.select_for_update().get_or_create(studio_id=studio_id)
     counter.last_number += 1
@@ -45,7 +45,7 @@ def record_payment(payment: Payment, author_name: str) -> None:
     balance = payment.fee_stage.amount - get_paid_amount(payment.fee_stage)
     if payment.amount > balance:
         raise InvalidFieldError("amount", "exceeds_balance", f"amount exceeds the balance of {balance}.")
-    payment.receipt_number = take_receipt_number(studio.id)
+    payment.receipt_number = allocate_receipt_number(studio.id)
     save_payment(payment, author_name)
 
 
