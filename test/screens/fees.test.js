@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { randomUUID } from 'node:crypto'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
@@ -73,6 +74,26 @@ describe('payments', () => {
     await recordPayment('1,500')
 
     expect(await screen.findByText('Only ₹1,000 is left to pay on this stage.')).toBeOnTheScreen()
+  })
+
+  it('keeps the fee stage of a draft after an earlier stage is added', async () => {
+    const phone = createFeePhone()
+    const { projectId, id } = phone.params
+    await renderApp(phone, ROUTES.paymentForm, { projectId })
+    await fillField('Amount received', '2,500')
+    const [fee] = phone.api.records.fees
+    phone.api.records.fees.push(
+      buildRecord('FeeStage', { ...fee, id: randomUUID(), title: 'Retainer', dueDate: '2019-06-01' }),
+    )
+    act(() => phone.adapters.network.receiveMessage({ type: 'change', resource: 'fees', projectId }))
+    await waitFor(() => expect(readStorage(phone)).toContain('Retainer'))
+    await restartApp(phone, ROUTES.paymentForm, { projectId })
+
+    await pressButton('Save payment')
+
+    await waitFor(() =>
+      expect(phone.api.records.payments).toMatchObject([{ feeStageId: id, amount: '2500.00' }]),
+    )
   })
 
   it('disables the reminder until an unsent payment has synced', async () => {

@@ -15,6 +15,9 @@ import DateField from '../forms/DateField'
 import TextField from '../forms/TextField'
 import ItemForm from '../lists/ItemForm'
 
+// Their defaults can differ when a draft is reopened, and its amount belongs to the original ones.
+const CONTEXT_FIELDS = ['feeStageId', 'paidOn']
+
 /** Records a payment against one of `fees`, at first `feeId`, or corrects the refused `payment`. */
 export default function PaymentForm({ project, fees, feeId, payment }) {
   const { t } = useTranslation()
@@ -23,13 +26,15 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
   const { currency } = useMe().studio
   const { checkFeature } = useUpgradePrompt()
   const { recordPayment, correctPayment } = usePaymentWrites(project.id)
-  const form = useDraftForm(`${paymentResource.name}:${project.id}:${payment?.id ?? feeId ?? 'new'}`, {
+  const draftKey = `${paymentResource.name}:${project.id}:${payment?.id ?? feeId ?? 'new'}`
+  const defaultValues = {
     feeStageId: payment?.feeStageId ?? feeId ?? (fees.find(canTakePayment) ?? fees[0]).id,
     amount: payment ? formatAmountInput(payment.amount) : '',
     paidOn: payment?.paidOn ?? getToday(),
     method: payment?.method ?? PAYMENT_METHODS[0],
     reference: payment?.reference ?? '',
-  })
+  }
+  const form = useDraftForm(draftKey, defaultValues, CONTEXT_FIELDS)
   const { control } = form
   // Undefined if the fee stage of a draft or of a refused payment has been deleted.
   const fee = fees.find(({ id }) => id === form.values.feeStageId)
