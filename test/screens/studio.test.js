@@ -93,9 +93,9 @@ describe('team', () => {
   })
 
   it.each([
-    ['Remove from studio', 'DELETE /members/{id}'],
-    ['Make owner', 'POST /members/{id}/transfer-ownership'],
-  ])('sends "%s" after its confirmation', async (actionName, route) => {
+    ['Remove from studio', 'DELETE /members/{id}', 'Arjun Rao is no longer in the studio.'],
+    ['Make owner', 'POST /members/{id}/transfer-ownership', 'Arjun Rao is now the owner.'],
+  ])('sends "%s" after its confirmation', async (actionName, route, expectedMessage) => {
     const members = [buildRecord('Member', { name: 'Arjun Rao', role: 'teammate' })]
     const phone = createPlanPhone({}, { members })
     await renderApp(phone, ROUTES.team)
@@ -107,6 +107,7 @@ describe('team', () => {
     await pressButton(actionName)
 
     await waitFor(() => expect(phone.api.listRequests(route)).toHaveLength(1))
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
   })
 })
 

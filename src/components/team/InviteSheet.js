@@ -3,15 +3,17 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useTeamActions } from '../../queries/members'
+import EmailField from '../auth/EmailField'
+import { useSubmitKey } from '../auth/returnKey'
 import Sheet from '../common/Sheet'
 import SubmitButton from '../forms/SubmitButton'
-import TextField from '../forms/TextField'
 
 export default function InviteSheet({ onClose }) {
   const { t } = useTranslation()
   const { showToast } = useFeedback()
   const { inviteTeammate } = useTeamActions()
   const form = useForm({ defaultValues: { email: '' } })
+  const { submitRef, lastFieldProps } = useSubmitKey()
 
   async function sendInvite({ email }) {
     const member = await inviteTeammate(email.trim())
@@ -21,17 +23,21 @@ export default function InviteSheet({ onClose }) {
 
   return (
     <Sheet title={t('team.invite')} message={t('team.access')} onClose={onClose}>
-      <TextField
+      <EmailField
         control={form.control}
-        name="email"
         label={t('team.email')}
         hint={t('team.emailHint')}
-        isRequired
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
+        autoComplete="off"
+        textContentType="none"
+        {...lastFieldProps}
       />
-      <SubmitButton form={form} icon={Send} label={t('team.sendInvite')} onSubmit={sendInvite} />
+      <SubmitButton
+        ref={submitRef}
+        form={form}
+        icon={Send}
+        label={t('team.sendInvite')}
+        onSubmit={sendInvite}
+      />
     </Sheet>
   )
 }

@@ -27,7 +27,8 @@ export function useMemberActions(member) {
       cancelLabel: t('common.back'),
       isDestructive: true,
     })
-    if (isConfirmed) await change(member).catch(showError)
+    if (isConfirmed)
+      await change(member).then(() => showToast(t(`team.${textKey}.done`, { name })), showError)
   }
 
   function resend() {
