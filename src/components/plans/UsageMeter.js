@@ -9,12 +9,18 @@ export default function UsageMeter({ label, usedCount, limit }) {
   const { t } = useTranslation()
   const isOverLimit = limit !== null && usedCount > limit
 
+  function describeUsage() {
+    if (limit === null) return t('plans.usedUnlimited', { usedCount })
+    if (isOverLimit) return t('plans.usedOverLimit', { excessCount: usedCount - limit })
+    return t('plans.usedOf', { usedCount, limit })
+  }
+
   return (
     <View style={styles.meter}>
       <View style={styles.texts}>
         <AppText color="textMuted">{label}</AppText>
         <AppText variant="strong" color={isOverLimit ? 'danger' : 'text'}>
-          {limit === null ? t('plans.usedUnlimited', { usedCount }) : t('plans.usedOf', { usedCount, limit })}
+          {describeUsage()}
         </AppText>
       </View>
       {limit !== null && <ProgressBar label={label} fraction={Math.min(1, usedCount / Math.max(1, limit))} />}
