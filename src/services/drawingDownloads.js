@@ -46,7 +46,7 @@ export function startDrawingDownloads({ api, queryClient, connection, files }) {
   async function updatePages(revision) {
     const isStored = await hasStoredPages(files, revision)
     if (!revision.isOnSite) return isStored && deletePages(revision)
-    // A failed download causes a reconnect, which without this delay would repeat it in a loop.
+    // Without this delay, every refetch of the list would repeat a failed download.
     const isBackingOff = Date.now() - (failureTimeById.get(revision.id) ?? 0) < RETRY_DELAY_MS
     if (isStored || isStopped || isBackingOff || !connection.store.getState().isOnline) return
     await downloadPages(revision).catch(() => failureTimeById.set(revision.id, Date.now()))

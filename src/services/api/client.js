@@ -50,6 +50,12 @@ export function createApiClient({ adapters, token, onReachability, onUnauthorize
     })
   }
 
+  /** A download also throws on an HTTP error status, so only a second request shows a lost connection. */
+  async function reportDownloadError(error) {
+    if (error.code === 'network') await request('get', '/health')
+    throw error
+  }
+
   function handleResponse(status, body) {
     if (body?.code || (body && status < 300)) onReachability(true)
     if (status === 401 && body?.code) onUnauthorized?.()
@@ -90,7 +96,7 @@ export function createApiClient({ adapters, token, onReachability, onUnauthorize
           onProgress?.(fraction)
         },
       }),
-    ).catch(reportTransferError)
+    ).catch(reportDownloadError)
 
   /** Returns the records of every page of the collection at `path`. */
   async function getAll(path, query) {
