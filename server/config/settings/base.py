@@ -49,9 +49,9 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "plinth.core.middleware.serve_health_check",
-    "plinth.core.middleware.release_connection_before_streaming",
     "django.middleware.security.SecurityMiddleware",
     "plinth.core.middleware.StaticFileMiddleware",
+    "plinth.core.middleware.limit_concurrent_requests",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -77,6 +77,10 @@ TEMPLATES = [
     }
 ]
 
+_pool_size = env.int("DATABASE_POOL_SIZE", default=10)
+# The other two connections serve health checks and WebSockets.
+MAX_CONCURRENT_REQUESTS = max(1, _pool_size - 2)
+
 _database = env.db_url_config(get_required_setting("DATABASE_URL", "postgres://user:password@host/plinth"))
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
@@ -88,7 +92,7 @@ DATABASES: dict[str, dict[str, Any]] = {
             "tcp_user_timeout": 5000,
             "pool": {
                 "min_size": 1,
-                "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+                "max_size": _pool_size,
                 # Seconds that a request waits for a connection before it gets a 503.
                 "timeout": 5,
                 # Bounds the pool's exponential backoff, which would outlast an outage by minutes.
@@ -111,7 +115,7 @@ CACHES = {
 }
 
 AUTH_USER_MODEL = "accounts.User"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["plinth.core.hashers.SerialArgon2Hasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},

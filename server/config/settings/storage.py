@@ -16,11 +16,15 @@ STORAGES: dict[str, dict[str, Any]] = {
 }
 
 if _bucket_name := env.str("S3_BUCKET", default=""):
+    from boto3.s3.transfer import TransferConfig
+
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": _bucket_name,
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
             "max_memory_size": 2 * 1024 * 1024,
+            # Parallel transfers would hold ten parts of 8 MB in memory.
+            "transfer_config": TransferConfig(use_threads=False),
         },
     }

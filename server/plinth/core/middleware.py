@@ -1,6 +1,8 @@
 from collections.abc import Callable
+from threading import Semaphore
 from typing import Any
 
+from django.conf import settings
 from django.db import connection
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from whitenoise.middleware import WhiteNoiseMiddleware
@@ -20,13 +22,16 @@ def serve_health_check(get_response: Handler) -> Handler:
     return handle_request
 
 
-def release_connection_before_streaming(get_response: Handler) -> Handler:
-    """Django keeps a connection until the last byte is sent, so slow downloads would exhaust the pool."""
+def limit_concurrent_requests(get_response: Handler) -> Handler:
+    """Queue the requests past `MAX_CONCURRENT_REQUESTS`, so that a pool timeout means an outage, not load."""
+    semaphore = Semaphore(settings.MAX_CONCURRENT_REQUESTS)
 
     def handle_request(request: HttpRequest) -> HttpResponseBase:
-        response = get_response(request)
-        if response.streaming and not connection.in_atomic_block:
-            connection.close()
+        with semaphore:
+            response = get_response(request)
+            # Django would keep the connection out of the pool until a slow client has the last byte.
+            if not connection.in_atomic_block:
+                connection.close()
         return response
 
     return handle_request

@@ -18,6 +18,7 @@ Image.MAX_IMAGE_PIXELS = MAX_PHOTO_PIXELS
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 LONG_EDGE_BY_VARIANT = {"display": 2048, "medium": 960, "thumbnail": 400}
 JPEG_QUALITY = 78
+JPEG_END_MARKER = b"\xff\xd9"
 # What `decode_image` raises for a damaged file.
 DECODING_ERRORS = (OSError, ValueError, EOFError, SyntaxError)
 COVER_SIZE = (672, 280)
@@ -53,7 +54,11 @@ def require_intact_image(file: IO[bytes]) -> None:
     if image.format == "HEIF" and is_heif_truncated(file):
         raise DamagedPhotoError
     try:
-        if isinstance(image, JpegImageFile):
+        if image.info.get("progressive"):
+            # Decoding takes 3 to 6 bytes a pixel at any scale. `Image.open` has read up to the first scan.
+            if JPEG_END_MARKER not in file.read():
+                raise DamagedPhotoError
+        elif isinstance(image, JpegImageFile):
             image.draft(None, (1, 1))
             image.load()
         else:

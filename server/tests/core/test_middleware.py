@@ -1,8 +1,11 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier, BrokenBarrierError
 from unittest.mock import Mock
 
 import pytest
 from django.db import OperationalError, connection
 
+from plinth.core.middleware import limit_concurrent_requests
 from tests.drawings.factories import DrawingFactory
 from tests.drawings.uploads import upload_file
 
@@ -41,3 +44,12 @@ def test_static_file_is_not_streamed(client, settings):
     response = client.get("/static/accounts/mark.svg")
 
     assert (response["Content-Type"], response.content[:4]) == ("image/svg+xml", b"<svg")
+
+
+def test_request_past_the_concurrency_limit_waits(settings):
+    settings.MAX_CONCURRENT_REQUESTS = 2
+    barrier = Barrier(3, timeout=0.2)
+    handle_request = limit_concurrent_requests(lambda request: barrier.wait())
+
+    with ThreadPoolExecutor(3) as executor, pytest.raises(BrokenBarrierError):
+        list(executor.map(handle_request, range(3)))

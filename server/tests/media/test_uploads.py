@@ -96,3 +96,10 @@ def test_photo_is_processed_after_a_storage_outage(owner_client, visit, monkeypa
     requeue_due_jobs()
 
     assert Media.objects.get().status == "ready"
+
+
+@pytest.mark.parametrize(("end_index", "expected_status"), [(None, 201), (-20, 400)])
+def test_progressive_jpeg_is_accepted_only_whole(owner_client, visit, end_index, expected_status):
+    content = encode_image(progressive=True)[:end_index]
+
+    assert upload_photo(owner_client, "visit", visit, content).status_code == expected_status
