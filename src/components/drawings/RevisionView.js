@@ -12,7 +12,15 @@ import RevisionDetails from './RevisionDetails'
 import RevisionFooter from './RevisionFooter'
 import { usePinSelection } from './usePinSelection'
 
-const VIEWER_HEIGHT_FRACTION = 0.33
+const MIN_VIEWER_HEIGHT_FRACTION = 0.33
+// The header, the revision chips, the footer and the first card of the details.
+const RESERVED_HEIGHT = 460
+
+/** Returns the height that fits the first page to the window's width, as far as the details keep their space. */
+function getViewerHeight({ pages: [page] }, { width, height }) {
+  const fittedHeight = page ? Math.min((width * page.height) / page.width, height - RESERVED_HEIGHT) : 0
+  return Math.round(Math.max(fittedHeight, height * MIN_VIEWER_HEIGHT_FRACTION))
+}
 
 /** A revision's pages, which stay in view above or beside its scrolling comments and details. */
 export default function RevisionView({ drawing, revision, project, onUpload }) {
@@ -43,7 +51,7 @@ export default function RevisionView({ drawing, revision, project, onUpload }) {
 
   return (
     <View style={[styles.fill, isSideBySide && styles.row]}>
-      <View style={isSideBySide ? styles.fill : { height: Math.round(height * VIEWER_HEIGHT_FRACTION) }}>
+      <View style={isSideBySide ? styles.fill : { height: getViewerHeight(revision, { width, height }) }}>
         <DrawingViewer
           revision={revision}
           comments={commentsQuery.data ?? []}

@@ -44,7 +44,7 @@ function UploadForm({ drawing, revisions, project }) {
       footer={<SubmitButton form={form} label={t('drawings.uploadRevision')} onSubmit={saveRevision} />}
     >
       <DrawingFileField form={form} />
-      <RevisionNoteField control={form.control} label={t('drawings.changeNote')} />
+      <RevisionNoteField control={form.control} label={replacedRevision && t('drawings.changeNote')} />
       {refusedRevision && (
         <Notice
           tone="warning"
