@@ -65,8 +65,7 @@ it('uploads a drawing that was saved offline, after a restart', async () => {
   expect(listBodies(phone, 'POST /revisions')[0]).toMatchObject({ drawingId, mediaId: upload.id })
 })
 
-async function uploadFile(openLabel, submitLabel = openLabel) {
-  if (openLabel) await pressButton(openLabel)
+async function submitFile(submitLabel) {
   await pressButton('Choose a PDF or image')
   await screen.findByRole('button', { name: 'Remove the file' })
   await pressButton(submitLabel)
@@ -76,8 +75,9 @@ it('names the cause of a refused upload', async () => {
   const phone = createDrawingPhone()
   phone.api.handle('POST /media', () => buildRefusal(400, 'drawing_password_protected'))
   await renderApp(phone, ROUTES.drawing, drawingParams)
+  await pressButton('Upload revision')
 
-  await uploadFile('Upload revision')
+  await submitFile('Upload revision')
 
   expect(await screen.findByText(/This PDF has a password/)).toBeOnTheScreen()
 })
@@ -86,11 +86,13 @@ it('replaces a refused upload with the next file', async () => {
   const phone = createDrawingPhone()
   phone.api.handle('POST /media', () => buildRefusal(400, 'drawing_password_protected'))
   await renderApp(phone, ROUTES.drawing, drawingParams)
-  await uploadFile('Upload revision')
+  await pressButton('Upload revision')
+  await submitFile('Upload revision')
   await screen.findByText(/This PDF has a password/)
   phone.api.handle('POST /media', () => undefined)
 
-  await uploadFile('Upload another file', 'Upload revision')
+  await pressButton('Upload another file')
+  await submitFile('Upload revision')
 
   await waitFor(() => expect(listLocalNames(phone)).toEqual([]))
   expect(listBodies(phone, 'POST /revisions')).toHaveLength(1)
@@ -101,7 +103,7 @@ it('shows the refusal of a new drawing instead of its upload’s progress', asyn
   phone.api.handle('POST /drawings', () => buildRefusal(403, 'project_archived'))
   await renderApp(phone, ROUTES.drawingForm, { projectId })
 
-  await uploadFile(null, 'Upload drawing')
+  await submitFile('Upload drawing')
 
   expect(await screen.findByText('This file was not uploaded')).toBeOnTheScreen()
 })
@@ -186,4 +188,21 @@ it('replaces the stored pages when a newer revision is released', async () => {
     (variant) => `downloads/${secondRevision.id}/page-0-${variant}.webp`,
   )
   await waitFor(() => expect(listLocalNames(phone)).toEqual(expectedNames))
+})
+
+it('opens the approved revision from its decision, after a newer one', async () => {
+  const approvedRevision = buildRevision({ approvalStatus: 'superseded' })
+  const decision = buildRecord('Decision', {
+    projectId,
+    itemType: 'revision',
+    itemId: approvedRevision.id,
+    snapshot: { label: 'A', photos: [] },
+  })
+  const revisions = [buildRevision({ label: 'B', pages: [buildPage('only')] }), approvedRevision]
+  const phone = createDrawingPhone({ revisions, decisions: [decision] })
+  await renderApp(phone, ROUTES.decision, { projectId, id: decision.id })
+
+  await pressButton('Open Rev A')
+
+  expect(await screen.findByText('1 / 2')).toBeOnTheScreen()
 })

@@ -3,6 +3,7 @@ import { useDocumentFormat } from '../../hooks/useDocumentFormat'
 import { listSnapshotFacts } from '../../utils/decisionFacts'
 import Section from '../common/Section'
 import PhotoGallery from '../photos/PhotoGallery'
+import DecidedDrawing from './DecidedDrawing'
 import FactList from './FactList'
 
 /** What the client was shown when they made `decision`, whatever has become of the item since. */
@@ -12,6 +13,7 @@ export default function DecisionSnapshot({ decision }) {
 
   return (
     <Section title={t('approvals.snapshotTitle')}>
+      {decision.itemType === 'revision' && <DecidedDrawing decision={decision} />}
       <FactList facts={listSnapshotFacts(format, decision)} />
       <PhotoGallery photos={decision.photos.map((photo) => ({ ...photo, status: 'ready' }))} />
     </Section>
