@@ -13,6 +13,11 @@ it('offers neither Google nor passkeys in Expo Go', async () => {
 })
 
 it('offers alerts on iOS only in Expo Go', () => {
+  // Expo Go has these Android modules, but jest-expo has no mocks of them.
+  Object.assign(globalThis.expo.modules, {
+    ExpoNotificationChannelManager: {},
+    ExpoNotificationChannelGroupManager: {},
+  })
   // expo-notifications warns about Expo Go on import.
   jest.spyOn(console, 'warn').mockImplementation()
 
