@@ -1,5 +1,7 @@
 // A calendar date is a `YYYY-MM-DD` string. It is converted through UTC, so the phone's zone never shifts it.
 
+import { getDateTimeFormat } from './dateTimeFormats'
+
 const DAY_MS = 24 * 60 * 60 * 1000
 
 const padNumber = (number, length) => String(number).padStart(length, '0')
@@ -9,7 +11,7 @@ const parseUtcDate = (date) => new Date(`${date}T00:00:00Z`)
 /** Returns the calendar date in `timeZone` at `instant`, which is a Date or an ISO timestamp. */
 export function getDateInZone(instant, timeZone) {
   const options = { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' }
-  const [month, day, year] = new Date(instant).toLocaleDateString('en-US', options).match(/\d+/g)
+  const [month, day, year] = getDateTimeFormat('en-US', options).format(new Date(instant)).match(/\d+/g)
   return joinDate(year, month, day)
 }
 
@@ -30,7 +32,7 @@ export const convertFromPickerDate = (pickerDate) =>
 
 /** Formats a calendar date with the `Intl.DateTimeFormat` `options`. */
 export const formatCalendarDate = (date, locale, options) =>
-  parseUtcDate(date).toLocaleDateString(locale, { ...options, timeZone: 'UTC' })
+  getDateTimeFormat(locale, { ...options, timeZone: 'UTC' }).format(parseUtcDate(date))
 
 export const formatClockTime = (instant, locale, timeZone) =>
-  new Date(instant).toLocaleTimeString(locale, { timeZone, hour: 'numeric', minute: '2-digit' })
+  getDateTimeFormat(locale, { timeZone, hour: 'numeric', minute: '2-digit' }).format(new Date(instant))
