@@ -29,7 +29,7 @@ export const lightColors = {
   border: '#DCDCDC',
   text: '#111111',
   textMuted: '#5C5C5C',
-  accentText: '#AD4400',
+  accentText: '#A03D00',
   success: '#146C36',
   warning: '#8A5200',
   danger: '#B91C1C',
