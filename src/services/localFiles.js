@@ -21,10 +21,11 @@ export async function importPhoto(adapters, sourceUri, side = 'general') {
     longEdge: PHOTO_LONG_EDGE,
     quality: PHOTO_QUALITY,
   })
+  const fileName = resizedUri.endsWith('.webp') ? 'photo.webp' : 'photo.jpg'
   return {
     id: adapters.device.createId(),
     side,
-    localName: await importFile(adapters, resizedUri, 'photo.jpg'),
+    localName: await importFile(adapters, resizedUri, fileName),
   }
 }
 
