@@ -15,7 +15,8 @@ export const device = {
     const [{ languageCode, regionCode, currencyCode }] = getLocales()
     return {
       language: languageCode === 'hi' ? 'hi' : 'en',
-      countryCode: regionCode ?? 'IN',
+      // A region such as Europe or World has a numeric code, which is no country.
+      countryCode: /^[A-Z]{2}$/.test(regionCode) ? regionCode : 'IN',
       currency: currencyCode ?? 'INR',
       timeZone: getCalendars()[0].timeZone ?? 'Asia/Kolkata',
     }

@@ -21,4 +21,7 @@ export const getInitials = (name) =>
 
 /** Returns `name` without the characters that a file system or a file URI gives a meaning to. */
 export const sanitizeFileName = (name) =>
-  [...name.replace(/[\u0000-\u001f/\\:*?"<>|#%[\]]+/g, '-').replace(/^[.\s]+/, '')].slice(-80).join('').trim()
+  [...name.replace(/[\u0000-\u001f/\\:*?"<>|#%^[\]]+/g, '-').replace(/^[.\s]+/, '')]
+    .slice(-80)
+    .join('')
+    .trim()
