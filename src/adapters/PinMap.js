@@ -1,5 +1,6 @@
+import Constants, { ExecutionEnvironment } from 'expo-constants'
 import { useEffect, useRef, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import MapView, { Circle, Marker } from 'react-native-maps'
 
 const SITE_SPAN_DEGREES = 0.006
@@ -11,6 +12,14 @@ const getSiteRegion = (position) => ({
   latitudeDelta: SITE_SPAN_DEGREES,
   longitudeDelta: SITE_SPAN_DEGREES,
 })
+
+/** Google's map view crashes an Android build that has no API key. Expo Go has its own. */
+function isMapAvailable() {
+  if (Platform.OS !== 'android' || Constants.executionEnvironment === ExecutionEnvironment.StoreClient)
+    return true
+  const [, pluginOptions] = Constants.expoConfig.plugins.find(([name]) => name === 'react-native-maps')
+  return Boolean(pluginOptions.androidGoogleMapsApiKey)
+}
 
 /**
  * A map with `pin` inside a circle of `radiusM`. The camera moves whenever `focus` changes. Both are
@@ -30,6 +39,7 @@ export default function PinMap({ pin, focus, radiusM, label, theme, onMove, onDr
     if (action !== 'marker-press') onMove?.({ lat: coordinate.latitude, lng: coordinate.longitude })
   }
 
+  if (!isMapAvailable()) return null
   return (
     <MapView
       ref={mapRef}
