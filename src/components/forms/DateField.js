@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
@@ -12,6 +12,9 @@ import AppText from '../common/AppText'
 import IconButton from '../common/IconButton'
 import Touchable from '../common/Touchable'
 import Field, { getInputBoxStyle } from './Field'
+
+// The iOS calendar also reports a change of month or year, and reports no tap on the date that it shows.
+const IS_PICKER_INLINE = Platform.OS === 'ios'
 
 /** A calendar date, or null. `validate(date)` returns an error message or undefined. */
 export default function DateField({
@@ -38,6 +41,7 @@ export default function DateField({
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules })
+  const pickerDate = value || minDate || getToday()
 
   function describeValue() {
     if (!value) return t('common.chooseDate')
@@ -48,12 +52,18 @@ export default function DateField({
 
   function togglePicker() {
     Keyboard.dismiss()
+    if (IS_PICKER_INLINE && !isOpen && !value) onChange(pickerDate)
     setIsOpen(!isOpen)
   }
 
   function chooseDate(date) {
-    setIsOpen(false)
+    if (!IS_PICKER_INLINE) setIsOpen(false)
     onChange(date)
+  }
+
+  function clearDate() {
+    setIsOpen(false)
+    onChange(null)
   }
 
   return (
@@ -61,6 +71,7 @@ export default function DateField({
       <View style={getInputBoxStyle(theme.colors, { hasError: Boolean(error), isFocused: isOpen })}>
         <Touchable
           label={`${label}: ${describeValue()}`}
+          aria-expanded={isOpen}
           disabled={disabled}
           onPress={togglePicker}
           style={styles.value}
@@ -71,12 +82,12 @@ export default function DateField({
           </AppText>
         </Touchable>
         {Boolean(value) && !isRequired && (
-          <IconButton icon={X} label={`${t('common.clear')}: ${label}`} onPress={() => chooseDate(null)} />
+          <IconButton icon={X} label={`${t('common.clear')}: ${label}`} onPress={clearDate} />
         )}
       </View>
       {isOpen && (
         <DatePicker
-          value={value || minDate || getToday()}
+          value={pickerDate}
           minDate={minDate}
           maxDate={maxDate}
           locale={locale}
