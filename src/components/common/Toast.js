@@ -1,12 +1,13 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, spacing } from '../../constants/spacing'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from './AppText'
 import Button from './Button'
 
-// Clears a tab bar or a pinned action.
+// Clears a tab bar or a pinned action, which also rises with the keyboard.
 const BOTTOM_OFFSET = 88
 
 export default function Toast({ message, icon: Icon, tone, action }) {
@@ -15,7 +16,10 @@ export default function Toast({ message, icon: Icon, tone, action }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message])
 
   return (
-    <View style={[styles.layer, { bottom: bottom + BOTTOM_OFFSET }, !action && styles.untouchable]}>
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.layer, { bottom: bottom + BOTTOM_OFFSET }, !action && styles.untouchable]}
+    >
       <View
         role="alert"
         style={[styles.toast, { backgroundColor: colors.cardRaised, borderColor: colors.border }]}
@@ -24,7 +28,7 @@ export default function Toast({ message, icon: Icon, tone, action }) {
         <AppText style={styles.message}>{message}</AppText>
         {action && <Button variant="link" isCompact {...action} />}
       </View>
-    </View>
+    </KeyboardStickyView>
   )
 }
 

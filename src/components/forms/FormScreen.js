@@ -16,6 +16,7 @@ export default function FormScreen({ header, footer, children }) {
       {header}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.gutter}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
