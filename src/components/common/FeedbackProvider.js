@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useEffect, useMemo, useState } from 'react'
@@ -8,6 +7,7 @@ import { FeedbackContext } from '../../hooks/useFeedback'
 import { TransientError } from '../../services/api/errors'
 import Button from './Button'
 import Sheet from './Sheet'
+import SheetHost from './SheetHost'
 import Toast from './Toast'
 
 const MESSAGE_DURATION_MS = 3500
@@ -47,7 +47,7 @@ export default function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         {children}
         {prompt && (
           <Sheet title={prompt.title} message={prompt.message} onClose={() => answerPrompt(false)}>
@@ -63,7 +63,7 @@ export default function FeedbackProvider({ children }) {
             />
           </Sheet>
         )}
-      </BottomSheetModalProvider>
+      </SheetHost>
       {toast?.message && <Toast message={toast.message} icon={CircleCheck} tone="success" />}
       {toast?.error && (
         <Toast
