@@ -1,9 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from './AppText'
 import Touchable from './Touchable'
+
+// At the default text size. Larger text gets more lines, so that it shows the same words.
+const LINE_LIMIT = 3
 
 /**
  * A list row: `icon` or `leading`, then `title` over `subtitle`, then `trailing`.
@@ -20,6 +23,8 @@ export default function Row({
   ...props
 }) {
   const { colors } = useTheme()
+  const { fontScale } = useWindowDimensions()
+  const lineLimit = Math.round(LINE_LIMIT * Math.max(1, fontScale))
   const Container = props.onPress ? Touchable : View
   const showsChevron = props.onPress && trailing === undefined
 
@@ -27,11 +32,11 @@ export default function Row({
     <Container style={[styles.row, style]} {...props}>
       {Icon ? <Icon size={20} color={isDestructive ? colors.danger : colors.textMuted} /> : leading}
       <View style={styles.texts}>
-        <AppText variant="strong" color={isDestructive ? 'danger' : 'text'} numberOfLines={3}>
+        <AppText variant="strong" color={isDestructive ? 'danger' : 'text'} numberOfLines={lineLimit}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="secondary" color="textMuted" numberOfLines={3}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={lineLimit}>
             {subtitle}
           </AppText>
         )}

@@ -29,6 +29,6 @@ export default function Section({ title, action, style, children }) {
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  action: { marginRight: -spacing.medium },
+  action: { maxWidth: '55%', marginRight: -spacing.medium },
   content: { gap: spacing.small },
 })
