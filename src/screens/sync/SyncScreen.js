@@ -2,6 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import Button from '../../components/common/Button'
 import EmptyState from '../../components/common/EmptyState'
 import Footer from '../../components/common/Footer'
@@ -10,6 +11,7 @@ import RecordList from '../../components/common/RecordList'
 import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
 import OperationCard from '../../components/sync/OperationCard'
+import { READABLE_WIDTH } from '../../constants/spacing'
 import { useOutboxState } from '../../queries/records'
 import { useIsOnline } from '../../queries/session'
 import { useMemberServices } from '../../services/contexts'
@@ -26,22 +28,24 @@ export default function SyncScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('sync.title')} />
-      <RecordList
-        query={{ data: operations, refetch: outbox.retryPending }}
-        header={
-          !isOnline &&
-          hasOperations && <Notice tone="warning" icon={CloudOff} message={t('sync.savedOnPhone')} />
-        }
-        renderRecord={(operation) => <OperationCard operation={operation} />}
-        empty={
-          <EmptyState
-            icon={CloudCheck}
-            tone="success"
-            title={t('sync.emptyTitle')}
-            message={t('sync.empty')}
-          />
-        }
-      />
+      <View style={styles.column}>
+        <RecordList
+          query={{ data: operations, refetch: outbox.retryPending }}
+          header={
+            !isOnline &&
+            hasOperations && <Notice tone="warning" icon={CloudOff} message={t('sync.savedOnPhone')} />
+          }
+          renderRecord={(operation) => <OperationCard operation={operation} />}
+          empty={
+            <EmptyState
+              icon={CloudCheck}
+              tone="success"
+              title={t('sync.emptyTitle')}
+              message={t('sync.empty')}
+            />
+          }
+        />
+      </View>
       {hasOperations && (
         <Footer>
           <Button label={t('sync.retryAll')} icon={RefreshCw} onPress={() => outbox.retry(operations)} />
@@ -50,3 +54,7 @@ export default function SyncScreen() {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+})
