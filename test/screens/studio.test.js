@@ -93,9 +93,9 @@ describe('team', () => {
   })
 
   it.each([
-    ['Remove from studio', 'DELETE /members/{id}', 'Arjun Rao is no longer in the studio.'],
-    ['Make owner', 'POST /members/{id}/transfer-ownership', 'Arjun Rao is now the owner.'],
-  ])('sends "%s" after its confirmation', async (actionName, route, expectedMessage) => {
+    ['Remove from studio', 'DELETE /members/{id}'],
+    ['Make owner', 'POST /members/{id}/transfer-ownership'],
+  ])('sends "%s" after its confirmation', async (actionName, route) => {
     const members = [buildRecord('Member', { name: 'Arjun Rao', role: 'teammate' })]
     const phone = createPlanPhone({}, { members })
     await renderApp(phone, ROUTES.team)
@@ -107,7 +107,18 @@ describe('team', () => {
     await pressButton(actionName)
 
     await waitFor(() => expect(phone.api.listRequests(route)).toHaveLength(1))
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+  })
+
+  it('confirms that a teammate has been removed', async () => {
+    const members = [buildRecord('Member', { name: 'Arjun Rao', role: 'teammate' })]
+    await renderApp(createPlanPhone({}, { members }), ROUTES.team)
+    await pressButton(/Arjun Rao/)
+    await pressButton('Remove from studio')
+    await screen.findByText('Remove Arjun Rao?')
+
+    await pressButton('Remove from studio')
+
+    expect(await screen.findByText('Arjun Rao is no longer in the studio.')).toBeOnTheScreen()
   })
 })
 

@@ -27,9 +27,13 @@ export function useMemberActions(member) {
       cancelLabel: t('common.back'),
       isDestructive: true,
     })
-    if (isConfirmed)
-      await change(member).then(() => showToast(t(`team.${textKey}.done`, { name })), showError)
+    if (isConfirmed) await change(member).catch(showError)
   }
+
+  const confirmRemoval = (textKey) =>
+    confirmChange(textKey, () =>
+      removeMember(member).then(() => showToast(t(`team.${textKey}.done`, { name }))),
+    )
 
   function resend() {
     if (!checkFeature('teammates')) return
@@ -48,7 +52,7 @@ export function useMemberActions(member) {
       title: t('team.cancel.action'),
       icon: X,
       isDestructive: true,
-      onPress: () => confirmChange('cancel', removeMember),
+      onPress: () => confirmRemoval('cancel'),
     },
   ]
   const teammateActions = [
@@ -57,7 +61,7 @@ export function useMemberActions(member) {
       title: t('team.remove.action'),
       icon: UserX,
       isDestructive: true,
-      onPress: () => confirmChange('remove', removeMember),
+      onPress: () => confirmRemoval('remove'),
     },
   ]
   if (member.role === 'owner') return { isPending, actions: [] }
