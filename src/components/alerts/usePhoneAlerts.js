@@ -15,8 +15,8 @@ export function usePhoneAlerts() {
   usePushTokenSync()
 
   const handleTap = useEffectEvent(({ eventId, projectId, refType, refId, drawingId }) => {
-    // Without a connection the item still opens, and the event stays unread in the bell.
-    markRead.mutate({ id: eventId })
+    // `actor` titles the operation on the Sync screen, and the tap data has none.
+    markRead({ id: eventId, projectId, actor: '' })
     const route = getItemRoute({ itemType: refType, itemId: refId, projectId, drawingId })
     navigation.dispatch(StackActions.push(...route))
   })
