@@ -12,7 +12,7 @@ const NO_FIELDS = []
  * they are stored with every draft, and do not make one by themselves.
  */
 export function useDraftForm(draftKey, defaultValues, contextFields = NO_FIELDS) {
-  const { drafts } = useMemberServices()
+  const { drafts, outbox } = useMemberServices()
   const { files } = useAdapters()
   const [initialValues, setInitialValues] = useState(defaultValues)
   const [discardController, setDiscardController] = useState(() => new AbortController())
@@ -55,7 +55,11 @@ export function useDraftForm(draftKey, defaultValues, contextFields = NO_FIELDS)
   }
 
   async function discardDraft() {
-    const newFiles = selectNewFiles(getValues(), initialValues)
+    // A process that dies between a save and `clearDraft` leaves a draft whose files the outbox needs.
+    const queuedNames = outbox.store.getState().operations.map(({ upload }) => upload?.localName)
+    const newFiles = selectNewFiles(getValues(), initialValues).filter(
+      ({ localName }) => !queuedNames.includes(localName),
+    )
     discardController.abort()
     setDiscardController(new AbortController())
     clearDraft(initialValues)

@@ -1,7 +1,10 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { ALL_PROJECTS } from '../services/cache/recordCache'
 import { useMemberServices } from '../services/contexts'
+import { applyOperations } from '../services/outbox/applyOperations'
 import { CURSOR_PAGING, buildListQuery, flattenPages } from './paging'
+import { useProjects } from './projects'
+import { useOutboxState } from './records'
 
 const PATH_BY_SECTION = {
   waitingOnClients: '/overview/waiting-on-clients',
@@ -14,6 +17,26 @@ const PATH_BY_SECTION = {
 export function useOverview() {
   const { api } = useMemberServices()
   return useQuery({ queryKey: ['overview', ALL_PROJECTS], queryFn: () => api.get('/overview') })
+}
+
+/** Returns the server's recent visit `rows`, after a row for each visit that is only on this phone. */
+export function useRowsWithUnsentVisits(rows) {
+  const projects = useProjects().data ?? []
+  const operations = useOutboxState((state) =>
+    state.operations.filter(({ resource }) => resource === 'visits'),
+  )
+  const unsentRows = applyOperations([], operations)
+    .filter((visit) => !rows.some(({ id }) => id === visit.id))
+    .map(({ id, projectId, note, photos, sync }) => ({
+      type: 'visit',
+      id,
+      projectId,
+      projectName: projects.find((project) => project.id === projectId)?.name,
+      title: note,
+      localName: photos[0]?.localName,
+      sync,
+    }))
+  return [...unsentRows.reverse(), ...rows]
 }
 
 /** Returns all rows of one `section`, which is its key in the Overview. */

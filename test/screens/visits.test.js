@@ -293,3 +293,14 @@ describe('saved visits', () => {
     expect((await screen.findAllByText(/^Note \d+$/)).length).toBeLessThanOrEqual(40)
   })
 })
+
+it('shows a visit that was saved offline on the Overview', async () => {
+  const phone = await openForm()
+  await typeNote('Lintel cast.')
+  await waitFor(() => expect(phone.api.listRequests('GET /overview')).not.toEqual([]))
+  phone.adapters.network.setConnected(false)
+
+  await saveVisit()
+
+  expect(await screen.findByRole('button', { name: 'Lintel cast.' })).toHaveTextContent(/Pending/)
+})

@@ -51,6 +51,7 @@ MIDDLEWARE = [
     "plinth.core.middleware.serve_health_check",
     "django.middleware.security.SecurityMiddleware",
     "plinth.core.middleware.StaticFileMiddleware",
+    "plinth.core.middleware.JsonGzipMiddleware",
     "plinth.core.middleware.limit_concurrent_requests",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",

@@ -5,6 +5,7 @@ from typing import Any
 from django.conf import settings
 from django.db import connection
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
+from django.middleware.gzip import GZipMiddleware
 from whitenoise.middleware import WhiteNoiseMiddleware
 
 from plinth.core.views import HealthView
@@ -35,6 +36,14 @@ def limit_concurrent_requests(get_response: Handler) -> Handler:
         return response
 
     return handle_request
+
+
+class JsonGzipMiddleware(GZipMiddleware):
+    """Compresses JSON for phones on a weak signal. Images and archives are compressed already."""
+
+    def process_response(self, request: HttpRequest, response: HttpResponseBase) -> HttpResponseBase:
+        is_json = response.get("Content-Type") == "application/json"
+        return super().process_response(request, response) if is_json else response
 
 
 class StaticFileMiddleware(WhiteNoiseMiddleware):

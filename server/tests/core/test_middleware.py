@@ -53,3 +53,9 @@ def test_request_past_the_concurrency_limit_waits(settings):
 
     with ThreadPoolExecutor(3) as executor, pytest.raises(BrokenBarrierError):
         list(executor.map(handle_request, range(3)))
+
+
+def test_json_is_compressed_for_a_client_that_accepts_gzip(owner_client, project):
+    response = owner_client.get("/projects", headers={"Accept-Encoding": "gzip"})
+
+    assert response["Content-Encoding"] == "gzip"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
 import { useIsTablet } from '../../hooks/useIsTablet'
 import { ROUTES } from '../../navigation/routeNames'
+import { useRowsWithUnsentVisits } from '../../queries/overview'
 import { useHasFeature } from '../../queries/session'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
@@ -19,6 +20,7 @@ export default function OverviewSections({ overview }) {
   const { formatMoney } = useFormat()
   const isTablet = useIsTablet()
   const hasFeeFeature = useHasFeature('fees')
+  const visitRows = useRowsWithUnsentVisits(overview.recentVisits.rows)
   const showsFees = overview.fees !== null && (hasFeeFeature || overview.fees.count > 0)
 
   const openSection = (section) => navigation.navigate(ROUTES.overviewSection, { section })
@@ -35,7 +37,7 @@ export default function OverviewSections({ overview }) {
   })
 
   function renderRows(section) {
-    const { rows } = overview[section]
+    const rows = section === 'recentVisits' ? visitRows : overview[section].rows
     if (rows.length === 0) {
       return (
         <Card>

@@ -6,6 +6,7 @@ import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
 import ServerImage from '../photos/ServerImage'
+import SyncBadge from '../sync/SyncBadge'
 import { useOpenItem } from './ItemRow'
 
 /** The latest visits as photo-led cards that scroll sideways. */
@@ -23,8 +24,8 @@ export default function VisitStrip({ rows }) {
     >
       {rows.map((row) => (
         <Card key={row.id} isFlush onPress={() => openItem(row)} style={styles.card}>
-          <ServerImage url={row.thumbnailUrl} style={styles.photo}>
-            {!row.thumbnailUrl && <Camera size={24} color={colors.textMuted} />}
+          <ServerImage url={row.thumbnailUrl} localName={row.localName} style={styles.photo}>
+            {!row.thumbnailUrl && !row.localName && <Camera size={24} color={colors.textMuted} />}
           </ServerImage>
           <View style={styles.texts}>
             <AppText variant="strong" numberOfLines={1}>
@@ -33,9 +34,13 @@ export default function VisitStrip({ rows }) {
             <AppText variant="secondary" color="textMuted" numberOfLines={1}>
               {row.title || t('overview.siteVisit')}
             </AppText>
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {row.ageDays > 0 ? t('overview.daysAgo', { count: row.ageDays }) : t('common.today')}
-            </AppText>
+            <View style={styles.age}>
+              <SyncBadge record={row}>
+                <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                  {row.ageDays > 0 ? t('overview.daysAgo', { count: row.ageDays }) : t('common.today')}
+                </AppText>
+              </SyncBadge>
+            </View>
           </View>
         </Card>
       ))}
@@ -48,5 +53,6 @@ const styles = StyleSheet.create({
   cards: { flexGrow: 1, gap: 10, paddingHorizontal: spacing.gutter },
   card: { width: 164, maxWidth: 260, flexGrow: 1 },
   photo: { height: 112 },
+  age: { flexDirection: 'row' },
   texts: { paddingHorizontal: spacing.medium, paddingVertical: 10 },
 })
