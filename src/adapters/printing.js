@@ -25,10 +25,10 @@ export const printing = {
     return path ? `file://${path}` : null
   },
 
-  /** Returns the image at `uri` as the data URI of an upright JPEG. `options` are `resizePhoto`'s. */
+  /** Returns the image at `uri` upright, as a data URI. `options` are `resizePhoto`'s. */
   async encodeImage(uri, options) {
-    const base64 = await consumeFile(await photos.resizePhoto(uri, options), (file) => file.base64())
-    return `data:image/jpeg;base64,${base64}`
+    const encodeFile = async (file) => `data:${file.type};base64,${await file.base64()}`
+    return consumeFile(await photos.resizePhoto(uri, options), encodeFile)
   },
 
   /** Prints `html` to the PDF `localName` and returns its URI. `page` is `{ width, height, margins }` in points. */

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useMemberServices } from '../services/contexts'
+import { compareDates } from '../utils/dates'
 import { paymentResource, usePayments } from './payments'
 import { useIsUnsent, useRecord, useRecords } from './records'
 import { useIsOwner } from './session'
@@ -11,7 +12,7 @@ export const feeResource = {
   getTitle: (fee) => fee.title,
   defaults: { paidAmount: '0.00', isOverdue: false, overdueDays: 0 },
   compare: (first, second) =>
-    first.dueDate.localeCompare(second.dueDate) || Date.parse(first.createdAt) - Date.parse(second.createdAt),
+    compareDates(first.dueDate, second.dueDate) || Date.parse(first.createdAt) - Date.parse(second.createdAt),
 }
 
 /** Adds the fee stage's `payments`. An unsent payment makes the stage pending, since its balance is outdated. */

@@ -1,3 +1,4 @@
+import { compareDates } from '../utils/dates'
 import { useRecord, useRecords } from './records'
 
 export const QUERY_STATUSES = ['overdue', 'open', 'answered']
@@ -10,7 +11,7 @@ export function getQueryStatus({ answer, isOverdue }) {
 
 function compareByUrgency(first, second) {
   if (Boolean(first.answer) !== Boolean(second.answer)) return first.answer ? 1 : -1
-  const dateOrder = first.neededBy.localeCompare(second.neededBy)
+  const dateOrder = compareDates(first.neededBy, second.neededBy)
   return first.answer ? -dateOrder : dateOrder
 }
 

@@ -1,5 +1,6 @@
 import { useAdapters, useMemberServices } from '../services/contexts'
 import { releaseWithFix } from '../services/visitLocation'
+import { compareDates } from '../utils/dates'
 import { useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 import { useMe } from './session'
@@ -12,7 +13,7 @@ export const visitResource = {
   getTitle: (visit) => visit.note,
   defaults: { verified: false, unverifiedReason: '', distanceM: null, voiceNotes: [] },
   compare: (first, second) =>
-    second.date.localeCompare(first.date) || Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    compareDates(second.date, first.date) || Date.parse(second.createdAt) - Date.parse(first.createdAt),
 }
 
 export const useVisits = (projectId) => useRecords(visitResource, projectId)

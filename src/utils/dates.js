@@ -45,6 +45,9 @@ export function getDateInZone(instant, timeZone) {
   return joinDate(year, month, day)
 }
 
+/** Orders calendar dates. `localeCompare` would call into the system's collator for each pair. */
+export const compareDates = (first, second) => Number(first > second) - Number(first < second)
+
 export const addDays = (date, dayCount) =>
   new Date(parseUtcDate(date).getTime() + dayCount * DAY_MS).toISOString().slice(0, 10)
 

@@ -42,7 +42,8 @@ export function useOperationActions(operation, project) {
   const { files, sharing } = useAdapters()
   const { confirm, showError } = useFeedback()
   const { resource, projectId, recordId, upload, failure } = operation
-  const isEditable = operation.type !== 'delete' && project !== null && failure?.code !== 'not_found'
+  const isEditable =
+    !['delete', 'action'].includes(operation.type) && project !== null && failure?.code !== 'not_found'
   const formRoute = isEditable && FORM_BY_RESOURCE[resource]
   const getOperations = () => outbox.store.getState().operations
 

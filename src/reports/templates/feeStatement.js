@@ -1,3 +1,4 @@
+import { compareDates } from '../../utils/dates'
 import { markup } from '../markup'
 import {
   renderCaption,
@@ -37,7 +38,7 @@ function renderPayments({ t, formatShortDate, formatMoney }, payments, fees) {
   const titleByFeeId = new Map(fees.map(({ id, title }) => [id, title]))
   const sortedPayments = [...payments].sort(
     (first, second) =>
-      first.paidOn.localeCompare(second.paidOn) || Date.parse(first.createdAt) - Date.parse(second.createdAt),
+      compareDates(first.paidOn, second.paidOn) || Date.parse(first.createdAt) - Date.parse(second.createdAt),
   )
   return renderTable(sortedPayments, t('reports.fees.noPayments'), [
     {

@@ -1,3 +1,4 @@
+import { compareDates } from '../../utils/dates'
 import { describeChannel, renderOutcome, sortOldestFirst } from '../decisions'
 import {
   getStatusTone,
@@ -91,7 +92,7 @@ export function renderProjectReport(context, { period, stages, visits, decisions
   const isInPeriod = (date) => (!startDate || date >= startDate) && date <= endDate
   const periodVisits = visits
     .filter(({ showToClient, date }) => showToClient && isInPeriod(date))
-    .sort((first, second) => first.date.localeCompare(second.date))
+    .sort((first, second) => compareDates(first.date, second.date))
   const periodDecisions = decisions.filter(({ createdAt }) => isInPeriod(getDate(createdAt)))
   const signedOffCount = stages.filter(({ status }) => status === 'signed_off').length
 

@@ -63,7 +63,7 @@ export default function StagesTab({ project }) {
   )
 
   return (
-    <SplitView DetailScreen={StageScreen} placeholder={placeholder}>
+    <SplitView DetailScreen={StageScreen} isEmpty={query.data?.length === 0} placeholder={placeholder}>
       <RecordList
         query={query}
         header={header}
