@@ -128,7 +128,8 @@ def check_operation(operation, references, headers):
 
 
 def test_responses_conform_to_the_schema(schema, owner, references_by_route, subtests):
-    headers = {"Authorization": f"Bearer {create_session(owner.user)}"}
+    # The in-process transport offers gzip but does not decode it.
+    headers = {"Authorization": f"Bearer {create_session(owner.user)}", "Accept-Encoding": "identity"}
 
     for result in schema.get_all_operations():
         operation = result.ok()

@@ -32,11 +32,7 @@ async function measurePin(page) {
   return { mark, imageWidth: image.width, pinWidth: pin.width, error: Math.max(...errors.map(Math.abs)) }
 }
 
-test('check 6: a client’s comment appears as a pin, and as one unread event', async ({
-  app,
-  page,
-  clientPage,
-}) => {
+test('a client’s comment appears as a pin, and as one unread event', async ({ app, page, clientPage }) => {
   const { studio, revision, params } = await createSentDrawing(PLAN)
   await app.open(studio.owner, 'drawing', params)
   await expect(page.getByText('Waiting for the client')).toBeVisible()
@@ -51,11 +47,7 @@ test('check 6: a client’s comment appears as a pin, and as one unread event', 
   await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible()
 })
 
-test('check 7: uploading revision B refuses the client’s approval of A', async ({
-  app,
-  page,
-  clientPage,
-}) => {
+test('uploading revision B refuses the client’s approval of A', async ({ app, page, clientPage }) => {
   const { studio, revision, params } = await createSentDrawing(PLAN)
   await clientPage.goto(revision.url)
   await app.open(studio.owner, 'drawing', params)

@@ -19,7 +19,8 @@ def count_stored_data(media_root):
 
 
 def run_scheduled_purge(elapsed_time):
-    task = celery_app.tasks[celery_app.conf.beat_schedule["purge_unattached_voice_notes"]["task"]]
+    entry = celery_app.conf.beat_schedule["plinth.transcription.tasks.purge_unattached_voice_notes"]
+    task = celery_app.tasks[entry["task"]]
     with time_machine.travel(timezone.now() + elapsed_time), TestCase.captureOnCommitCallbacks(execute=True):
         task()
 

@@ -7,7 +7,7 @@
   --text: #111;
   --muted: #5c5c5c;
   --accent: #f60;
-  --accent-text: #ad4400;
+  --accent-text: #a03d00;
   --success: #146c36;
   --success-tint: #e3f3e8;
   --warning: #8a5200;

@@ -5,7 +5,7 @@
   --text: #111111;
   --text-muted: #5c5c5c;
   --accent: #ff6600;
-  --accent-text: #ad4400;
+  --accent-text: #a03d00;
   --warning: #8a5200;
   --warning-background: #fff6e5;
 }
