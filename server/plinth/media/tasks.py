@@ -34,6 +34,12 @@ def notify_media_change(media: Media) -> None:
         publish_change(media.studio_id, resource)
 
 
+def read_original(media: Media) -> BytesIO:
+    """Read the file before it is decoded, so that a storage error is not mistaken for a damaged file."""
+    with default_storage.open(media.get_path("original")) as file:
+        return BytesIO(file.read())
+
+
 def list_directory(directory: str) -> tuple[list[str], list[str]]:
     """Return the names of the subdirectories and of the files."""
     # A file system cannot list a directory that does not exist; S3 has no directories.
@@ -79,8 +85,7 @@ def process_photo(media_id: str) -> None:
     media = select_unprocessed_media(media_id).first()
     if media is None:
         return
-    with default_storage.open(media.get_path("original")) as file:
-        original = BytesIO(file.read())
+    original = read_original(media)
     try:
         image = decode_image(original, LONG_EDGE_BY_VARIANT["display"])
     except DECODING_ERRORS:

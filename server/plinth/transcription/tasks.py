@@ -1,18 +1,17 @@
 from datetime import timedelta
-from io import BytesIO
 
 import av
 from celery import shared_task
 from django.conf import settings
-from django.core.files.storage import default_storage
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
 from plinth.core.jobs import define_job
 from plinth.media.models import Media
 from plinth.media.services import delete_media
+from plinth.media.tasks import read_original
 from plinth.projects.access import notify_change
 from plinth.transcription.audio import decode_audio
 from plinth.transcription.models import VoiceNote
@@ -20,17 +19,19 @@ from plinth.transcription.models import VoiceNote
 UNATTACHED_LIFETIME = timedelta(days=1)
 
 
-def select_processing_note(voice_note_id: str) -> QuerySet[VoiceNote]:
-    return VoiceNote.objects.filter(id=voice_note_id, status=VoiceNote.Status.PROCESSING)
+def select_unprocessed_note(voice_note_id: str) -> QuerySet[VoiceNote]:
+    """Match the voice note if it waits for its job, or if its job has failed and is retried in the admin."""
+    has_failed_job = Q(failure_code=VoiceNote.FailureCode.TRANSCRIPTION_FAILED)
+    return VoiceNote.objects.filter(Q(status=VoiceNote.Status.PROCESSING) | has_failed_job, id=voice_note_id)
 
 
 @transaction.atomic
 def finish_transcription(voice_note_id: str, **values: str) -> None:
     """Store the result, unless the voice note was deleted meanwhile."""
-    for voice_note in select_processing_note(voice_note_id).select_related("project"):
+    for voice_note in select_unprocessed_note(voice_note_id).select_related("project"):
         # The project's row is locked before the voice note's, in the same order as in a request.
         notify_change(voice_note.project, voice_note.resource)
-        select_processing_note(voice_note_id).update(updated_at=timezone.now(), **values)
+        select_unprocessed_note(voice_note_id).update(updated_at=timezone.now(), **values)
 
 
 def mark_transcription_failed(
@@ -47,11 +48,10 @@ def mark_transcription_failed(
     on_failure=mark_transcription_failed,
 )
 def transcribe_voice_note(voice_note_id: str) -> None:
-    voice_note = select_processing_note(voice_note_id).select_related("audio", "project__studio").first()
+    voice_note = select_unprocessed_note(voice_note_id).select_related("audio", "project__studio").first()
     if voice_note is None:
         return
-    with default_storage.open(voice_note.audio.get_path("original")) as file:
-        recording = BytesIO(file.read())
+    recording = read_original(voice_note.audio)
     try:
         samples = decode_audio(recording)
     except av.FFmpegError:
@@ -61,7 +61,9 @@ def transcribe_voice_note(voice_note_id: str) -> None:
     # Recognisers invent words for the all-zero samples of a muted microphone.
     transcript = recognise_speech(samples, voice_note.project.studio.language).strip() if any(samples) else ""
     if transcript:
-        finish_transcription(voice_note_id, status=VoiceNote.Status.READY, transcript=transcript)
+        finish_transcription(
+            voice_note_id, status=VoiceNote.Status.READY, transcript=transcript, failure_code=""
+        )
     else:
         mark_transcription_failed(voice_note_id, VoiceNote.FailureCode.NO_SPEECH)
 

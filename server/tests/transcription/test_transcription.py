@@ -4,8 +4,10 @@ import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
+from plinth.core.jobs import requeue_due_jobs
 from plinth.core.models import Job
 from plinth.transcription.models import VoiceNote
+from tests.factories import UserFactory
 from tests.job_attempts import run_next_attempt
 from tests.transcription.factories import VoiceNoteFactory
 from tests.transcription.recordings import create_tone, create_wav, post_recording, synthesise_speech
@@ -116,6 +118,16 @@ def test_failed_transcription_keeps_the_audio(owner_client, failed_note):
 
 def test_retry_transcribes_a_failed_voice_note(owner_client, failed_note):
     owner_client.post(f"/voice-notes/{failed_note.id}/retry")
+
+    voice_note = VoiceNote.objects.get()
+    assert (voice_note.status, voice_note.failure_code) == ("ready", "")
+
+
+def test_retry_of_the_job_in_the_admin_transcribes_a_failed_voice_note(client, failed_note):
+    client.force_login(UserFactory(is_staff=True, is_superuser=True))
+    client.post("/admin/core/job/", {"action": "retry_failed_jobs", "_selected_action": Job.objects.get().id})
+
+    requeue_due_jobs()
 
     voice_note = VoiceNote.objects.get()
     assert (voice_note.status, voice_note.failure_code) == ("ready", "")
