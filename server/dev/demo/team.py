@@ -9,6 +9,7 @@ from plinth.media.models import Media
 from plinth.studios.logo import store_logo
 from plinth.studios.models import Invite, Member, Studio
 from plinth.studios.services import create_studio
+from plinth.studios.tasks import process_logo
 from plinth.studios.team import INVITE_LIFETIME
 
 OWNER_EMAIL = "owner@example.com"
@@ -25,6 +26,8 @@ class Team:
 def add_logo(owner: Member) -> None:
     logo = Media(studio=owner.studio, parent_type=Media.ParentType.STUDIO, parent_id=owner.studio_id)
     store_logo(owner, logo, read_artwork("logo.png"))
+    # Seeding needs no worker. The queued job then finds the logo ready.
+    process_logo.run(media_id=str(logo.id))
 
 
 def add_invite(studio: Studio) -> None:

@@ -5,13 +5,7 @@ from typing import IO
 
 from PIL import Image, ImageChops, ImageFilter
 
-from plinth.media.images import (
-    DECODING_ERRORS,
-    IMAGE_FORMATS,
-    LONG_EDGE_BY_VARIANT,
-    DamagedPhotoError,
-    decode_image,
-)
+from plinth.media.images import IMAGE_FORMATS, LONG_EDGE_BY_VARIANT, decode_image
 
 DARK_BACKGROUND = "#1f1f1f"
 # A logo is shown small, so its largest copies have the size of a photo's medium one.
@@ -35,10 +29,7 @@ def choose_background(file: IO[bytes]) -> str:
 
 
 def decode_logo(file: IO[bytes]) -> Image.Image:
-    try:
-        return decode_image(file, MAX_LONG_EDGE, choose_background(file))
-    except DECODING_ERRORS as error:
-        raise DamagedPhotoError from error
+    return decode_image(file, MAX_LONG_EDGE, choose_background(file))
 
 
 def encode_logo(image: Image.Image, long_edge: int) -> bytes:

@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 
 from plinth.accounts.authentication import get_session
 from plinth.core.serializers import validate_input
-from plinth.studios.logo import replace_logo
+from plinth.studios.logo import remove_logo
 from plinth.studios.models import Studio
 from plinth.studios.permissions import IsOwner, get_member
 from plinth.studios.serializers import MeSerializer, StudioSerializer, serialize_me
@@ -50,5 +50,5 @@ class StudioLogoView(APIView):
     def delete(self, request: Request) -> Response:
         """Remove the logo. To set one, send `POST /media` with the `parentType` studio."""
         member = get_member(request)
-        member.studio = replace_logo(member.studio_id, None)
+        member.studio = remove_logo(member.studio_id)
         return Response(serialize_me(get_session(request).user))

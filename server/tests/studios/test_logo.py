@@ -1,9 +1,11 @@
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from PIL import Image, ImageDraw
 
 from plinth.media.models import Media
+from plinth.studios.tasks import process_logo
 from tests.uploads import encode_image, upload_photo
 
 
@@ -19,6 +21,11 @@ def get_logo_url(client):
 
 def download_logo(client):
     return Image.open(BytesIO(client.get(get_logo_url(client)).content))
+
+
+def upload_logo_without_job(client, studio, content=None):
+    with patch("plinth.core.jobs.publish_job"):
+        return upload_photo(client, "studio", studio, content).json()["id"]
 
 
 @pytest.mark.parametrize(
@@ -70,3 +77,39 @@ def test_logo_and_its_files_are_deleted_on_any_plan(owner_client, studio, media_
 
     assert response.json()["studio"]["logoUrl"] is None
     assert [path for path in media_root.rglob("*") if path.is_file()] == []
+
+
+def test_request_does_not_decode_the_logo(owner_client, studio):
+    content = draw_transparent_logo("black")
+
+    with patch("PIL.ImageFile.ImageFile.load") as load_pixels:
+        upload_logo_without_job(owner_client, studio, content)
+
+    load_pixels.assert_not_called()
+
+
+def test_previous_logo_stays_until_the_job_has_run(owner_client, studio):
+    previous_logo = upload_photo(owner_client, "studio", studio).json()
+
+    upload_logo_without_job(owner_client, studio)
+
+    assert get_logo_url(owner_client) == previous_logo["thumbnailUrl"]
+
+
+@pytest.mark.parametrize("job_order", [(0, 1), (1, 0)])
+def test_latest_upload_becomes_the_logo_in_any_job_order(owner_client, studio, job_order):
+    logo_ids = [upload_logo_without_job(owner_client, studio) for _ in range(2)]
+
+    for index in job_order:
+        process_logo.run(media_id=logo_ids[index])
+
+    assert logo_ids[1] in get_logo_url(owner_client)
+
+
+def test_removal_cancels_an_upload_that_waits_for_its_job(owner_client, studio):
+    logo_id = upload_logo_without_job(owner_client, studio)
+    owner_client.delete("/studio/logo")
+
+    process_logo.run(media_id=logo_id)
+
+    assert get_logo_url(owner_client) is None
