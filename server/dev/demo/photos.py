@@ -8,14 +8,13 @@ from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import SimpleUploadedFile
 
-from plinth.media.attachments import MODEL_BY_PARENT_TYPE
+from plinth.media.attachments import PARENT_TYPE_BY_MODEL
 from plinth.media.images import LONG_EDGE_BY_VARIANT, decode_image, encode_cover, encode_jpeg
 from plinth.media.models import Media
 from plinth.media.services import store_upload
 from plinth.projects.models import ProjectRecord
 
 ARTWORK_DIRECTORY = Path(__file__).parent / "artwork"
-PARENT_TYPE_BY_MODEL = {model: parent_type for parent_type, model in MODEL_BY_PARENT_TYPE.items()}
 
 
 @dataclass(frozen=True)

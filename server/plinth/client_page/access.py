@@ -27,7 +27,6 @@ from plinth.visits.models import Visit
 TOKEN_PATTERN = re.compile(r"[\w-]+", re.ASCII)
 
 MODEL_BY_LINK_TYPE: dict[str, type[ProjectRecord]] = {**MODEL_BY_ITEM_TYPE, Event.RefType.VISIT: Visit}
-PARENT_TYPE_BY_MODEL = {model: Media.ParentType(name) for name, model in MODEL_BY_PARENT_TYPE.items()}
 
 # A model without an entry is never visible.
 VISIBILITY_BY_MODEL: dict[type[ProjectRecord], Q] = {

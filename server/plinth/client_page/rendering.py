@@ -5,9 +5,11 @@ from functools import cache
 from hashlib import sha256
 from pathlib import Path
 from typing import Any
+from zoneinfo import ZoneInfo
 
 from django.http import HttpResponse
 from django.template.loader import render_to_string
+from django.utils import timezone
 from django.utils.safestring import SafeString, mark_safe
 from rest_framework.request import Request
 
@@ -53,8 +55,11 @@ def render_page(request: Request, template_name: str, data: dict[str, Any], link
     """Render `data` in the language of `?lang=`, else the one chosen earlier, else the studio's."""
     candidates = [request.GET.get("lang"), request.COOKIES.get(LANGUAGE_COOKIE), data["studio"]["language"]]
     language = next(code for code in candidates if code in Studio.Language.values)
+    time_zone = ZoneInfo(data["studio"]["timeZone"])
     context = {
         **data,
+        "time_zone": time_zone,
+        "current_year": timezone.localdate(timezone=time_zone).year,
         "language": language,
         "link_path": link_path,
         "item_reference": request.GET.get("item", ""),

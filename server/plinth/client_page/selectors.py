@@ -1,20 +1,23 @@
 """Loads the records of each view of the client page, in a number of queries that rows do not affect."""
 
+from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
 from django.core.paginator import Paginator
-from django.db.models import QuerySet
-from django.db.models.functions import Length
+from django.db.models import F, QuerySet
 
-from plinth.approvals.item_types import MODEL_BY_ITEM_TYPE
 from plinth.approvals.models import ApprovalStatus
-from plinth.client_page.access import MODEL_BY_LINK_TYPE, PARENT_TYPE_BY_MODEL, select_visible
+from plinth.client_page.access import MODEL_BY_LINK_TYPE, select_visible
 from plinth.drawings.models import PinComment, Revision
-from plinth.media.selectors import select_photos
+from plinth.drawings.supersession import NEWEST_FIRST
+from plinth.extra_work.models import ExtraWork
+from plinth.media.attachments import PARENT_TYPE_BY_MODEL
+from plinth.media.models import Media
 from plinth.projects.models import Project, ProjectRecord
-from plinth.projects.selectors import select_cover_photo_id, select_stage_summaries
+from plinth.projects.selectors import select_cover_photo_id
 from plinth.projects.serializers import describe_current_stage
+from plinth.specs.models import Spec
 from plinth.stages.models import ClientTodo, Stage
 from plinth.visits.models import Visit
 
@@ -22,9 +25,21 @@ VISITS_PER_PAGE = 6
 DECISIONS_PER_PAGE = 5
 
 
-def select_with_photos(project: Project, model: type[ProjectRecord]) -> QuerySet[Any]:
-    records = select_visible(project, model).annotate(photos=select_photos(PARENT_TYPE_BY_MODEL[model]))
+def select_records(project: Project, model: type[ProjectRecord]) -> QuerySet[Any]:
+    records = select_visible(project, model)
     return records.select_related("drawing", "media") if model is Revision else records
+
+
+def load_photos(project: Project, records: list[Any]) -> None:
+    """Set `photos` on each record, in one query: compiling a subquery per record type is slower."""
+    parent_ids = [record.id for record in records]
+    photos = project.media.filter(parent_id__in=parent_ids, kind=Media.Kind.PHOTO, is_removed=False)
+    columns = ("id", "parent_type", "parent_id", "status", "uploaded_by", "uploader_name")
+    photos_by_parent = defaultdict(list)
+    for photo in photos.order_by("created_at").values(*columns):
+        photos_by_parent[photo["parent_type"], photo["parent_id"]].append(photo)
+    for record in records:
+        record.photos = photos_by_parent[PARENT_TYPE_BY_MODEL[type(record)], record.id]
 
 
 def get_page(records: QuerySet[Any], page_size: int, page_number: str | None) -> tuple[list[Any], int | None]:
@@ -33,31 +48,35 @@ def get_page(records: QuerySet[Any], page_size: int, page_number: str | None) ->
     return list(page), page.next_page_number() if page.has_next() else None
 
 
-def list_pending_items(project: Project) -> list[Any]:
-    items = [
-        item
-        for model in MODEL_BY_ITEM_TYPE.values()
-        for item in select_with_photos(project, model).filter(approval_status=ApprovalStatus.SENT)
-    ]
+def list_pending_items(project: Project, stages: list[Stage]) -> list[Any]:
+    items: list[Any] = [stage for stage in stages if stage.approval_status == ApprovalStatus.SENT]
+    for model in (Revision, Spec, ExtraWork):
+        items += select_records(project, model).filter(approval_status=ApprovalStatus.SENT)
     return sorted(items, key=lambda item: item.sent_at)
 
 
+def list_todos(project: Project) -> list[Any]:
+    todos = ClientTodo.objects.filter(project=project).order_by(
+        "stage__order", "stage__created_at", "created_at"
+    )
+    return list(todos.values("id", "text", "done", stage_title=F("stage__title")))
+
+
 def load_home_page(project: Project, visit_page: str | None, decision_page: str | None) -> dict[str, Any]:
-    summary = Project.objects.values(
-        cover_photo_id=select_cover_photo_id(), stage_summaries=select_stage_summaries()
-    ).get(id=project.id)
-    all_visits = select_with_photos(project, Visit).order_by("-date", "-created_at")
+    all_visits = select_records(project, Visit).order_by("-date", "-created_at")
     visits, next_visit_page = get_page(all_visits, VISITS_PER_PAGE, visit_page)
     all_decisions = project.decisions.order_by("-created_at")
     decisions, next_decision_page = get_page(all_decisions, DECISIONS_PER_PAGE, decision_page)
-    todos = ClientTodo.objects.filter(project=project).select_related("stage")
+    stages = list(select_records(project, Stage).order_by("order", "created_at"))
+    pending_items = list_pending_items(project, stages)
+    load_photos(project, [*visits, *stages, *pending_items])
     return {
         "project": project,
-        "cover_photo_id": summary["cover_photo_id"],
-        "current_stage": describe_current_stage(summary["stage_summaries"]),
-        "pending_items": list_pending_items(project),
-        "stages": select_with_photos(project, Stage).order_by("order", "created_at"),
-        "todos": todos.order_by("stage__order", "stage__created_at", "created_at"),
+        "cover_photo_id": Project.objects.values_list(select_cover_photo_id(), flat=True).get(id=project.id),
+        "current_stage": describe_current_stage([[stage.title, stage.approval_status] for stage in stages]),
+        "pending_items": pending_items,
+        "stages": stages,
+        "todos": list_todos(project),
         "visits": visits,
         "next_visit_page": next_visit_page,
         "decisions": decisions,
@@ -72,21 +91,31 @@ def find_linked_record(project: Project, reference: str) -> Any:
         model, parsed_id = MODEL_BY_LINK_TYPE[link_type], UUID(record_id)
     except (KeyError, ValueError):
         return None
-    return select_with_photos(project, model).filter(id=parsed_id).first()
+    return select_records(project, model).filter(id=parsed_id).first()
+
+
+def load_visit_page(project: Project, visit: Visit) -> dict[str, Any]:
+    load_photos(project, [visit])
+    return {"project": project, "visit": visit}
 
 
 def load_item_page(project: Project, item: Any) -> dict[str, Any]:
     decisions = project.decisions.filter(item_type=item.item_type, item_id=item.id)
-    revisions = select_visible(project, Revision).order_by(Length("label").desc(), "-label")
-    pin_comments = select_with_photos(project, PinComment).order_by("number")
-    is_revision = isinstance(item, Revision)
+    revisions, pin_comments, pages = [], [], []
+    if isinstance(item, Revision):
+        revisions = list(
+            select_visible(project, Revision).filter(drawing=item.drawing).order_by(*NEWEST_FIRST)
+        )
+        pin_comments = list(select_visible(project, PinComment).filter(revision=item).order_by("number"))
+        pages = describe_pages(item)
+    load_photos(project, [item, *pin_comments])
     return {
         "project": project,
         "item": item,
         "decisions": decisions.order_by("-created_at"),
-        "revisions": revisions.filter(drawing_id=item.drawing_id) if is_revision else [],
-        "pin_comments": pin_comments.filter(revision=item) if is_revision else [],
-        "pages": describe_pages(item) if is_revision else [],
+        "revisions": revisions,
+        "pin_comments": pin_comments,
+        "pages": pages,
     }
 
 

@@ -25,16 +25,17 @@ class LinkSerializer(CamelCaseSerializer):
     def build_media_url(self, media_id: UUID | str, variant: str) -> str:
         return self.context["link_path"] + get_media_url(media_id, variant)
 
-    def describe_photo(self, photo: dict[str, str]) -> dict[str, str]:
-        """Describe an entry of the `select_photos` annotation or of a snapshot, which has only an id."""
-        is_from_client = photo.get("uploadedBy") == Media.Uploader.CLIENT
+    def describe_photo(self, photo: dict[str, Any]) -> dict[str, str]:
+        """Describe a row of `load_photos`, or an entry of a snapshot, which has only an id."""
+        is_from_client = photo.get("uploaded_by") == Media.Uploader.CLIENT
+        photo_id = str(photo["id"])
         return {
-            "id": photo["id"],
+            "id": photo_id,
             "status": photo.get("status", Media.Status.READY),
-            "clientName": photo["uploaderName"] if is_from_client else "",
-            "url": self.build_media_url(photo["id"], "display"),
-            "mediumUrl": self.build_media_url(photo["id"], "medium"),
-            "thumbnailUrl": self.build_media_url(photo["id"], "thumbnail"),
+            "clientName": photo["uploader_name"] if is_from_client else "",
+            "url": self.build_media_url(photo_id, "display"),
+            "mediumUrl": self.build_media_url(photo_id, "medium"),
+            "thumbnailUrl": self.build_media_url(photo_id, "thumbnail"),
         }
 
 
@@ -56,7 +57,7 @@ class RecordWithPhotosSerializer(LinkSerializer):
         return [
             self.describe_photo(photo)
             for photo in record.photos
-            if photo["status"] == Media.Status.READY or photo["uploadedBy"] == Media.Uploader.CLIENT
+            if photo["status"] == Media.Status.READY or photo["uploaded_by"] == Media.Uploader.CLIENT
         ]
 
 
@@ -105,7 +106,7 @@ class ClientStageSerializer(RecordWithPhotosSerializer):
 
 class ClientLinkTodoSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
-    stage_title = serializers.CharField(source="stage.title")
+    stage_title = serializers.CharField()
     text = serializers.CharField()
     done = serializers.BooleanField()
 

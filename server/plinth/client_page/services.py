@@ -10,10 +10,11 @@ from django.shortcuts import get_object_or_404
 from plinth.approvals.item_types import MODEL_BY_ITEM_TYPE
 from plinth.approvals.models import Decision
 from plinth.approvals.services import require_current_version, save_client_decision
-from plinth.client_page.access import MODEL_BY_LINK_TYPE, PARENT_TYPE_BY_MODEL, select_visible
+from plinth.client_page.access import MODEL_BY_LINK_TYPE, select_visible
 from plinth.core.errors import ConflictError, InvalidFieldError
 from plinth.core.models import Record
 from plinth.drawings.models import PinComment, Revision
+from plinth.media.attachments import PARENT_TYPE_BY_MODEL
 from plinth.media.models import Media
 from plinth.media.services import attach_photo
 from plinth.notifications.models import Event

@@ -82,7 +82,7 @@ class ClientPageView(ClientLinkView):
                 self.project, query.get("visitPage"), query.get("decisionPage")
             )
         if isinstance(record, Visit):
-            return "visit", {"project": self.project, "visit": record}
+            return "visit", selectors.load_visit_page(self.project, record)
         return "item", selectors.load_item_page(self.project, record)
 
     @extend_schema(

@@ -9,9 +9,11 @@ from plinth.drawings.models import Drawing, Revision
 from plinth.media.models import Media
 from plinth.projects.access import save_record
 
+NEWEST_FIRST = (Length("label").desc(), "-label")
+
 
 def select_newest_first(drawing: Drawing) -> QuerySet[Revision]:
-    return drawing.revisions.order_by(Length("label").desc(), "-label")
+    return drawing.revisions.order_by(*NEWEST_FIRST)
 
 
 def update_current_revision(drawing: Drawing, author_name: str) -> None:

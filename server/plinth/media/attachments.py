@@ -32,6 +32,7 @@ MODEL_BY_PARENT_TYPE: dict[str, type[ProjectRecord]] = {
     Media.ParentType.DRAWING_COMMENT: PinComment,
     Media.ParentType.REVISION: Revision,
 }
+PARENT_TYPE_BY_MODEL = {model: parent_type for parent_type, model in MODEL_BY_PARENT_TYPE.items()}
 
 
 def begin_photo_change(member: Member, photo: Media) -> ProjectRecord:

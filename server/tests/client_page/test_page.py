@@ -63,6 +63,30 @@ def test_page_names_the_current_stage(link, project):
     assert "Stage 2 of 2 · Joinery, until 28 February 2020" in link.get_page().text
 
 
+@pytest.mark.parametrize(
+    ("values", "expected_html"),
+    [
+        ({"area": "<Hall>"}, '&lt;Hall&gt;<span class="date-range"></span>'),
+        (
+            {"area": "Hall", "start_date": date(2020, 2, 3)},
+            'Hall · <span class="date-range">from 3 February 2020',
+        ),
+        ({"area": "", "end_date": date(2020, 2, 3)}, '"><span class="date-range">until 3 February 2020'),
+    ],
+)
+def test_stage_shows_the_area_and_dates_that_it_has(link, project, values, expected_html):
+    StageFactory(project=project, **values)
+
+    assert expected_html in link.get_page().text
+
+
+def test_visit_omits_the_photo_of_another_record_type_with_its_id(link, project, owner_client):
+    visit = VisitFactory(project=project)
+    upload_photo(owner_client, "spec", SpecFactory(id=visit.id, project=project))
+
+    assert link.get_data()["visits"][0]["photos"] == []
+
+
 def test_users_text_is_escaped(link, project, studio):
     studio.name = '"><b>Studio'
     studio.save()

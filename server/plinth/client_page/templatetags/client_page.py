@@ -2,11 +2,9 @@ from datetime import date, datetime
 from decimal import Decimal
 from functools import cache, lru_cache
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from babel import dates, numbers
 from django.template import Context, Library
-from django.utils import timezone
 from django.utils.html import format_html
 
 from plinth.client_page.translations import translate_message
@@ -23,10 +21,6 @@ def get_date_locale(context: Context) -> str:
     return LOCALE_BY_LANGUAGE[context["language"]]
 
 
-def get_time_zone(context: Context) -> ZoneInfo:
-    return ZoneInfo(context["studio"]["timeZone"])
-
-
 @register.simple_tag(name="t", takes_context=True)
 def translate_key(context: Context, *key_parts: str, **values: Any) -> str:
     return translate_message(context["language"], ".".join(key_parts), **values)
@@ -36,30 +30,44 @@ def translate_key(context: Context, *key_parts: str, **values: Any) -> str:
 def format_date(context: Context, iso_date: str, with_weekday: bool = False) -> str:
     """Format a calendar date, with its year unless that is the studio's current year."""
     value = date.fromisoformat(iso_date)
-    is_current_year = value.year == timezone.localdate(timezone=get_time_zone(context)).year
+    is_current_year = value.year == context["current_year"]
     pattern = ("EEE, " if with_weekday else "") + ("d MMMM" if is_current_year else "d MMMM y")
     return format_date_with_cache(value, pattern, get_date_locale(context))
 
 
+def format_date_range(context: Context, iso_start: str | None, iso_end: str | None) -> str:
+    if iso_start and iso_end:
+        start, end = date.fromisoformat(iso_start), date.fromisoformat(iso_end)
+        return format_interval_with_cache(start, end, "yMMMd", locale=get_date_locale(context))
+    if iso_start:
+        return translate_key(context, "stages.from", date=format_date(context, iso_start))
+    return translate_key(context, "stages.until", date=format_date(context, iso_end)) if iso_end else ""
+
+
 @register.simple_tag(takes_context=True)
-def format_date_range(context: Context, iso_start: str, iso_end: str) -> str:
-    start, end = date.fromisoformat(iso_start), date.fromisoformat(iso_end)
-    return format_interval_with_cache(start, end, "yMMMd", locale=get_date_locale(context))
+def render_stage_facts(context: Context, stage: dict[str, Any]) -> str:
+    area, date_range = (
+        stage.get("area", ""),
+        format_date_range(context, stage.get("startDate"), stage.get("endDate")),
+    )
+    separator = " · " if area and date_range else ""
+    return format_html('{}<span class="date-range">{}</span>', area + separator, date_range)
 
 
 @register.simple_tag(takes_context=True)
 def format_timestamp_date(context: Context, iso_timestamp: str) -> str:
-    local_date = datetime.fromisoformat(iso_timestamp).astimezone(get_time_zone(context)).date()
+    local_date = datetime.fromisoformat(iso_timestamp).astimezone(context["time_zone"]).date()
     return format_date(context, local_date.isoformat())
 
 
 @register.simple_tag(takes_context=True)
 def format_timestamp(context: Context, iso_timestamp: str) -> str:
     value = datetime.fromisoformat(iso_timestamp)
-    return dates.format_datetime(value, "d MMMM y, h:mm a", get_time_zone(context), get_date_locale(context))
+    return dates.format_datetime(value, "d MMMM y, h:mm a", context["time_zone"], get_date_locale(context))
 
 
 @register.simple_tag
+@lru_cache(maxsize=4096)
 def format_money(amount_text: str, currency: str) -> str:
     """Format an amount without a fraction of zero, and never round a fraction away."""
     amount = Decimal(amount_text)

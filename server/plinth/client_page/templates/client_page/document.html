@@ -1,4 +1,4 @@
-<!doctype html>
+{% load l10n %}<!doctype html>
 <html lang="{{ language }}">
 <head>
   <meta charset="utf-8">
@@ -10,5 +10,5 @@
   {% block head %}{% endblock %}
   <style>{{ styles }}</style>
 </head>
-{% block body %}{% endblock %}
+{% localize off %}{% block body %}{% endblock %}{% endlocalize %}
 </html>

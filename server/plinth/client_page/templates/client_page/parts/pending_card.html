@@ -10,7 +10,7 @@
       {% include "client_page/parts/item_facts.html" %}
       {% if item.previewUrl and not project.isReadOnly %}<p class="muted">{% t "drawing.open_hint" %}</p>{% endif %}
     </div>
-    {% include "client_page/parts/add_photo.html" with record=item item_type=item.itemType is_compact=True %}
+    {% if not project.isReadOnly %}<button class="icon-button" data-action="add-photo" data-item-type="{{ item.itemType }}" data-item-id="{{ item.id }}" aria-label="{% t 'photos.add' %}" title="{% t 'photos.add' %}">{% render_icon "camera" %}</button>{% endif %}
   </div>
   {% include "client_page/parts/item_text.html" %}
   {% if not project.isReadOnly %}{% include "client_page/parts/decision_buttons.html" %}{% endif %}

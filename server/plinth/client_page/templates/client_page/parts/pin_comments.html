@@ -1,4 +1,4 @@
-{% load client_page l10n %}
+{% load client_page %}
 <section data-region="comments">
   <h2>{% t "drawing.comments" %}</h2>
   {% if item.approvalStatus != "superseded" and not project.isReadOnly %}<p class="muted hint">{% t "drawing.tap_hint" %}</p>
@@ -6,7 +6,7 @@
   {% if pinComments %}
   <ol class="card rows">
     {% for comment in pinComments %}
-    <li class="comment" tabindex="-1" data-number="{{ comment.number }}" data-page-index="{{ comment.pageIndex }}" data-x="{{ comment.x|unlocalize }}" data-y="{{ comment.y|unlocalize }}">
+    <li class="comment" tabindex="-1" data-number="{{ comment.number }}" data-page-index="{{ comment.pageIndex }}" data-x="{{ comment.x }}" data-y="{{ comment.y }}">
       <button class="pin" aria-label="{% t 'drawing.comment_number' number=comment.number %}">{{ comment.number }}</button>
       <div class="stack">
         <div>

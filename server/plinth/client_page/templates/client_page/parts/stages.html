@@ -1,4 +1,6 @@
 {% load client_page %}
+{# A project can have many stages, so a row avoids includes and repeated translations. #}
+{% t "photos.add" as add_photo_label %}{% render_icon "camera" as camera_icon %}
 <section data-region="stages">
   <h2>{% t "stages.title" %}</h2>
   <ol class="card timeline">
@@ -9,12 +11,12 @@
         <div class="card-heading">
           <div>
             <h3>{{ stage.title }}</h3>
-            <p class="muted">{% include "client_page/parts/stage_facts.html" %}</p>
+            <p class="muted">{% render_stage_facts stage %}</p>
             <span class="badge {{ stage.status }}">{% t "stage_status" stage.status %}</span>
           </div>
-          {% include "client_page/parts/add_photo.html" with record=stage item_type="stage" is_compact=True %}
+          {% if not project.isReadOnly %}<button class="icon-button" data-action="add-photo" data-item-type="stage" data-item-id="{{ stage.id }}" aria-label="{{ add_photo_label }}" title="{{ add_photo_label }}">{{ camera_icon }}</button>{% endif %}
         </div>
-        {% include "client_page/parts/photos.html" with record=stage %}
+        {% if stage.photos %}{% include "client_page/parts/photos.html" with record=stage %}{% else %}<div class="photos" data-region="photos-{{ stage.id }}"></div>{% endif %}
       </div>
     </li>
     {% endfor %}
