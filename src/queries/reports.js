@@ -27,12 +27,12 @@ export function usePrintReport(type, project) {
     },
   })
 
-  function cancel() {
+  function cancelPrinting() {
     controllerRef.current?.abort()
     mutation.reset()
   }
 
-  return { ...mutation, progress, cancel }
+  return { ...mutation, progress, cancelPrinting }
 }
 
 /** `useSnags`, except that unsent snags alone are no data: they would print as if they were the whole list. */

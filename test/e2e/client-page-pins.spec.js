@@ -52,7 +52,7 @@ const ZOOM_BY_NAME = {
 }
 
 for (const [name, zoom] of Object.entries(ZOOM_BY_NAME)) {
-  test(`pins the tapped spot of a rotated second page ${name}`, async ({ page, studio, revision }) => {
+  test(`pins the tapped position of a rotated second page ${name}`, async ({ page, studio, revision }) => {
     await showMarkedPage(page)
     await zoom(page, await findMark(page))
     const mark = await findMark(page)

@@ -1,7 +1,7 @@
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from plinth.core.throttling import RateLimit
+from plinth.core.throttling import AccountRateLimit, RateLimit
 
 
 class EmailRateLimit(RateLimit):
@@ -38,8 +38,5 @@ class PasswordResetEmailRateLimit(EmailRateLimit):
     rate = "5/hour"
 
 
-class PasswordChangeRateLimit(RateLimit):
+class PasswordChangeRateLimit(AccountRateLimit):
     rate = "10/minute"
-
-    def get_subject(self, request: Request, view: APIView) -> str:
-        return str(request.user.pk)

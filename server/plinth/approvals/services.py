@@ -120,7 +120,7 @@ def save_decision(item: ApprovableRecord, decision: Decision) -> None:
 
 
 def save_client_decision(item: ApprovableRecord, decision: Decision) -> None:
-    """Save a decision given on the client link, and ring the studio's bell."""
+    """Save a decision given on the client link, and create its event."""
     require_current_version(item, decision.item_version)
     if item.approval_status == ApprovalStatus.DRAFT:
         raise ConflictError("item_not_sent", f"Item {item.id} has not been sent to the client.")

@@ -79,9 +79,8 @@ def verify_purchase(studio: Studio, purchase_token: str) -> VerifiedPurchase:
     state = subscription["subscriptionState"]
     if state not in (*RENEWING_STATES, STATE_CANCELED):
         raise InactivePurchaseError
-    if subscription.get("externalAccountIdentifiers", {}).get("obfuscatedExternalAccountId") != str(
-        studio.id
-    ):
+    account_id = subscription.get("externalAccountIdentifiers", {}).get("obfuscatedExternalAccountId")
+    if account_id != str(studio.id):
         raise OtherStudioPurchaseError
     # A deferred plan change adds a line item, which has no expiry time until it starts.
     line_item = max(

@@ -11,6 +11,7 @@ from plinth.approvals.services import serialize_snapshot_values
 from plinth.client_page.access import get_visible_logo, is_link_read_only
 from plinth.core.serializers import CamelCaseSerializer
 from plinth.drawings.models import Revision
+from plinth.drawings.pages import get_preview_variant, get_zoom_variant
 from plinth.media.links import get_media_url
 from plinth.media.models import Media
 from plinth.projects.models import Project
@@ -93,7 +94,11 @@ class ClientItemSerializer(RecordWithPhotosSerializer):
         return serialize_snapshot_values(item)
 
     def get_preview_url(self, item: ApprovableRecord) -> str | None:
-        return self.build_media_url(item.media_id, "page-0-preview") if isinstance(item, Revision) else None
+        return (
+            self.build_media_url(item.media_id, get_preview_variant(0))
+            if isinstance(item, Revision)
+            else None
+        )
 
 
 class ClientStageSerializer(RecordWithPhotosSerializer):
@@ -154,10 +159,10 @@ class ClientDrawingPageSerializer(LinkSerializer):
     zoom_url = serializers.SerializerMethodField()
 
     def get_preview_url(self, page: dict[str, Any]) -> str:
-        return self.build_media_url(page["media_id"], f"page-{page['index']}-preview")
+        return self.build_media_url(page["media_id"], get_preview_variant(page["index"]))
 
     def get_zoom_url(self, page: dict[str, Any]) -> str:
-        return self.build_media_url(page["media_id"], f"page-{page['index']}-zoom")
+        return self.build_media_url(page["media_id"], get_zoom_variant(page["index"]))
 
 
 class ClientPinCommentSerializer(RecordWithPhotosSerializer):

@@ -22,8 +22,7 @@ from plinth.core.parsers import LimitedJsonParser
 from plinth.core.serializers import validate_input
 from plinth.core.throttling import RateLimit
 from plinth.core.views import PublicView
-from plinth.media.responses import respond_with_image
-from plinth.media.views import FileNegotiation
+from plinth.media.responses import FileNegotiation, respond_with_image
 from plinth.projects.models import Project
 from plinth.visits.models import Visit
 

@@ -1,4 +1,4 @@
-"""The images that stand in for a drawing's pages."""
+"""The names and sizes of the images that are rendered from a drawing's pages."""
 
 import math
 

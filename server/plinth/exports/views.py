@@ -13,8 +13,7 @@ from plinth.exports.selectors import select_exports
 from plinth.exports.serializers import ExportSerializer
 from plinth.exports.services import start_export
 from plinth.media.models import Media
-from plinth.media.responses import respond_with_download
-from plinth.media.views import FileNegotiation
+from plinth.media.responses import FileNegotiation, respond_with_download
 from plinth.projects.access import lock_project
 from plinth.projects.record_views import ProjectFilterBackend
 from plinth.studios.permissions import IsOwner

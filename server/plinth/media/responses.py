@@ -1,15 +1,24 @@
 from collections.abc import AsyncIterator
-from typing import IO
+from typing import IO, Any
 
 from asgiref.sync import sync_to_async
 from django.core.files.storage import default_storage
 from django.http import Http404, HttpResponse, StreamingHttpResponse
 from django.utils.http import content_disposition_header
+from rest_framework.negotiation import DefaultContentNegotiation
+from rest_framework.request import Request
 
 from plinth.media.models import Media
 
 CHUNK_BYTES = 256 * 1024
 CACHE_CONTROL = "private, max-age=31536000, immutable"
+
+
+class FileNegotiation(DefaultContentNegotiation):
+    """Ignores `Accept`: image loaders send `image/*`, which DRF would refuse with 406."""
+
+    def select_renderer(self, request: Request, renderers: Any, format_suffix: str | None = None) -> Any:
+        return renderers[0], renderers[0].media_type
 
 
 def open_stored_file(path: str) -> IO[bytes]:

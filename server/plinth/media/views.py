@@ -1,11 +1,9 @@
-from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponseBase
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -15,7 +13,7 @@ from plinth.core.serializers import validate_input
 from plinth.core.viewsets import StudioViewSet
 from plinth.media.attachments import remove_photo, store_member_upload
 from plinth.media.models import Media
-from plinth.media.responses import respond_with_download, respond_with_image
+from plinth.media.responses import FileNegotiation, respond_with_download, respond_with_image
 from plinth.media.serializers import PhotoSerializer, UploadSerializer
 from plinth.studios.permissions import get_member
 
@@ -42,13 +40,6 @@ class MediaViewSet(StudioViewSet):
             return id
 
         return self.write_record(write_removal)
-
-
-class FileNegotiation(DefaultContentNegotiation):
-    """Ignores `Accept`: image loaders send `image/*`, which DRF would refuse with 406."""
-
-    def select_renderer(self, request: Request, renderers: Any, format_suffix: str | None = None) -> Any:
-        return renderers[0], renderers[0].media_type
 
 
 class MediaFileView(APIView):

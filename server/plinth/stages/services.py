@@ -7,9 +7,8 @@ from plinth.studios.models import Member
 
 
 def get_next_order(project: Project) -> int:
-    return (
-        Stage.objects.filter(project=project).aggregate(last_order=Max("order", default=-1))["last_order"] + 1
-    )
+    stages = Stage.objects.filter(project=project)
+    return stages.aggregate(last_order=Max("order", default=-1))["last_order"] + 1
 
 
 def start_stage(member: Member, stage: Stage) -> None:

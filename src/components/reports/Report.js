@@ -33,9 +33,9 @@ export default function Report({ type, project, input, optionsKey, includesUnsen
       onSuccess: (printed) => printed?.missingPhotoCount === 0 && shareResult(printed),
     })
 
-  const restart = useEffectEvent(() => (hasOptions ? printing.cancel() : startPrinting()))
+  const restartPrinting = useEffectEvent(() => (hasOptions ? printing.cancelPrinting() : startPrinting()))
   useEffect(() => {
-    restart()
+    restartPrinting()
   }, [optionsKey])
 
   return (

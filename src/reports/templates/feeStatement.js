@@ -44,7 +44,7 @@ function renderPayments({ t, formatShortDate, formatMoney }, payments, fees) {
     {
       label: t('reports.titles.receipt'),
       widthPercent: 11,
-      renderCell: (each) => renderStrong(each.receiptNo),
+      renderCell: ({ receiptNo }) => renderStrong(receiptNo),
     },
     { label: t('reports.date'), widthPercent: 17, renderCell: ({ paidOn }) => formatShortDate(paidOn) },
     {

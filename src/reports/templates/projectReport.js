@@ -65,9 +65,9 @@ const renderDecisions = ({ t, getDate, formatShortDate }, decisions) =>
     },
     {
       label: t('reports.specs.item'),
-      renderCell: (each) => [
-        renderText(each.itemTitle),
-        renderCaption(t(`reports.itemTypes.${each.itemType}`)),
+      renderCell: ({ itemTitle, itemType }) => [
+        renderText(itemTitle),
+        renderCaption(t(`reports.itemTypes.${itemType}`)),
       ],
     },
     {

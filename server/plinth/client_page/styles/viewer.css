@@ -145,7 +145,7 @@
   content: '';
 }
 
-/* The square corner of a pin is the commented spot. */
+/* The square corner of a pin is the commented position. */
 .canvas .pin {
   position: absolute;
   transform: translateY(-100%);

@@ -1,5 +1,6 @@
 import { showToast } from './messages.js'
-import { clamp, PanZoom, updatePager } from './pan-zoom.js'
+import { updatePager } from './pager.js'
+import { clamp, PanZoom } from './pan-zoom.js'
 import { openPinForm } from './pin-form.js'
 
 const KEY_STEP = 0.02
@@ -12,7 +13,7 @@ const preview = root.querySelector('[data-preview]')
 const zoomImage = root.querySelector('[data-zoom-image]')
 const newPin = root.querySelector('.new-pin')
 const crosshair = root.querySelector('.crosshair')
-const state = { pageIndex: 0, selectedNumber: null, keyboardSpot: { x: 0.5, y: 0.5 } }
+const state = { pageIndex: 0, selectedNumber: null, keyboardPosition: { x: 0.5, y: 0.5 } }
 const panZoom = new PanZoom(root, { onTap: addComment, onChange: loadZoomImage })
 
 function setPosition(element, { x, y }) {
@@ -62,12 +63,16 @@ function showPage(pageIndex) {
   renderPins()
 }
 
-async function addComment(spot) {
+async function addComment(position) {
   if (!pinDialog || preview.hidden) return
-  setPosition(newPin, spot)
+  setPosition(newPin, position)
   newPin.hidden = false
   root.scrollIntoView()
-  await openPinForm(pinDialog, { revisionId: root.dataset.revisionId, pageIndex: state.pageIndex, ...spot })
+  await openPinForm(pinDialog, {
+    revisionId: root.dataset.revisionId,
+    pageIndex: state.pageIndex,
+    ...position,
+  })
   newPin.hidden = true
 }
 
@@ -81,9 +86,9 @@ function showComment(comment) {
 
 function moveCrosshair([directionX, directionY]) {
   const step = KEY_STEP / panZoom.scale
-  const { x, y } = state.keyboardSpot
-  state.keyboardSpot = { x: clamp(x + directionX * step, 0, 1), y: clamp(y + directionY * step, 0, 1) }
-  setPosition(crosshair, state.keyboardSpot)
+  const { x, y } = state.keyboardPosition
+  state.keyboardPosition = { x: clamp(x + directionX * step, 0, 1), y: clamp(y + directionY * step, 0, 1) }
+  setPosition(crosshair, state.keyboardPosition)
 }
 
 function handleKey(event) {
@@ -91,10 +96,10 @@ function handleKey(event) {
   if (event.key in DIRECTION_BY_KEY) moveCrosshair(DIRECTION_BY_KEY[event.key])
   else if (event.key === '+' || event.key === '=') panZoom.zoomIn()
   else if (event.key === '-') panZoom.zoomOut()
-  else if (event.key === 'Enter') addComment(state.keyboardSpot)
+  else if (event.key === 'Enter') addComment(state.keyboardPosition)
   else return
   event.preventDefault()
-  panZoom.centerOn(state.keyboardSpot)
+  panZoom.centerOn(state.keyboardPosition)
 }
 
 for (const image of [preview, zoomImage]) {
@@ -107,5 +112,5 @@ document.addEventListener('click', (event) => {
   const comment = event.target.closest('.comment')
   if (comment && !event.target.closest('a')) showComment(comment)
 })
-setPosition(crosshair, state.keyboardSpot)
+setPosition(crosshair, state.keyboardPosition)
 showPage(0)

@@ -12,9 +12,9 @@ export function clamp(value, minimum, maximum) {
 }
 
 /** Lets zoomed content move within the viewport, or over it, so that a pinch stays under the fingers. */
-function clampOffset(offset, slack, scale) {
-  if (scale === 1) return slack / 2
-  return clamp(offset, Math.min(slack, 0) - EDGE_MARGIN_PX, Math.max(slack, 0) + EDGE_MARGIN_PX)
+function clampOffset(offset, freeSpacePx, scale) {
+  if (scale === 1) return freeSpacePx / 2
+  return clamp(offset, Math.min(freeSpacePx, 0) - EDGE_MARGIN_PX, Math.max(freeSpacePx, 0) + EDGE_MARGIN_PX)
 }
 
 /** Pinch, wheel, drag and button control of the `.canvas` in the `.viewport` of `root`. */
@@ -148,14 +148,5 @@ export class PanZoom {
     const deltaPixels =
       event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? event.deltaY : event.deltaY * WHEEL_LINE_PX
     this.zoomBy(Math.exp(-deltaPixels * WHEEL_ZOOM_RATE), this.getViewportPoint(event))
-  }
-}
-
-/** Shows `index` of `count` in the pager of `root`, whose buttons call `showIndex`. */
-export function updatePager(root, index, count, showIndex) {
-  root.querySelector('[data-pager]').hidden = count === 1
-  root.querySelector('[data-position]').textContent = `${index + 1} / ${count}`
-  for (const button of root.querySelectorAll('[data-step]')) {
-    button.onclick = () => showIndex((index + Number(button.dataset.step) + count) % count)
   }
 }

@@ -1,5 +1,6 @@
 import { getMessage } from './messages.js'
-import { PanZoom, updatePager } from './pan-zoom.js'
+import { updatePager } from './pager.js'
+import { PanZoom } from './pan-zoom.js'
 
 const SWIPE_DISTANCE_PX = 50
 const STEP_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 }

@@ -2,8 +2,8 @@ import { openForm } from './forms.js'
 import { getMessage } from './messages.js'
 import { getItemUrl, sendWrite, showSavedWrite } from './requests.js'
 
-/** Asks for the comment at `spot`, `{revisionId, pageIndex, x, y}`, and resolves when the form has closed. */
-export async function openPinForm(dialog, spot) {
+/** Asks for the comment at `anchor`, `{revisionId, pageIndex, x, y}`, and resolves when the form has closed. */
+export async function openPinForm(dialog, anchor) {
   const fileInput = dialog.querySelector('[type="file"]')
   const removeButton = dialog.querySelector('[data-remove-file]')
   const progress = dialog.querySelector('progress')
@@ -21,7 +21,11 @@ export async function openPinForm(dialog, spot) {
     progress.value = 0
     progress.hidden = !file
     try {
-      await sendWrite('pin-comments', { ...values, ...spot, file }, (fraction) => (progress.value = fraction))
+      await sendWrite(
+        'pin-comments',
+        { ...values, ...anchor, file },
+        (fraction) => (progress.value = fraction),
+      )
     } finally {
       progress.hidden = true
     }
@@ -30,8 +34,8 @@ export async function openPinForm(dialog, spot) {
   fileInput.onchange = showFileName
   removeButton.onclick = removeFile
   const isSaved = await openForm(dialog, {
-    draftKey: `pin.${spot.revisionId}`,
-    itemUrl: getItemUrl('revision', spot.revisionId),
+    draftKey: `pin.${anchor.revisionId}`,
+    itemUrl: getItemUrl('revision', anchor.revisionId),
     save: saveComment,
   })
   if (!isSaved) return

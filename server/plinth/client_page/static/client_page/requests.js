@@ -41,7 +41,7 @@ function sendRequest(request, body, onProgress) {
   })
 }
 
-async function post(path, values, onProgress) {
+async function postValues(path, values, onProgress) {
   const request = new XMLHttpRequest()
   request.open('POST', `${linkPath}/${path}`)
   request.responseType = 'json'
@@ -70,7 +70,7 @@ export async function sendWrite(path, values, onProgress) {
   const { file } = values
   const payload = JSON.stringify([path, values, file?.name, file?.size, file?.lastModified])
   if (!idsByPayload.has(payload)) idsByPayload.set(payload, generateId())
-  await post(path, { ...values, id: idsByPayload.get(payload) }, onProgress)
+  await postValues(path, { ...values, id: idsByPayload.get(payload) }, onProgress)
   idsByPayload.delete(payload)
 }
 

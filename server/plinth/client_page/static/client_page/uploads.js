@@ -13,7 +13,7 @@ function addUpload(values) {
     progress.hidden = Boolean(message)
     for (const button of row.querySelectorAll('button')) button.hidden = !message
   }
-  const upload = async () => {
+  const sendPhoto = async () => {
     try {
       const responderName = await requestName()
       if (!responderName) return showError(getMessage('name_required'))
@@ -27,7 +27,7 @@ function addUpload(values) {
   const enqueueUpload = () => {
     showError('')
     progress.value = 0
-    uploadQueue = uploadQueue.then(upload)
+    uploadQueue = uploadQueue.then(sendPhoto)
   }
 
   row.querySelector('[data-file-name]').textContent = values.file.name
