@@ -3,12 +3,7 @@ import { AppState } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
 import { buildMe, createPhone, renderApp, restartApp } from '../renderApp'
-
-const project = buildRecord('Project', { status: 'active', readOnlyReason: null })
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
+import { pressButton, project } from './visitHarness'
 
 const findPlayButton = () => screen.findByRole('button', { name: 'Play voice note' })
 
@@ -23,7 +18,7 @@ async function openForm({ me, result = { status: 'processing' } } = {}) {
 }
 
 async function startRecording() {
-  await press('Record a voice note')
+  await pressButton('Record a voice note')
   await screen.findByText('Recording')
 }
 
@@ -42,7 +37,7 @@ it('replaces a recording by its transcript, after what was typed', async () => {
   await startRecording()
   fireEvent.changeText(screen.getByLabelText('Note'), 'Island fixed.')
 
-  await press('Stop recording')
+  await pressButton('Stop recording')
 
   await waitFor(() => expect(api.listRequests('DELETE /voice-notes/{id}')).toHaveLength(1))
   expect(screen.getByLabelText('Note').props.value).toBe('Island fixed.\nCheck the hob cut-out.')
@@ -51,11 +46,11 @@ it('replaces a recording by its transcript, after what was typed', async () => {
 it('attaches a recording that is still being transcribed under the id that the form posted', async () => {
   const { api } = await openForm()
   await startRecording()
-  await press('Stop recording')
+  await pressButton('Stop recording')
   await waitFor(() => expect(api.listRequests('POST /transcribe')).toHaveLength(1))
   const { id } = api.listRequests('POST /transcribe')[0].body
 
-  await press('Save visit')
+  await pressButton('Save visit')
 
   await waitFor(() => expect(api.listRequests('POST /transcribe').at(-1).body.visitId).toBeDefined())
   expect(api.listRequests('POST /transcribe').at(-1).body).toMatchObject({
@@ -68,7 +63,7 @@ it('uploads, after a restart, a recording that was running at an offline save', 
   const phone = await openForm()
   await startRecording()
   phone.adapters.network.setConnected(false)
-  await press('Save visit')
+  await pressButton('Save visit')
   await screen.findByText('Saved on this phone. It will upload when you have signal.')
 
   screen.unmount()
@@ -108,7 +103,7 @@ it('keeps a running recording in the draft when the form closes', async () => {
   const phone = await openForm()
   await startRecording()
 
-  await press('Close')
+  await pressButton('Close')
 
   await waitFor(() => expect(phone.adapters.files.contentByName.size).toBe(1))
   await restartApp(phone, ROUTES.visitForm)
@@ -118,7 +113,7 @@ it('keeps a running recording in the draft when the form closes', async () => {
 it('offers an upgrade on a plan without voice notes', async () => {
   await openForm({ me: buildMe({ plan: buildRecord('Plan', { name: 'pro' }) }) })
 
-  await press('Record a voice note')
+  await pressButton('Record a voice note')
 
   expect(await screen.findByText('Voice notes come with Studio and Firm.')).toBeOnTheScreen()
 })
@@ -127,7 +122,7 @@ it('offers Settings when the microphone permission is denied', async () => {
   const phone = await openForm()
   phone.adapters.audio.requestPermission.mockResolvedValue(false)
 
-  await press('Record a voice note')
+  await pressButton('Record a voice note')
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
 })
@@ -135,7 +130,7 @@ it('offers Settings when the microphone permission is denied', async () => {
 it('plays a downloaded copy of a voice note', async () => {
   const { adapters } = await openVisit({ status: 'ready', transcript: 'Slab cast.' })
 
-  await press('Play voice note')
+  await pressButton('Play voice note')
 
   await waitFor(() => expect(adapters.audio.startPlayback).toHaveBeenCalled())
   expect(adapters.audio.startPlayback.mock.calls[0][0]).toMatch(/^file:\/\/\/documents\/downloads\//)
@@ -144,7 +139,7 @@ it('plays a downloaded copy of a voice note', async () => {
 it('retries a failed transcription', async () => {
   const { api } = await openVisit({ status: 'failed', failureCode: 'transcription_failed' })
 
-  await press('Retry')
+  await pressButton('Retry')
 
   await waitFor(() => expect(api.listRequests('POST /voice-notes/{id}/retry')).toHaveLength(1))
 })

@@ -1,44 +1,26 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
-import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
 import { buildMe, createPhone, renderApp, restartApp } from '../renderApp'
 import { installFakeTimers } from '../services/outboxHarness'
-
-const buildProject = (values) =>
-  buildRecord('Project', { name: 'Baner Residence', status: 'active', readOnlyReason: null, ...values })
-const project = buildProject()
-const buildVisit = (values) => buildRecord('Visit', { projectId: project.id, showToClient: true, ...values })
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
-
-const typeNote = async (text) => fireEvent.changeText(await screen.findByLabelText('Note'), text)
-const waitForFormToClose = () => waitFor(() => expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen())
-
-async function waitForBody({ api }, route) {
-  await waitFor(() => expect(api.listRequests(route)).toHaveLength(1))
-  return api.listRequests(route)[0].body
-}
-
-async function openForm({ projects = [project], params } = {}) {
-  const phone = createPhone({ records: { projects } })
-  await renderApp(phone, ROUTES.visitForm, params)
-  return phone
-}
-
-async function saveVisit() {
-  await press('Save visit')
-  await waitForFormToClose()
-}
+import {
+  buildProject,
+  buildVisit,
+  openVisitForm,
+  pressButton,
+  project,
+  saveVisit,
+  typeNote,
+  waitForBody,
+  waitForFormToClose,
+} from './visitHarness'
 
 afterEach(() => jest.useRealTimers())
 
 describe('location', () => {
   it('sends the visit without a fix after 15 seconds if the request never resolves', async () => {
     installFakeTimers()
-    const phone = await openForm()
+    const phone = await openVisitForm()
     phone.adapters.location.getFix.mockReturnValue(new Promise(() => {}))
     await saveVisit()
     expect(phone.api.listRequests('POST /visits')).toEqual([])
@@ -50,7 +32,7 @@ describe('location', () => {
 
   it('does not count the permission prompt against the timeout', async () => {
     installFakeTimers()
-    const phone = await openForm()
+    const phone = await openVisitForm()
     const grantSlowly = () => new Promise((resolve) => setTimeout(resolve, 20_000, true))
     phone.adapters.location.requestPermission.mockImplementation(grantSlowly)
     await saveVisit()
@@ -61,7 +43,7 @@ describe('location', () => {
   })
 
   it('sends the visit without a fix if location services are off', async () => {
-    const phone = await openForm()
+    const phone = await openVisitForm()
     phone.adapters.location.getFix.mockRejectedValue(new Error('Location services are disabled.'))
 
     await saveVisit()
@@ -73,7 +55,7 @@ describe('location', () => {
 describe('date', () => {
   it('defaults to 10 January at 00:30 in Kolkata', async () => {
     installFakeTimers().setSystemTime(new Date('2027-01-10T00:30:00+05:30'))
-    const phone = await openForm()
+    const phone = await openVisitForm()
 
     await saveVisit()
 
@@ -85,7 +67,7 @@ describe('date', () => {
     const me = buildMe({ studio: { ...buildMe().studio, timeZone: 'America/Sao_Paulo' } })
     const phone = createPhone({ me, records: { projects: [project] } })
     await renderApp(phone, ROUTES.visitForm)
-    await press('Date: Today, 12 January')
+    await pressButton('Date: Today, 12 January')
 
     fireEvent(await screen.findByTestId('date-picker'), 'change', '2027-01-10')
 
@@ -96,7 +78,7 @@ describe('date', () => {
 
   it('keeps the date of a draft that is restored on a later day', async () => {
     installFakeTimers().setSystemTime(new Date('2027-01-10T12:00:00+05:30'))
-    const phone = await openForm()
+    const phone = await openVisitForm()
     await typeNote('Slab cast')
     jest.setSystemTime(new Date('2027-01-12T12:00:00+05:30'))
     await restartApp(phone, ROUTES.visitForm)
@@ -111,7 +93,7 @@ describe('project', () => {
   const loft = buildProject({ name: 'Loft', updatedAt: '2026-01-01T00:00:00Z' })
 
   it('preselects the project of the last visit', async () => {
-    const phone = await openForm({ projects: [project, loft], params: { projectId: loft.id } })
+    const phone = await openVisitForm({ projects: [project, loft], params: { projectId: loft.id } })
     await saveVisit()
 
     await restartApp(phone, ROUTES.visitForm)
@@ -120,7 +102,7 @@ describe('project', () => {
   })
 
   it("does not open one project's draft for another project", async () => {
-    const phone = await openForm({ projects: [project, loft], params: { projectId: loft.id } })
+    const phone = await openVisitForm({ projects: [project, loft], params: { projectId: loft.id } })
     await typeNote('Loft stair')
 
     await restartApp(phone, ROUTES.visitForm, { projectId: project.id })
@@ -129,7 +111,9 @@ describe('project', () => {
   })
 
   it('offers to create a project when none is writable', async () => {
-    await openForm({ projects: [buildProject({ status: 'archived', readOnlyReason: 'project_archived' })] })
+    await openVisitForm({
+      projects: [buildProject({ status: 'archived', readOnlyReason: 'project_archived' })],
+    })
 
     expect(await screen.findByRole('button', { name: 'Create a project' })).toBeOnTheScreen()
   })
@@ -137,11 +121,11 @@ describe('project', () => {
 
 describe('photos', () => {
   it('returns the note and photo to their draft after the process dies behind the camera', async () => {
-    const phone = await openForm()
+    const phone = await openVisitForm()
     const { takePhoto, getInterruptedPhotos } = phone.adapters.photos
     takePhoto.mockReturnValue(new Promise(() => {}))
     await typeNote('Lintel cracked')
-    await press('Camera')
+    await pressButton('Camera')
     await waitFor(() => expect(takePhoto).toHaveBeenCalled())
     getInterruptedPhotos.mockResolvedValue(['file:///cache/lintel.jpg'])
 
@@ -152,12 +136,12 @@ describe('photos', () => {
   })
 
   it('keeps a photo that is still importing when the form closes', async () => {
-    const phone = await openForm()
+    const phone = await openVisitForm()
     let finishResize
     phone.adapters.photos.resizePhoto.mockReturnValue(new Promise((resolve) => (finishResize = resolve)))
-    await press('Camera')
+    await pressButton('Camera')
     await screen.findByText('Photos · 1 of 20')
-    await press('Close')
+    await pressButton('Close')
     await waitForFormToClose()
 
     finishResize('file:///cache/resized.jpg')
@@ -168,13 +152,13 @@ describe('photos', () => {
   })
 
   it('includes a photo that is still being resized when Save is pressed', async () => {
-    const phone = await openForm()
+    const phone = await openVisitForm()
     let finishResize
     phone.adapters.photos.resizePhoto.mockReturnValue(new Promise((resolve) => (finishResize = resolve)))
-    await press('Camera')
+    await pressButton('Camera')
     await waitFor(() => expect(phone.adapters.photos.resizePhoto).toHaveBeenCalled())
 
-    await press('Save visit')
+    await pressButton('Save visit')
     finishResize('file:///cache/resized.jpg')
 
     expect(await waitForBody(phone, 'POST /media')).toMatchObject({ file: 'file:///cache/resized.jpg' })
@@ -184,123 +168,33 @@ describe('photos', () => {
     const visit = buildVisit({ photos: [buildRecord('Photo', { uploadedBy: 'client', status: 'ready' })] })
     const phone = createPhone({ records: { projects: [project], visits: [visit] } })
     await renderApp(phone, ROUTES.visitForm, { projectId: project.id, id: visit.id })
-    await press('Remove photo 1')
+    await pressButton('Remove photo 1')
     await screen.findByText(/Your client added it/)
 
-    await press('Cancel')
+    await pressButton('Cancel')
 
     expect(await screen.findByText('From client')).toBeOnTheScreen()
   })
 
   it('deletes the file of a new photo once its removal is confirmed', async () => {
-    const phone = await openForm()
-    await press('Camera')
-    await press('Remove photo 1')
+    const phone = await openVisitForm()
+    await pressButton('Camera')
+    await pressButton('Remove photo 1')
 
-    await press('Remove')
+    await pressButton('Remove')
 
     expect(await screen.findByText('Photos · 0 of 20')).toBeOnTheScreen()
     expect(phone.adapters.files.contentByName.size).toBe(0)
   })
 })
 
-describe('a visit that is saved offline', () => {
-  let phone
-
-  beforeEach(async () => {
-    phone = await openForm()
-    await typeNote('Slab')
-    await waitFor(() => expect([...phone.adapters.storage.rows.values()].join()).toContain(project.name))
-    phone.api.isOnline = false
-    await saveVisit()
-  })
-
-  it("shows on its project's card", async () => {
-    await restartApp(phone, ROUTES.projects)
-
-    expect(await screen.findByText(/Visited today/)).toBeOnTheScreen()
-    expect(screen.getByText('Pending')).toBeOnTheScreen()
-  })
-
-  it('is shared from the Sync screen with its latest edit', async () => {
-    await restartApp(phone, ROUTES.sync)
-    await press('More options')
-    await press('Edit')
-    await typeNote('Slab cast')
-    await saveVisit()
-
-    fireEvent.press((await screen.findAllByRole('button', { name: 'More options' }))[0])
-    await press('Share')
-
-    expect(phone.adapters.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('Slab cast'))
-  })
-
-  it('can be shared but not edited once its project is deleted', async () => {
-    phone.api.records.projects = []
-    phone.api.handle('POST /visits', () => buildRefusal(404, 'not_found'))
-    phone.api.isOnline = true
-
-    await restartApp(phone, ROUTES.sync)
-
-    expect(await screen.findByText(/Its project has been deleted/)).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen()
-    expect(screen.queryAllByRole('button', { name: 'Edit' })).toHaveLength(0)
-  })
-})
-
-describe('saved visits', () => {
-  it('hides a visit of a read-only project', async () => {
-    const visit = buildVisit()
-    const projects = [{ ...project, readOnlyReason: 'project_over_limit' }]
-    const phone = createPhone({ records: { projects, visits: [visit] } })
-    await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
-
-    fireEvent(await screen.findByLabelText('Show to client'), 'valueChange', false)
-
-    expect(await waitForBody(phone, 'PATCH /visits/{id}')).toEqual({ showToClient: false })
-  })
-
-  it("offers a teammate no changes to another author's visit", async () => {
-    const visit = buildVisit()
-    const phone = createPhone({
-      me: buildMe({ role: 'teammate' }),
-      records: { projects: [project], visits: [visit] },
-    })
-
-    await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
-
-    expect(await screen.findByText('Shown to client')).toBeOnTheScreen()
-    expect(screen.queryByRole('button', { name: 'More options' })).not.toBeOnTheScreen()
-  })
-
-  it('sends only the changed fields of an edit', async () => {
-    const visit = buildVisit({ note: 'Slab' })
-    const phone = createPhone({ records: { projects: [project], visits: [visit] } })
-    await renderApp(phone, ROUTES.visitForm, { projectId: project.id, id: visit.id })
-    await typeNote('Slab cast')
-
-    await saveVisit()
-
-    expect(await waitForBody(phone, 'PATCH /visits/{id}')).toEqual({ note: 'Slab cast' })
-  })
-
-  it('mounts at most 40 rows of 2,000 visits', async () => {
-    const visits = Array.from({ length: 2000 }, (_, index) => buildVisit({ note: `Note ${index}` }))
-    const phone = createPhone({ records: { projects: [project], visits } })
-
-    await renderApp(phone, ROUTES.project, { projectId: project.id, tab: 'visits' })
-
-    expect((await screen.findAllByText(/^Note \d+$/)).length).toBeLessThanOrEqual(40)
-  })
-})
-
-it('shows a visit that was saved offline on the Overview', async () => {
-  const phone = await openForm()
-  await typeNote('Lintel cast.')
-  await waitFor(() => expect(phone.api.listRequests('GET /overview')).not.toEqual([]))
-  phone.adapters.network.setConnected(false)
+it('sends only the changed fields of an edit', async () => {
+  const visit = buildVisit({ note: 'Slab' })
+  const phone = createPhone({ records: { projects: [project], visits: [visit] } })
+  await renderApp(phone, ROUTES.visitForm, { projectId: project.id, id: visit.id })
+  await typeNote('Slab cast')
 
   await saveVisit()
 
-  expect(await screen.findByRole('button', { name: 'Lintel cast.' })).toHaveTextContent(/Pending/)
+  expect(await waitForBody(phone, 'PATCH /visits/{id}')).toEqual({ note: 'Slab cast' })
 })
