@@ -27,6 +27,11 @@ const setRecordingAllowed = (allowsRecording) =>
 // Not set at each playback: on iOS, a mode without `allowsRecording` stops a recording in progress.
 setRecordingAllowed(false)
 
+function releaseRecorder(recorder) {
+  recorder.release()
+  return setRecordingAllowed(false)
+}
+
 export const audio = {
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
 
@@ -36,7 +41,12 @@ export const audio = {
     // `useAudioRecorder` releases its recorder on unmount, before a closing form could finish the file.
     // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
     const recorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS)
-    await recorder.prepareToRecordAsync()
+    try {
+      await recorder.prepareToRecordAsync()
+    } catch (error) {
+      await releaseRecorder(recorder)
+      throw error
+    }
     // Auto-lock would send the app to the background, which ends the recording.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG)
     recorder.record({ forDuration: maxDurationSeconds })
@@ -48,8 +58,7 @@ export const audio = {
         deactivateKeepAwake(KEEP_AWAKE_TAG)
         await recorder.stop()
         const { uri } = recorder
-        recorder.release()
-        await setRecordingAllowed(false)
+        await releaseRecorder(recorder)
         return { uri, fileName: 'voice-note.m4a' }
       },
     }
@@ -71,6 +80,8 @@ export const audio = {
         subscription.remove()
         player.pause()
         player.remove()
+        // `remove` only unregisters the player. Its decoder would stay allocated until garbage collection.
+        player.release()
       },
     }
   },
