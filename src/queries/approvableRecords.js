@@ -6,6 +6,8 @@ import { useServerAction } from './recordWrites'
 
 export const APPROVABLE_DEFAULTS = { approvalStatus: 'draft', itemVersion: 1, sentAt: null }
 
+export const hasApprovedStatus = (item) => item.approvalStatus === 'approved'
+
 /** Returns whether `operation` changes what an approval covers. A Resource lists the `unlockedFields` that it does not. */
 function isCoveredEdit({ unlockedFields = [] }, operation) {
   if (operation.type !== 'update') return isPhotoOperation(operation)
@@ -16,7 +18,7 @@ function isCoveredEdit({ unlockedFields = [] }, operation) {
  * Returns the function that gives an approved item the server's values, which are the approved ones.
  * The item with its unsent operations applied moves to the field `unappliedEdit`.
  */
-function useApprovedValues(resource, projectId) {
+export function useApprovedValues(resource, projectId, isApproved = hasApprovedStatus) {
   const { api } = useMemberServices()
   const { data } = useInfiniteQuery({ ...getListOptions(api, resource, projectId), enabled: false })
   const editedIds = useOutboxState(({ operations }) =>
@@ -25,7 +27,7 @@ function useApprovedValues(resource, projectId) {
       .map(({ recordId }) => recordId),
   )
   return (item) => {
-    if (item?.approvalStatus !== 'approved' || !editedIds.includes(item.id)) return item
+    if (!editedIds.includes(item?.id) || !isApproved(item)) return item
     const serverItem = data?.pages.flatMap((page) => page.results).find(({ id }) => id === item.id)
     return serverItem && { ...serverItem, unappliedEdit: item }
   }
@@ -48,15 +50,21 @@ export function useApprovableRecord(resource, projectId, id) {
 /** Returns the two ways to resolve the `unappliedEdit` of `item`. */
 export function useUnappliedEditWrites(resource, item) {
   const { outbox } = useMemberServices()
-  const revision = useServerAction(resource)
-  const selectOperations = (operations) => operations.filter(({ recordId }) => recordId === item.id)
+  const serverAction = useServerAction(resource)
+  // A revision's approval also covers the title and number of its drawing.
+  const selectOperations = (operations) =>
+    operations.filter(({ recordId }) => recordId === item.id || recordId === item.drawingId)
 
   async function reviseWithEdit() {
-    await revision.mutateAsync({ record: item, action: 'revise', body: { itemVersion: item.itemVersion } })
+    await serverAction.mutateAsync({
+      record: item,
+      action: 'revise',
+      body: { itemVersion: item.itemVersion },
+    })
     await outbox.retry(selectOperations(outbox.store.getState().operations))
   }
 
   const discardEdit = () => outbox.commit((operations) => ({ removed: selectOperations(operations) }))
 
-  return { reviseWithEdit, discardEdit, isRevising: revision.isPending }
+  return { reviseWithEdit, discardEdit, isRevising: serverAction.isPending }
 }

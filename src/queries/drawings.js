@@ -1,5 +1,7 @@
+import { hasApprovedStatus, useApprovedValues } from './approvableRecords'
 import { useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
+import { useRevisions } from './revisions'
 
 const naturalOrder = new Intl.Collator('en', { numeric: true })
 
@@ -12,9 +14,25 @@ export const drawingResource = {
     naturalOrder.compare(first.number, second.number) || naturalOrder.compare(first.title, second.title),
 }
 
-/** Returns a project's drawings by number, with A-2 before A-10. */
-export const useDrawings = (projectId) => useRecords(drawingResource, projectId)
+/** A drawing has no approval of its own: that of its current revision covers its title and number. */
+function useApprovedNames(projectId) {
+  const { data: revisions = [] } = useRevisions(projectId)
+  return useApprovedValues(drawingResource, projectId, ({ currentRevisionId }) =>
+    revisions.some((revision) => revision.id === currentRevisionId && hasApprovedStatus(revision)),
+  )
+}
 
-export const useDrawing = (projectId, id) => useRecord(drawingResource, projectId, id)
+/** Returns a project's drawings by number, with A-2 before A-10. An unsent edit never replaces approved values. */
+export function useDrawings(projectId) {
+  const query = useRecords(drawingResource, projectId)
+  const restoreApprovedNames = useApprovedNames(projectId)
+  return { ...query, data: query.data?.map(restoreApprovedNames) }
+}
+
+export function useDrawing(projectId, id) {
+  const query = useRecord(drawingResource, projectId, id)
+  const restoreApprovedNames = useApprovedNames(projectId)
+  return { ...query, data: restoreApprovedNames(query.data) }
+}
 
 export const useDrawingWrites = () => useRecordWrites(drawingResource)

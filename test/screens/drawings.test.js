@@ -31,7 +31,10 @@ function createCommentPhone() {
   return createDrawingPhone({ revisions: [revision], 'pin-comments': [comment] })
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }))
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
 const listBodies = (phone, route) => phone.api.listRequests(route).map(({ body }) => body)
 const listLocalNames = (phone) => [...phone.adapters.files.contentByName.keys()]
 
@@ -188,6 +191,44 @@ it('replaces the stored pages when a newer revision is released', async () => {
     (variant) => `downloads/${secondRevision.id}/page-0-${variant}.webp`,
   )
   await waitFor(() => expect(listLocalNames(phone)).toEqual(expectedNames))
+})
+
+describe('a rename that an approval preceded', () => {
+  let phone, revision
+
+  beforeEach(async () => {
+    revision = buildRevision({ approvalStatus: 'sent' })
+    const drawings = [{ ...drawing, currentRevisionId: revision.id }]
+    phone = createDrawingPhone({ drawings, revisions: [revision] })
+    phone.api.handle('PATCH /drawings/{id}', () => buildRefusal(409, 'item_locked'))
+    await renderApp(phone, ROUTES.drawingForm, drawingParams)
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Basement')
+    await pressButton('Save')
+    await waitFor(() => expect(listBodies(phone, 'PATCH /drawings/{id}')).toHaveLength(1))
+    revision.approvalStatus = 'approved'
+  })
+
+  it('leaves the approved title in the list', async () => {
+    await restartApp(phone, ROUTES.project, { projectId, tab: 'drawings' })
+
+    expect(await screen.findByText('Edit not applied')).toBeOnTheScreen()
+    expect(screen.getByText('A-101 Ground floor')).toBeOnTheScreen()
+  })
+
+  it('is sent again after "Revise with my edit"', async () => {
+    await restartApp(phone, ROUTES.drawing, drawingParams)
+    await screen.findByText('Your edit, not approved')
+    phone.api.handle('PATCH /drawings/{id}', () => undefined)
+    phone.api.handle('POST /revisions/{id}/revise', () =>
+      Object.assign(revision, { approvalStatus: 'draft' }),
+    )
+
+    await pressButton(/^Revise with/)
+    await pressButton('Revise')
+
+    expect(await screen.findByRole('heading', { name: 'A-101 Basement' })).toBeOnTheScreen()
+    await waitFor(() => expect(phone.api.records.drawings[0].title).toBe('Basement'))
+  })
 })
 
 it('opens the approved revision from its decision, after a newer one', async () => {

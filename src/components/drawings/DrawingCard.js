@@ -7,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme'
 import { ROUTES } from '../../navigation/routeNames'
 import { drawingResource } from '../../queries/drawings'
 import { joinWithDots } from '../../utils/text'
+import UnappliedEditBadge from '../approvals/UnappliedEditBadge'
 import AppText from '../common/AppText'
 import Badge from '../common/Badge'
 import Card from '../common/Card'
@@ -35,11 +36,12 @@ function DrawingBadges({ drawing }) {
         )}
       </SyncBadge>
       {onSiteRevision && <Badge tone="accentText" icon={HardHat} label={siteLabel} />}
+      {(drawing.unappliedEdit || newestRevision?.unappliedEdit) && <UnappliedEditBadge />}
     </>
   )
 }
 
-/** A summarised drawing in the project's list: a row, or with `isTile` a large picture for a tablet's grid. */
+/** A summarised drawing in the project's list: a row, or with `isTile` a large preview for a tablet's grid. */
 export default function DrawingCard({ drawing, isTile }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
@@ -68,7 +70,7 @@ export default function DrawingCard({ drawing, isTile }) {
   }
   return (
     <Card isFlush style={styles.tile} onPress={() => navigation.navigate(ROUTES.drawing, { projectId, id })}>
-      <ServerImage url={previewUrl} style={styles.picture}>
+      <ServerImage url={previewUrl} style={styles.preview}>
         {!previewUrl && <DraftingCompass size={32} color={colors.textMuted} />}
       </ServerImage>
       <View style={styles.texts}>
@@ -88,7 +90,7 @@ export default function DrawingCard({ drawing, isTile }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  picture: { aspectRatio: Math.SQRT2 },
+  preview: { aspectRatio: Math.SQRT2 },
   texts: { padding: 14 },
   badges: { marginTop: 6 },
 })

@@ -9,23 +9,23 @@ import LastChange from '../records/LastChange'
 import ReadOnlyNotice from '../records/ReadOnlyNotice'
 import SyncNotice from '../sync/SyncNotice'
 import CommentList from './CommentList'
-import { isRendered } from './describeRevision'
+import { describeUnappliedEdit, isRendered } from './describeRevision'
 import RevisionFile from './RevisionFile'
 import RevisionIssues from './RevisionIssues'
 
 /** Everything about `revision` besides its pages. Other props go to CommentList. */
 export default function RevisionDetails({ drawing, revision, project, commentsQuery, ...listProps }) {
   const { t } = useTranslation()
-  const { unappliedEdit } = revision
+  const editText = describeUnappliedEdit(drawing, revision)
   const comments = commentsQuery.data ?? []
 
   return (
     <>
       <ReadOnlyNotice project={project} />
       {!revision.sync?.isNew && <SyncNotice record={drawing.sync ? drawing : revision} />}
-      {unappliedEdit && <UnappliedEditNotice />}
+      {editText !== null && <UnappliedEditNotice />}
       {isRendered(revision) && <ApprovalHistory itemType="revision" item={revision} />}
-      {unappliedEdit && <UnappliedEditCard edit={unappliedEdit} text={unappliedEdit.note} />}
+      {editText !== null && <UnappliedEditCard edit={revision} text={editText} />}
       {revision.sentAt && !commentsQuery.data && (
         <ErrorNotice error={commentsQuery.error} onRetry={() => commentsQuery.refetch()} />
       )}

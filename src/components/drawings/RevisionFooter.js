@@ -8,7 +8,7 @@ import ApprovalFooter from '../approvals/ApprovalFooter'
 import Button from '../common/Button'
 import Footer from '../common/Footer'
 import { UnappliedEditActions } from '../lists/UnappliedEdit'
-import { getRevisionTitle } from './describeRevision'
+import { describeUnappliedEdit, getRevisionTitle } from './describeRevision'
 
 /** The next step of `revision`: upload a replacement, send it for approval, or release it. */
 export default function RevisionFooter({ drawing, revision, project, onUpload }) {
@@ -19,7 +19,9 @@ export default function RevisionFooter({ drawing, revision, project, onUpload })
   if (project.readOnlyReason || (approvalStatus === 'superseded' && !canRelease)) return null
 
   function renderButton() {
-    if (revision.unappliedEdit) return <UnappliedEditActions resource={revisionResource} item={revision} />
+    if (describeUnappliedEdit(drawing, revision) !== null) {
+      return <UnappliedEditActions resource={revisionResource} item={revision} />
+    }
     if (hasFailed || approvalStatus === 'change_requested') {
       return (
         <Button

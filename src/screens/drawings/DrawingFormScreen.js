@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next'
 import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
 import Notice from '../../components/common/Notice'
 import DrawingFileField from '../../components/drawings/DrawingFileField'
+import DrawingLoader from '../../components/drawings/DrawingLoader'
 import RevisionNoteField from '../../components/drawings/RevisionNoteField'
 import DraftHeader from '../../components/forms/DraftHeader'
 import FormScreen from '../../components/forms/FormScreen'
 import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
-import FormLoader from '../../components/lists/FormLoader'
 import { useItemForm } from '../../components/lists/useItemForm'
+import RecordLoader from '../../components/records/RecordLoader'
 import { useDraftForm } from '../../hooks/useDraftForm'
 import { ROUTES } from '../../navigation/routeNames'
 import { drawingResource, useDrawingWrites } from '../../queries/drawings'
-import { useRevisionWrites, useRevisions } from '../../queries/revisions'
+import { useRevisionWrites } from '../../queries/revisions'
 import { parseDrawingName } from '../../utils/drawingFiles'
 
 const MAX_NUMBER_LENGTH = 50
@@ -71,9 +72,9 @@ function NewDrawingForm({ project }) {
   )
 }
 
-function RenameForm({ drawing, project }) {
+function RenameForm({ drawing, revisions, project }) {
   const { t } = useTranslation()
-  const revision = useRevisions(project.id).data?.find(({ id }) => id === drawing.currentRevisionId)
+  const revision = revisions.find(({ id }) => id === drawing.currentRevisionId)
   const isLocked = revision?.approvalStatus === 'approved'
   const defaultValues = { title: drawing.title, number: drawing.number }
   const { form, saveAndClose } = useItemForm(drawingResource, { project, record: drawing, defaultValues })
@@ -95,13 +96,20 @@ function RenameForm({ drawing, project }) {
   )
 }
 
+/** Creates a drawing with its first revision, or renames the drawing `id`. */
 export default function DrawingFormScreen({ route }) {
   const { t } = useTranslation()
+  const { projectId, id } = route.params
+  if (id) {
+    return (
+      <DrawingLoader projectId={projectId} drawingId={id}>
+        {(records) => <RenameForm {...records} />}
+      </DrawingLoader>
+    )
+  }
   return (
-    <FormLoader title={t('drawings.drawing')} resource={drawingResource} route={route}>
-      {(drawing, project) =>
-        drawing ? <RenameForm drawing={drawing} project={project} /> : <NewDrawingForm project={project} />
-      }
-    </FormLoader>
+    <RecordLoader title={t('drawings.new')} projectId={projectId}>
+      {(_, project) => <NewDrawingForm project={project} />}
+    </RecordLoader>
   )
 }
