@@ -1,5 +1,6 @@
 const { SITE_PIN, createOwner, createProject } = require('./support/accounts')
 const { test, expect, readArtwork } = require('./support/fixtures')
+const { sendTouches } = require('./support/pins')
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195
 
@@ -83,4 +84,42 @@ test('a visit logged offline survives a restart, syncs and reaches the client', 
   await clientPage.goto((await owner.api.get(`/projects/${project.id}`)).clientLinkUrl)
   const clientVisit = clientPage.getByRole('article').filter({ hasText: 'Island carcass fixed' })
   await expect(clientVisit.locator('img')).toHaveCount(2)
+})
+
+test.describe('the photo viewer', () => {
+  test.use({ hasTouch: true })
+
+  const swipeLeft = (page) =>
+    sendTouches(
+      page,
+      [340, 300, 240, 160, 80, 20].map((x) => [{ x, y: 420 }]),
+    )
+
+  test('pages on a swipe, and pans instead after a pinch', async ({ app, page }) => {
+    await openVisitsTab(app)
+    await startVisit(page, 'Slab cast')
+    await app.chooseFiles('Library', ['kitchen.jpg', 'joinery.jpg', 'bedroom.jpg'].map(readArtwork))
+    await expect(page.getByRole('button', { name: 'Remove photo 3' })).toBeVisible()
+    await app.setOffline(true)
+    await saveVisit(page)
+    await getCard(page, 'Slab cast').click()
+    await page.getByRole('button', { name: 'Photo 1 of 3' }).click()
+    await expect(page.getByRole('img', { name: 'Photo 1 of 3' })).toBeVisible()
+
+    await swipeLeft(page)
+    const photo = page.getByRole('img', { name: 'Photo 2 of 3' })
+    const getPhotoLeft = async () => (await photo.boundingBox()).x
+    await expect.poll(getPhotoLeft).toBe(0)
+
+    await sendTouches(
+      page,
+      [30, 40, 60, 90, 120].map((offset) => [195 - offset, 195 + offset].map((x) => ({ x, y: 420 }))),
+    )
+    await expect(page.getByRole('button', { name: 'Zoom out' })).toBeEnabled()
+    const zoomedLeft = await getPhotoLeft()
+    await swipeLeft(page)
+
+    await expect.poll(getPhotoLeft).toBeLessThan(zoomedLeft - 100)
+    await expect(page.getByRole('heading', { name: 'Photo 2 of 3' })).toBeVisible()
+  })
 })

@@ -25,6 +25,8 @@ export default function PhotoPager({ photos, index, onChange }) {
       <ZoomablePhoto
         photo={photo}
         label={t('photos.position', { number: photoIndex + 1, count: photos.length })}
+        // A browser scrolls under a gesture detector only along the axis that this names.
+        touchAction="pan-x"
         onZoomChange={photoIndex === index ? setIsZoomed : undefined}
       />
     </View>

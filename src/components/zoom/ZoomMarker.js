@@ -6,7 +6,7 @@ import { ZoomContext } from './ZoomView'
 
 /**
  * Keeps `children` at `x`, `y` of a ZoomView's image, both fractions, without scaling them.
- * `anchor` is the position in `children`, in points, that lies on that spot.
+ * `anchor` is the position in `children`, in points, that is aligned with `x`, `y`.
  */
 export default function ZoomMarker({ x, y, anchor, isInFront, children }) {
   const { layout, transform } = useContext(ZoomContext)

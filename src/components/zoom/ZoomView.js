@@ -18,7 +18,7 @@ export const ZoomContext = createContext(null)
 /**
  * Fits `children`, an image of `imageSize`, into the available space, with pinch, pan and double tap.
  * `markers` are ZoomMarkers. A new `focusPoint`, in fractions of the image, is zoomed to.
- * `edgeMargin` is how far a zoomed image's edge can be dragged into the viewport.
+ * `edgeMargin` is how far a zoomed image's edge can be dragged into the viewport. `touchAction` goes to GestureDetector.
  */
 export default function ZoomView({
   imageSize: { width, height },
@@ -26,6 +26,7 @@ export default function ZoomView({
   focusPoint,
   markers,
   hasButtons = true,
+  touchAction,
   onZoomChange,
   children,
 }) {
@@ -53,7 +54,7 @@ export default function ZoomView({
   return (
     <View style={styles.frame} onLayout={measureViewport}>
       <ZoomContext value={{ layout, transform, isZoomed }}>
-        <GestureDetector gesture={gesture}>
+        <GestureDetector gesture={gesture} touchAction={touchAction}>
           <View collapsable={false} style={styles.viewport}>
             <Animated.View style={[layout.content, contentStyle]}>{children}</Animated.View>
             {markers}

@@ -46,10 +46,11 @@ function createGesture(values, layout, isZoomed) {
     writeTransform(values, scaleAboutPoint(layout, readTransform(values), scaleChange, focalPoint))
   })
 
-  // Until the content is zoomed, a one-finger drag belongs to the parent scroll view or pager.
+  // Until the content is zoomed, a one-finger drag belongs to the parent pager. Two fingers activate the pan
+  // at once: a pinch needs three touch slops on Android, and the pager would intercept it after one.
   const pan = Gesture.Pan()
     .minPointers(isZoomed ? 1 : 2)
-    .minDistance(PAN_MIN_DISTANCE)
+    .minDistance(isZoomed ? PAN_MIN_DISTANCE : 0)
     .averageTouches(true)
     .onStart(() => {
       cancelAnimation(values.x)

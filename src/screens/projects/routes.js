@@ -8,6 +8,7 @@ import SitePinScreen from './SitePinScreen'
 export const projectsRoutes = [
   { name: ROUTES.project, component: ProjectScreen },
   { name: ROUTES.projectForm, component: ProjectFormScreen, options: FORM_OPTIONS },
-  { name: ROUTES.sitePin, component: SitePinScreen },
+  // From iOS 26 a swipe anywhere goes back, which would compete with a drag of the map or the pin.
+  { name: ROUTES.sitePin, component: SitePinScreen, options: { fullScreenGestureEnabled: false } },
   { name: ROUTES.projectExport, component: ExportScreen },
 ]
