@@ -1,7 +1,7 @@
 import { useRecords } from './records'
 
 /** @type {import('./records').Resource} */
-export const decisionResource = {
+const decisionResource = {
   name: 'decisions',
   getTitle: (decision) => decision.itemTitle,
   compare: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),

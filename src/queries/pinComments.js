@@ -2,7 +2,7 @@ import { useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 
 /** @type {import('./records').Resource} */
-export const pinCommentResource = {
+const pinCommentResource = {
   name: 'pin-comments',
   getTitle: (comment) => comment.text,
   compare: (first, second) => first.number - second.number,

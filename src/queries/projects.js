@@ -20,7 +20,7 @@ export const useProject = (id) => useRecord(projectResource, undefined, id)
 
 export const useProjectWrites = () => useRecordWrites(projectResource)
 
-/** Returns whether the plan has no room for another active project. Unsent projects count. */
+/** Returns whether the active projects have reached the plan's `projectLimit`. Unsent projects count. */
 export function useIsAtProjectLimit() {
   const { projectLimit } = useMe().plan
   const { data: projects = [] } = useProjects()

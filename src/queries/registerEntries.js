@@ -1,7 +1,7 @@
 import { useRecords } from './records'
 
 /** @type {import('./records').Resource} */
-export const registerEntryResource = {
+const registerEntryResource = {
   name: 'register-entries',
   getTitle: (entry) => entry.recipient,
 }

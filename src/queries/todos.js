@@ -2,7 +2,7 @@ import { useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 
 /** @type {import('./records').Resource} */
-export const todoResource = {
+const todoResource = {
   name: 'todos',
   getTitle: (todo) => todo.text,
   defaults: { done: false },

@@ -85,7 +85,7 @@ export function useTranscription({ id, projectId, localName }) {
     },
   })
 
-  async function retry() {
+  async function retryTranscription() {
     if (data) await api.post(`${path}/retry`)
     await refetch()
   }
@@ -93,7 +93,7 @@ export function useTranscription({ id, projectId, localName }) {
   return {
     transcript: data?.status === 'ready' ? data.transcript : null,
     failureCode: error instanceof ApiError ? error.code : data?.failureCode,
-    retry,
+    retryTranscription,
     // The server purges a voice note without a visit after a day, so a failure here needs no retry.
     deleteFromServer: () => api.delete(path).catch(() => null),
   }

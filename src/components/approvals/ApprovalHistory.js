@@ -30,7 +30,7 @@ function StatusCard({ itemType, item: { approvalStatus, sentAt } }) {
   )
 }
 
-/** Where `item` stands with the client, then its earlier decisions. A decision opens its record. */
+/** The approval status of `item`, then its earlier decisions. A decision opens its record. */
 export default function ApprovalHistory({ itemType, item }) {
   const { t } = useTranslation()
   const navigation = useNavigation()

@@ -6,7 +6,7 @@ import PhotoGallery from '../photos/PhotoGallery'
 import DecidedDrawing from './DecidedDrawing'
 import FactList from './FactList'
 
-/** What the client was shown when they made `decision`, whatever has become of the item since. */
+/** What the client was shown when they made `decision`, regardless of later changes to the item. */
 export default function DecisionSnapshot({ decision }) {
   const { t } = useTranslation()
   const format = useDocumentFormat()

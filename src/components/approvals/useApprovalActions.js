@@ -13,8 +13,8 @@ export function useApprovalActions({ resource, item, project }) {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
   const { confirm, showError } = useFeedback()
-  const revision = useServerAction(resource)
-  // The item as it was when the sheet opened, so that a decision never lands on a version that came later.
+  const serverAction = useServerAction(resource)
+  // The item as it was when the sheet opened, so that the decision is never recorded on a later `itemVersion`.
   const [decidedItem, setDecidedItem] = useState(null)
   const blockingCode = getBlockingCode(item, isOnline)
   const isSent = item.approvalStatus === 'sent'
@@ -31,7 +31,7 @@ export function useApprovalActions({ resource, item, project }) {
     })
     if (!isConfirmed) return
     const body = { itemVersion: item.itemVersion }
-    await revision.mutateAsync({ record: item, action: 'revise', body }).catch(showError)
+    await serverAction.mutateAsync({ record: item, action: 'revise', body }).catch(showError)
   }
 
   const recordItem = { title: t('approvals.recordDecision'), icon: PenLine, onPress: openDecisionSheet }
@@ -55,6 +55,6 @@ export function useApprovalActions({ resource, item, project }) {
     ),
     openDecisionSheet,
     confirmRevise,
-    isRevising: revision.isPending,
+    isRevising: serverAction.isPending,
   }
 }

@@ -4,7 +4,7 @@ import AppText from '../common/AppText'
 
 export const PIN_SIZE = 30
 
-/** A numbered pin. Its square bottom left corner is the spot, as on the client page. */
+/** A numbered pin. Its square bottom left corner is the anchor point, as on the client page. */
 export default function Pin({ number, isSelected }) {
   const { colors } = useTheme()
   const backgroundColor = isSelected ? colors.onAccent : colors.accent

@@ -10,15 +10,14 @@ import Row from '../common/Row'
 import RowGroup from '../common/RowGroup'
 import Field from '../forms/Field'
 import TextField from '../forms/TextField'
-import { getRecipientKey, listEarlierRecipients, removeDuplicateRecipients } from './recipients'
+import {
+  collectRecipients,
+  getRecipientKey,
+  listEarlierRecipients,
+  removeDuplicateRecipients,
+} from './recipients'
 
-/** Returns the ticked recipients of the form's values, and the one who is typed but not yet added. */
-export function collectRecipients({ recipients, name, company }) {
-  const typedRecipients = name.trim() ? [{ name: name.trim(), company: company.trim() }] : []
-  return removeDuplicateRecipients([...recipients, ...typedRecipients])
-}
-
-/** The fields `recipients`, `name` and `company`: the project's earlier recipients to tick, and a new one. */
+/** The fields `recipients`, `name` and `company`: the project's earlier recipients as checkboxes, and a new one. */
 export default function RecipientsField({ form, revision }) {
   const { t } = useTranslation()
   const { colors } = useTheme()

@@ -8,9 +8,8 @@ import Button from '../common/Button'
 import Row from '../common/Row'
 import RowGroup from '../common/RowGroup'
 import Thumbnail from '../photos/Thumbnail'
+import { hasOutdatedHolder } from './recipients'
 import RegisterRow from './RegisterRow'
-
-export const hasOutdatedHolder = (drawing) => drawing.entries.some((entry) => entry.isOutdated)
 
 /** A summarised drawing's issues, led by the recipients who still hold an old revision. */
 export default function RegisterCard({ drawing, project }) {

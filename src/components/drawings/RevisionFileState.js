@@ -12,7 +12,7 @@ import { useIsOnline } from '../../queries/session'
 import ProgressBar from '../common/ProgressBar'
 import ViewerMessage from '../zoom/ViewerMessage'
 
-/** Stands in for the pages of a `revision` that is uploading, refused, processing or failed. */
+/** Replaces the pages of a `revision` that is uploading, refused, processing or failed. */
 export default function RevisionFileState({ revision }) {
   const { t } = useTranslation()
   const navigation = useNavigation()

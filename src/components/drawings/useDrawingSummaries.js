@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { useDrawings } from '../../queries/drawings'
 import { usePinComments } from '../../queries/pinComments'
 import { useRegisterEntries } from '../../queries/registerEntries'
@@ -41,10 +40,7 @@ export function useDrawingSummaries(projectId, { isRegisterRequired } = {}) {
   const isReady = Boolean(drawings && revisions && (entries || !isRegisterRequired))
 
   return {
-    data: useMemo(
-      () => (isReady ? summarizeDrawings({ drawings, revisions, comments, entries }) : undefined),
-      [isReady, drawings, revisions, comments, entries],
-    ),
+    data: isReady ? summarizeDrawings({ drawings, revisions, comments, entries }) : undefined,
     error: queries.find((query) => query.error)?.error,
     isFetching: queries.some((query) => query.isFetching),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),

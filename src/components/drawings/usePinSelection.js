@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-/** Tracks a viewer's page and its selected comment. `focusPoint` is the spot that the viewer zooms to. */
+/** Tracks a viewer's page and its selected comment. `focusPoint` is the point that the viewer zooms to. */
 export function usePinSelection(initialPageIndex = 0) {
   const [selection, setSelection] = useState({ pageIndex: initialPageIndex })
   return {

@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useMe } from '../../queries/session'
@@ -13,6 +13,7 @@ import AppText from '../common/AppText'
 import Button from '../common/Button'
 import Card from '../common/Card'
 import IconButton from '../common/IconButton'
+import ButtonRow, { ROW_BUTTON } from '../lists/ButtonRow'
 
 /** The project's link, and the ways to send it. The message is in the studio's language. */
 export default function ClientLinkSharing({ project }) {
@@ -44,14 +45,14 @@ export default function ClientLinkSharing({ project }) {
         label={t('clientLink.whatsapp')}
         onPress={() => openUrl(buildWhatsappUrl(project.clientWhatsapp, message))}
       />
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           variant="secondary"
           isCompact
           icon={Share}
           label={t('common.share')}
           onPress={() => sharing.shareText(message).catch(showError)}
-          style={styles.button}
+          style={ROW_BUTTON}
         />
         <Button
           variant="secondary"
@@ -59,9 +60,9 @@ export default function ClientLinkSharing({ project }) {
           icon={ExternalLink}
           label={t('clientLink.open')}
           onPress={() => openUrl(url)}
-          style={styles.button}
+          style={ROW_BUTTON}
         />
-      </View>
+      </ButtonRow>
     </>
   )
 }
@@ -74,6 +75,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.small,
   },
   url: { flex: 1 },
-  row: { flexDirection: 'row', gap: spacing.small },
-  button: { flex: 1 },
 })

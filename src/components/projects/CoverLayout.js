@@ -10,9 +10,9 @@ import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
 import IconButton from '../common/IconButton'
 import MenuButton from '../common/MenuButton'
+import VisitList from '../visits/VisitList'
 import HubCover, { COVER_HEIGHT } from './HubCover'
 import HubNotices from './HubNotices'
-import VisitList from './VisitList'
 
 const BAR_HEIGHT = TOUCH_TARGET + 2 * spacing.small
 

@@ -27,7 +27,7 @@ export default function DeleteProjectSheet({ project, onExport, onClose }) {
     showToast(t('projects.deleted'))
   }
 
-  function exportFirst() {
+  function openExport() {
     onClose()
     onExport()
   }
@@ -57,7 +57,7 @@ export default function DeleteProjectSheet({ project, onExport, onClose }) {
         disabled={!isOnline}
         onSubmit={submitName}
       />
-      <Button variant="secondary" label={t('projects.exportFirst')} onPress={exportFirst} />
+      <Button variant="secondary" label={t('projects.exportFirst')} onPress={openExport} />
     </Sheet>
   )
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
+import { formatByteCount } from '../../utils/drawingFiles'
 import { joinWithDots } from '../../utils/text'
 import Card from '../common/Card'
 import IconTile from '../common/IconTile'
@@ -11,16 +12,11 @@ import Notice from '../common/Notice'
 import ProgressBar from '../common/ProgressBar'
 import Row from '../common/Row'
 
-const BYTES_PER_MEGABYTE = 1_000_000
-
-const formatMegabytes = (byteCount, locale) =>
-  `${Math.max(0.1, byteCount / BYTES_PER_MEGABYTE).toLocaleString(locale, { maximumFractionDigits: 1 })} MB`
-
 /** The state of `projectExport`. `downloadFraction` is null unless it is being downloaded. */
 export default function ExportStatus({ projectExport, downloadFraction }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { locale, formatDate, formatTimestamp, getDate } = useFormat()
+  const { formatDate, formatTimestamp, getDate } = useFormat()
   const { status, fileName, byteCount, createdAt, expiresAt } = projectExport
 
   if (status === 'failed')
@@ -38,7 +34,7 @@ export default function ExportStatus({ projectExport, downloadFraction }) {
     )
   }
 
-  const details = joinWithDots(formatMegabytes(byteCount, locale), formatTimestamp(createdAt))
+  const details = joinWithDots(formatByteCount(byteCount), formatTimestamp(createdAt))
   const expiry = t('projectExport.expires', { date: formatDate(getDate(expiresAt)) })
   return (
     <Card isFlush aria-live="polite">

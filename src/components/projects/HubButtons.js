@@ -1,34 +1,18 @@
-import { StyleSheet, View } from 'react-native'
-import { spacing } from '../../constants/spacing'
+import { View } from 'react-native'
 import Button from '../common/Button'
+import ButtonRow, { ROW_BUTTON } from '../lists/ButtonRow'
 
 /** "Share client link" and "Set site pin". `actions` comes from `useProjectActions`. */
 export default function HubButtons({ actions: { shareLink, openPin }, style }) {
+  const renderButton = ({ icon, title, onPress }) => (
+    <Button variant="secondary" isCompact icon={icon} label={title} onPress={onPress} style={ROW_BUTTON} />
+  )
   return (
-    <View style={[styles.row, style]}>
-      <Button
-        variant="secondary"
-        isCompact
-        icon={shareLink.icon}
-        label={shareLink.title}
-        onPress={shareLink.onPress}
-        style={styles.button}
-      />
-      {openPin && (
-        <Button
-          variant="secondary"
-          isCompact
-          icon={openPin.icon}
-          label={openPin.title}
-          onPress={openPin.onPress}
-          style={styles.button}
-        />
-      )}
+    <View style={style}>
+      <ButtonRow>
+        {renderButton(shareLink)}
+        {openPin && renderButton(openPin)}
+      </ButtonRow>
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  button: { flexGrow: 1, maxWidth: '100%' },
-})

@@ -6,7 +6,7 @@ import { useIsOnline } from '../../queries/session'
 import { useAdapters } from '../../services/contexts'
 import Notice from '../common/Notice'
 
-const ROUGH_ACCURACY_M = 50
+const ACCURACY_WARNING_THRESHOLD_M = 50
 
 /** Says what the location request is doing, or why the pin must be placed by hand. */
 export default function PinStatus({ status, accuracyM }) {
@@ -21,12 +21,12 @@ export default function PinStatus({ status, accuracyM }) {
   }
   if (status === 'unavailable')
     return <Notice tone="warning" icon={LocateOff} message={t('sitePin.unavailable')} />
-  if (status === 'located' && accuracyM > ROUGH_ACCURACY_M) {
+  if (status === 'located' && accuracyM > ACCURACY_WARNING_THRESHOLD_M) {
     return (
       <Notice
         tone="warning"
         icon={LocateFixed}
-        message={t('sitePin.rough', { metres: Math.round(accuracyM) })}
+        message={t('sitePin.inaccurate', { metres: Math.round(accuracyM) })}
       />
     )
   }

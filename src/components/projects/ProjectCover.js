@@ -12,13 +12,13 @@ const GRID_PATH = Array.from({ length: GRID_LINE_COUNT }, (_, index) => {
   return `M${offset} 0v${GRID_SIZE}M0 ${offset}h${GRID_SIZE}`
 }).join('')
 
-/** The project's latest visit photo or, until it has one, the house on drawing paper. */
+/** The project's latest visit photo or, until it has one, the mark on a grid. */
 export default function ProjectCover({ project, style }) {
   const { colors } = useTheme()
   if (project.coverUrl) return <ServerImage url={project.coverUrl} style={style} />
 
   return (
-    <View aria-hidden style={[styles.paper, { backgroundColor: colors.cardRaised }, style]}>
+    <View aria-hidden style={[styles.placeholder, { backgroundColor: colors.cardRaised }, style]}>
       <Svg width={GRID_SIZE} height={GRID_SIZE} style={styles.grid}>
         <Path d={GRID_PATH} stroke={colors.border} strokeWidth={1} />
       </Svg>
@@ -30,6 +30,6 @@ export default function ProjectCover({ project, style }) {
 }
 
 const styles = StyleSheet.create({
-  paper: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  placeholder: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   grid: { position: 'absolute', top: 0, left: 0 },
 })

@@ -1,13 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Image from 'lucide-react-native/icons/image'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useDetailPane } from '../../navigation/detailPane'
 import { ROUTES } from '../../navigation/routeNames'
 import { useStageTodos } from '../../queries/todos'
+import UnappliedEditBadge from '../approvals/UnappliedEditBadge'
 import AppText from '../common/AppText'
-import Badge from '../common/Badge'
 import Card from '../common/Card'
 import Thumbnail from '../photos/Thumbnail'
 import StageBadge from './StageBadge'
@@ -16,7 +14,6 @@ import StageFacts from './StageFacts'
 const SHOWN_PHOTO_COUNT = 3
 
 export default function StageCard({ stage }) {
-  const { t } = useTranslation()
   const { selectedId, openDetail } = useDetailPane()
   const todos = useStageTodos(stage).data
 
@@ -30,7 +27,7 @@ export default function StageCard({ stage }) {
           {stage.title}
         </AppText>
         <StageBadge stage={stage} />
-        {stage.unappliedEdit && <Badge tone="danger" icon={CircleAlert} label={t('lists.editNotApplied')} />}
+        {stage.unappliedEdit && <UnappliedEditBadge />}
       </View>
       <StageFacts stage={stage} todos={todos} />
       {stage.photos.length > 0 && (

@@ -7,15 +7,7 @@ import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
-
-export function describeDates(t, formatDate, { startDate, endDate }) {
-  const spansYears = startDate && endDate && startDate.slice(0, 4) !== endDate.slice(0, 4)
-  const options = { month: 'short', ...(spansYears && { year: 'numeric' }) }
-  const [start, end] = [startDate, endDate].map((date) => date && formatDate(date, options))
-  if (start && end) return `${start} – ${end}`
-  if (start) return t('stages.fromDate', { date: start })
-  return end && t('stages.untilDate', { date: end })
-}
+import { describeDates } from './describeDates'
 
 /** The floor or room and the dates of `stage`, and how many of `todos` are done. */
 export default function StageFacts({ stage, todos = [], variant = 'secondary' }) {

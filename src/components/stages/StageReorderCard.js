@@ -9,14 +9,14 @@ import AppText from '../common/AppText'
 import Card from '../common/Card'
 import IconButton from '../common/IconButton'
 
-/** `stages[index]` with the buttons that move it, which a screen reader can use as well as a thumb. */
+/** `stages[index]` with the buttons that move it, which a screen reader can operate, unlike a drag handle. */
 export default function StageReorderCard({ stages, index }) {
   const { t } = useTranslation()
   const { showError } = useFeedback()
   const { moveStage } = useStageWrites()
   const { title } = stages[index]
 
-  function moveTo(toIndex) {
+  function moveToIndex(toIndex) {
     const announcement = t('stages.moved', { title, number: toIndex + 1, count: stages.length })
     moveStage(stages, index, toIndex).then(
       () => AccessibilityInfo.announceForAccessibility(announcement),
@@ -34,14 +34,14 @@ export default function StageReorderCard({ stages, index }) {
         variant="raised"
         label={t('stages.moveUp', { title })}
         disabled={index === 0}
-        onPress={() => moveTo(index - 1)}
+        onPress={() => moveToIndex(index - 1)}
       />
       <IconButton
         icon={ArrowDown}
         variant="raised"
         label={t('stages.moveDown', { title })}
         disabled={index === stages.length - 1}
-        onPress={() => moveTo(index + 1)}
+        onPress={() => moveToIndex(index + 1)}
       />
     </Card>
   )

@@ -25,7 +25,7 @@ export default function TimelineRow({ stages, index, children }) {
 
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.rail}>
+      <View aria-hidden style={styles.markerColumn}>
         {index > 0 && <View style={[styles.line, styles.upperLine, getLineStyle(stages[index - 1])]} />}
         {index < stages.length - 1 && (
           <View style={[styles.line, styles.lowerLine, getLineStyle(stages[index])]} />
@@ -51,7 +51,7 @@ export default function TimelineRow({ stages, index, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.medium },
-  rail: { width: MARKER_SIZE },
+  markerColumn: { width: MARKER_SIZE },
   line: { position: 'absolute', left: MARKER_SIZE / 2 - 1, width: 2 },
   upperLine: { top: -HALF_GAP, height: MARKER_TOP + HALF_GAP },
   lowerLine: { top: MARKER_TOP + MARKER_SIZE, bottom: -HALF_GAP },

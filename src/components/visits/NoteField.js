@@ -16,7 +16,7 @@ export default function NoteField({ form, recorder }) {
       label={t('voiceNotes.record')}
       disabled={recorder.isStarting || Boolean(recorder.session)}
       style={styles.recordButton}
-      onPress={recorder.start}
+      onPress={recorder.startRecording}
     />
   )
 

@@ -16,13 +16,17 @@ export default function ProjectField({ control, projects }) {
   const [isOpen, setIsOpen] = useState(false)
   const findProject = (projectId) => projects.find(({ id }) => id === projectId)
 
-  function validate(projectId) {
+  function validateProject(projectId) {
     const isAvailable = Boolean(findProject(projectId))
     setIsOpen(!isAvailable)
     return isAvailable
   }
 
-  const { value, onChange } = useController({ control, name: 'projectId', rules: { validate } }).field
+  const { value, onChange } = useController({
+    control,
+    name: 'projectId',
+    rules: { validate: validateProject },
+  }).field
   const project = findProject(value)
   const isChangeable = projects.length > 1 || !project
 

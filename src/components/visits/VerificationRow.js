@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat'
 import IconTile from '../common/IconTile'
 import Row from '../common/Row'
 
-/** The server's verdict on the location of `visit`: the badge, or why there is none. */
+/** The result of the server's location check of `visit`: the badge, or why there is none. */
 export default function VerificationRow({ visit }) {
   const { t } = useTranslation()
   const { locale } = useFormat()

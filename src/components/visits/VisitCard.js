@@ -2,14 +2,14 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Mic from 'lucide-react-native/icons/mic'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { spacing } from '../../constants/spacing'
+import { StyleSheet } from 'react-native'
 import { useFormat } from '../../hooks/useFormat'
 import { getVisitSummary } from '../../queries/visits'
 import { useVoiceNotes } from '../../queries/voiceNotes'
 import AppText from '../common/AppText'
 import Badge from '../common/Badge'
 import Card from '../common/Card'
+import BadgeRow from '../lists/BadgeRow'
 import SyncBadge from '../sync/SyncBadge'
 import PhotoStrip from './PhotoStrip'
 
@@ -22,29 +22,28 @@ export default function VisitCard({ visit, onPress, isSelected }) {
 
   return (
     <Card onPress={onPress} isSelected={isSelected}>
-      <View style={styles.row}>
+      <BadgeRow>
         <AppText variant="strong" style={styles.date}>
           {formatDay(visit.date)}
         </AppText>
         <SyncBadge record={visit}>
           {visit.verified && <Badge tone="success" icon={BadgeCheck} label={t('visits.verified')} />}
         </SyncBadge>
-      </View>
+      </BadgeRow>
       {Boolean(summary) && <AppText numberOfLines={3}>{summary}</AppText>}
       <PhotoStrip photos={visit.photos} />
-      <View style={styles.row}>
+      <BadgeRow>
         <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.author}>
           {visit.createdByName}
         </AppText>
         {voiceNoteCount > 0 && <Badge icon={Mic} label={t('voiceNotes.count', { count: voiceNoteCount })} />}
         {!visit.showToClient && <Badge icon={EyeOff} label={t('visits.hidden')} />}
-      </View>
+      </BadgeRow>
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.tiny },
   date: { flexGrow: 1 },
   author: { flexGrow: 1, flexShrink: 1 },
 })

@@ -39,7 +39,7 @@ export default function VisitForm({
   const recorder = useRecorder((recording) => form.addAttachment('recordings', { ...recording, projectId }))
 
   async function saveVisit() {
-    await recorder.stop()
+    await recorder.stopRecording()
     const { recordings, ...values } = form.getValues()
     const id = await onSave(values)
     await attachRecordings({ id, projectId }, recordings)

@@ -13,7 +13,7 @@ export default function DraftRecording({ form, recording }) {
   const { files } = useAdapters()
   const isOnline = useIsOnline()
   const { isSubmitting } = useFormState({ control: form.control })
-  const { transcript, failureCode, retry, deleteFromServer } = useTranscription(recording)
+  const { transcript, failureCode, retryTranscription, deleteFromServer } = useTranscription(recording)
 
   async function removeRecording() {
     const otherRecordings = form.getValues('recordings').filter(({ id }) => id !== recording.id)
@@ -36,7 +36,7 @@ export default function DraftRecording({ form, recording }) {
       voiceNote={recording}
       failureCode={failureCode}
       statusText={t(isOnline ? 'voiceNotes.transcribingDraft' : 'voiceNotes.waitingForSignal')}
-      onRetry={retry}
+      onRetry={retryTranscription}
       onDelete={removeRecording}
     />
   )

@@ -13,7 +13,8 @@ export default function VisitVoiceNotes({ visit, canEdit }) {
 
   return useVoiceNotes(visit).map((voiceNote) => {
     const failedOperation = voiceNote.sync?.failedOperation
-    const retry = () => (failedOperation ? outbox.retry([failedOperation]) : retryVoiceNote(visit, voiceNote))
+    const retryFailure = () =>
+      failedOperation ? outbox.retry([failedOperation]) : retryVoiceNote(visit, voiceNote)
     return (
       <VoiceNoteCard
         key={voiceNote.id}
@@ -24,7 +25,7 @@ export default function VisitVoiceNotes({ visit, canEdit }) {
         statusText={t(
           voiceNote.sync && !isOnline ? 'voiceNotes.waitingForSignal' : 'voiceNotes.transcribing',
         )}
-        onRetry={canEdit && retry}
+        onRetry={canEdit && retryFailure}
         onDelete={canEdit && (() => deleteVoiceNote(visit, voiceNote))}
       />
     )

@@ -22,14 +22,18 @@ export function usePlayback({ id, localName, audioUrl }) {
   useEffect(() => {
     if (!isPlaying) return
     let isCancelled = false
-    function onError(error) {
+    function reportError(error) {
       setIsPlaying(false)
       showError(error instanceof TransientError ? error : { code: 'playback_failed' })
     }
-    const listeners = { onProgress: setPositionSeconds, onEnd: () => setIsPlaying(false), onError }
+    const listeners = {
+      onProgress: setPositionSeconds,
+      onEnd: () => setIsPlaying(false),
+      onError: reportError,
+    }
     const playerPromise = getPlayableUri()
       .then((uri) => (isCancelled ? null : audio.startPlayback(uri, listeners)))
-      .catch(onError)
+      .catch(reportError)
     return () => {
       isCancelled = true
       playerPromise.then((player) => player?.stop())

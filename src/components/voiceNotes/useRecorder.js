@@ -8,7 +8,7 @@ import { useAdapters } from '../../services/contexts'
 import { MAX_RECORDING_SECONDS, startRecordingSession } from '../../services/recordingSession'
 
 /**
- * Records until `stop`, the time limit, the app's move to the background or the unmount. In each case
+ * Records until `stopRecording`, the time limit, the app's move to the background or the unmount. In each case
  * `onRecording` receives the stored `{ id, localName, durationSeconds }`. `session` is set while recording.
  */
 export function useRecorder(onRecording) {
@@ -66,12 +66,12 @@ export function useRecorder(onRecording) {
     else await newSession.stop()
   }
 
-  async function start() {
+  async function startRecording() {
     if (!checkFeature('voice_notes')) return
     setIsStarting(true)
     await openSession().catch(reportFailure)
     setIsStarting(false)
   }
 
-  return { session, isStarting, start, stop: async () => session?.stop() }
+  return { session, isStarting, startRecording, stopRecording: async () => session?.stop() }
 }

@@ -20,7 +20,7 @@ import QueriesTab from '../siteQueries/QueriesTab'
 import SnagsTab from '../snags/SnagsTab'
 import SpecsTab from '../specs/SpecsTab'
 import StagesTab from '../stages/StagesTab'
-import VisitsTab from './VisitsTab'
+import VisitsTab from '../visits/VisitsTab'
 
 const TAB_BY_NAME = {
   visits: VisitsTab,

@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import ApprovalEditNotice from '../../components/approvals/ApprovalEditNotice'
 import DateField from '../../components/forms/DateField'
-import DraftHeader from '../../components/forms/DraftHeader'
-import FormScreen from '../../components/forms/FormScreen'
-import SubmitButton from '../../components/forms/SubmitButton'
 import TextField from '../../components/forms/TextField'
 import FormLoader from '../../components/lists/FormLoader'
+import ItemForm from '../../components/lists/ItemForm'
 import { selectStudioPhotos } from '../../components/lists/itemPhotos'
 import { useItemForm } from '../../components/lists/useItemForm'
 import PhotoField from '../../components/photos/PhotoField'
-import ReadOnlyNotice from '../../components/records/ReadOnlyNotice'
 import { stageResource } from '../../queries/stages'
 
 function StageForm({ screenTitle, stage, project }) {
@@ -20,7 +16,6 @@ function StageForm({ screenTitle, stage, project }) {
     record: stage,
     defaultValues: { title, area, startDate, endDate, photos: stage ? selectStudioPhotos(stage) : [] },
   })
-  const isLocked = stage?.approvalStatus === 'approved'
 
   function validateEndDate(date) {
     const earliestDate = form.getValues('startDate')
@@ -28,14 +23,13 @@ function StageForm({ screenTitle, stage, project }) {
   }
 
   return (
-    <FormScreen
-      header={<DraftHeader title={screenTitle} subtitle={project.name} form={form} />}
-      footer={
-        <SubmitButton form={form} label={t('stages.save')} disabled={isLocked} onSubmit={saveAndClose} />
-      }
+    <ItemForm
+      title={screenTitle}
+      project={project}
+      approvableItem={stage}
+      form={form}
+      action={{ label: t('stages.save'), onSubmit: saveAndClose }}
     >
-      <ReadOnlyNotice project={project} />
-      <ApprovalEditNotice item={stage} />
       <TextField
         control={form.control}
         name="title"
@@ -58,7 +52,7 @@ function StageForm({ screenTitle, stage, project }) {
         validate={validateEndDate}
       />
       <PhotoField form={form} />
-    </FormScreen>
+    </ItemForm>
   )
 }
 

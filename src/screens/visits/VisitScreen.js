@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import FileText from 'lucide-react-native/icons/file-text'
-import Pencil from 'lucide-react-native/icons/pencil'
 import { useTranslation } from 'react-i18next'
 import AppText from '../../components/common/AppText'
 import Button from '../../components/common/Button'
 import Card from '../../components/common/Card'
+import { useEditItem } from '../../components/lists/useEditItem'
 import PhotoGallery from '../../components/photos/PhotoGallery'
 import DetailLayout from '../../components/records/DetailLayout'
 import RecordLoader from '../../components/records/RecordLoader'
@@ -20,12 +20,7 @@ function VisitDetail({ visit, project, onRefresh }) {
   const navigation = useNavigation()
   const { formatDate } = useFormat()
   const canEdit = useIsVisitEditor(visit) && !project.readOnlyReason
-  const params = { projectId: project.id, id: visit.id }
-  const editItem = {
-    title: t('common.edit'),
-    icon: Pencil,
-    onPress: () => navigation.navigate(ROUTES.visitForm, params),
-  }
+  const editItem = useEditItem(ROUTES.visitForm, visit)
   const deleteItem = useDeleteItem(visitResource, visit, t('visits.deleteQuestion'))
 
   return (
@@ -39,7 +34,9 @@ function VisitDetail({ visit, project, onRefresh }) {
         <Button
           label={t('common.sharePdf')}
           icon={FileText}
-          onPress={() => navigation.navigate(ROUTES.report, { type: 'visit', ...params })}
+          onPress={() =>
+            navigation.navigate(ROUTES.report, { type: 'visit', projectId: project.id, id: visit.id })
+          }
         />
       }
     >

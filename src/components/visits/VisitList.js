@@ -8,7 +8,7 @@ import Button from '../common/Button'
 import EmptyState from '../common/EmptyState'
 import Footer from '../common/Footer'
 import RecordList from '../common/RecordList'
-import VisitCard from '../visits/VisitCard'
+import VisitCard from './VisitCard'
 
 /** A project's visits over the "Log visit" button. Other props go to the list. */
 export default function VisitList({ project, ...listProps }) {

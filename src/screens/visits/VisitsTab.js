@@ -6,11 +6,11 @@ import Row from '../../components/common/Row'
 import ScrollContent from '../../components/common/ScrollContent'
 import SplitView from '../../components/common/SplitView'
 import ProjectCover from '../../components/projects/ProjectCover'
-import VisitList from '../../components/projects/VisitList'
+import VisitList from '../../components/visits/VisitList'
 import { spacing } from '../../constants/spacing'
 import { formatPhoneNumber } from '../../utils/phoneNumbers'
 import { joinWithDots } from '../../utils/text'
-import VisitScreen from '../visits/VisitScreen'
+import VisitScreen from './VisitScreen'
 
 /** Fills the detail pane until a visit is chosen. */
 function SiteSummary({ project }) {
