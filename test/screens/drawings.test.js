@@ -197,7 +197,7 @@ describe('a rename that an approval preceded', () => {
   let phone, revision
 
   beforeEach(async () => {
-    revision = buildRevision({ approvalStatus: 'sent' })
+    revision = buildRevision({ approvalStatus: 'sent', itemVersion: 1 })
     const drawings = [{ ...drawing, currentRevisionId: revision.id }]
     phone = createDrawingPhone({ drawings, revisions: [revision] })
     phone.api.handle('PATCH /drawings/{id}', () => buildRefusal(409, 'item_locked'))
