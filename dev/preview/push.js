@@ -1,5 +1,5 @@
 const token = crypto.randomUUID().replaceAll('-', '')
-const subscribeToNothing = () => () => {}
+const ignoreSubscription = () => () => {}
 
 /** Registers with the development server, which writes each alert to its log. */
 export const push = {
@@ -8,7 +8,7 @@ export const push = {
   hasPermission: async () => true,
   requestPermission: async () => true,
   getToken: async () => token,
-  subscribeToToken: subscribeToNothing,
-  subscribeToTaps: subscribeToNothing,
+  subscribeToToken: ignoreSubscription,
+  subscribeToTaps: ignoreSubscription,
   clearAlerts: async () => {},
 }

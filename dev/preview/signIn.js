@@ -3,8 +3,12 @@ import AppText from '../../src/components/common/AppText'
 import Touchable from '../../src/components/common/Touchable'
 import { radius } from '../../src/constants/spacing'
 
-function ProviderButton({ labelKey, isWhite, style, onPress }) {
-  const { t } = useTranslation()
+// On a phone, Apple's and Google's own buttons bring their labels.
+const getLabel = (language, provider) =>
+  language === 'hi' ? `${provider} से जारी रखें` : `Continue with ${provider}`
+
+function ProviderButton({ provider, isWhite, style, onPress }) {
+  const { i18n } = useTranslation()
   const backgroundColor = isWhite ? 'white' : 'black'
   return (
     <Touchable
@@ -12,7 +16,7 @@ function ProviderButton({ labelKey, isWhite, style, onPress }) {
       style={[style, { backgroundColor, borderRadius: radius.button, justifyContent: 'center' }]}
     >
       <AppText variant="strong" isCentered style={{ fontSize: 16, color: isWhite ? 'black' : 'white' }}>
-        {t(labelKey)}
+        {getLabel(i18n.language, provider)}
       </AppText>
     </Touchable>
   )
@@ -27,10 +31,8 @@ const serializeCredential = (request) =>
 /** The development server accepts any Apple or Google token. Passkeys are the browser's real ones. */
 export const signIn = {
   platform: 'ios',
-  AppleButton: (props) => (
-    <ProviderButton labelKey="auth.continueWithApple" isWhite={props.isDark} {...props} />
-  ),
-  GoogleButton: (props) => <ProviderButton labelKey="auth.continueWithGoogle" isWhite {...props} />,
+  AppleButton: (props) => <ProviderButton provider="Apple" isWhite={props.isDark} {...props} />,
+  GoogleButton: (props) => <ProviderButton provider="Google" isWhite {...props} />,
   getSupport: async () => ({ apple: true, google: true, passkey: 'PublicKeyCredential' in window }),
   getAppleCredential: async () => ({ identityToken: 'preview', authorizationCode: 'preview' }),
   getGoogleCredential: async () => ({ identityToken: 'preview' }),

@@ -8,7 +8,7 @@ function getActiveTab(rootState) {
   return tabState?.routes[tabState.index].name ?? ROUTES.overview
 }
 
-/** A tablet's navigation. It stands beside the whole stack, so it stays on pushed screens too. */
+/** A tablet's navigation. It is a sibling of the stack navigator, so pushed screens show it too. */
 export default function SideMenu({ navigationRef }) {
   const navigation = useNavigation()
   const subscribe = useCallback((listener) => navigationRef.addListener('state', listener), [navigationRef])

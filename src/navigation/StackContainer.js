@@ -7,7 +7,7 @@ import { useAdapters } from '../services/contexts'
 
 const Stack = createNativeStackNavigator()
 
-/** A stack of `routes` that opens on the first. `sideMenu` stands beside it; `children` draw over it. */
+/** A stack of `routes` that opens on the first. `sideMenu` renders beside it, and `children` over it. */
 export default function StackContainer({ routes, linking, navigationRef, sideMenu, children }) {
   const { colors, isDark } = useTheme()
   const { device } = useAdapters()

@@ -1,5 +1,6 @@
 import { accountRoutes } from '../screens/account/routes'
 import { approvalsRoutes } from '../screens/approvals/routes'
+import { tourRoutes } from '../screens/auth/routes'
 import { bellRoutes } from '../screens/bell/routes'
 import { drawingsRoutes } from '../screens/drawings/routes'
 import { extraWorkRoutes } from '../screens/extraWork/routes'
@@ -40,5 +41,6 @@ export const memberRoutes = [
   ...studioRoutes,
   ...syncRoutes,
   ...teamRoutes,
+  ...tourRoutes,
   ...visitsRoutes,
 ]

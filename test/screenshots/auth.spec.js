@@ -6,7 +6,7 @@ const fillField = (page, label, text) => page.getByLabel(label, { exact: true })
 
 test('signed out', async ({ app, page, t, capture }) => {
   await app.open(null)
-  await expect(page.getByText(t('auth.continueWithGoogle'))).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Google' })).toBeVisible()
   await capture('auth-welcome')
 
   await pressButton(page, t('auth.signUpWithEmail'))

@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
+import { useSettingsPrompt } from '../../hooks/useSettingsPrompt'
 import { useAlertSettings, useSetAlerts } from '../../queries/alerts'
 import { useIsOnline } from '../../queries/session'
 import { useAdapters } from '../../services/contexts'
@@ -8,24 +9,17 @@ import SwitchRow from '../common/SwitchRow'
 
 export default function AlertsRow() {
   const { t } = useTranslation()
-  const { confirm, showError } = useFeedback()
-  const { push, sharing } = useAdapters()
+  const { showError } = useFeedback()
+  const offerSettings = useSettingsPrompt()
+  const { push } = useAdapters()
   const isOnline = useIsOnline()
   const { isOn, isBlocked } = useAlertSettings()
   const { mutateAsync: setAlerts, isPending, variables: pendingValue } = useSetAlerts()
 
-  async function offerSystemSettings() {
-    const isConfirmed = await confirm({
-      title: t('alerts.blockedTitle'),
-      message: t('alerts.blocked'),
-      confirmLabel: t('common.openSettings'),
-    })
-    if (isConfirmed) await sharing.openSettings()
-  }
-
   async function changeAlerts(value) {
     try {
-      if (value && !(await push.requestPermission(t('alerts.channelName')))) await offerSystemSettings()
+      const isDenied = value && !(await push.requestPermission(t('alerts.channelName')))
+      if (isDenied) await offerSettings({ title: t('alerts.blockedTitle'), message: t('alerts.blocked') })
       else await setAlerts(value)
     } catch (error) {
       showError(error, () => changeAlerts(value))

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useIsTablet } from '../../hooks/useIsTablet'
 
-/** Stacks `children` on a phone, and deals them into two columns on a tablet. */
+/** Stacks `children` on a phone, and alternates them between two columns on a tablet. */
 export default function Columns({ children }) {
   if (!useIsTablet()) return children
 

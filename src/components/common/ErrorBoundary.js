@@ -20,7 +20,7 @@ export default class ErrorBoundary extends Component {
 
   render() {
     if (!this.state.hasError) return this.props.children
-    const restart = () => this.setState({ hasError: false })
+    const clearError = () => this.setState({ hasError: false })
     return (
       <Screen>
         <Translation>
@@ -28,7 +28,7 @@ export default class ErrorBoundary extends Component {
             <EmptyState
               title={t('common.crashTitle')}
               message={t('common.crash')}
-              action={{ label: t('common.retry'), onPress: restart }}
+              action={{ label: t('common.retry'), onPress: clearError }}
             />
           )}
         </Translation>

@@ -3,7 +3,7 @@ import { getTint } from '../../constants/colors'
 import { radius } from '../../constants/spacing'
 import { useTheme } from '../../hooks/useTheme'
 
-/** A tinted square that stands in a row where a thumbnail would. */
+/** A tinted square with an icon, for a row that has no thumbnail. */
 export default function IconTile({ icon: Icon, tone = 'textMuted', size = 48 }) {
   const { colors } = useTheme()
   return (

@@ -18,7 +18,11 @@ export default function Toast({ message, icon: Icon, tone, action }) {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.layer, { bottom: bottom + BOTTOM_OFFSET }, !action && styles.untouchable]}
+      style={[
+        styles.layer,
+        { bottom: bottom + BOTTOM_OFFSET },
+        action ? styles.withAction : styles.withoutAction,
+      ]}
     >
       <View
         role="alert"
@@ -34,7 +38,8 @@ export default function Toast({ message, icon: Icon, tone, action }) {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, alignItems: 'center' },
-  untouchable: { pointerEvents: 'none' },
+  withAction: { pointerEvents: 'box-none' },
+  withoutAction: { pointerEvents: 'none' },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',

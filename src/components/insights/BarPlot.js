@@ -12,16 +12,16 @@ const PLOT_INSET = 9
 const AXIS_WIDTH = 40
 const BAR_SHARE = 0.66
 
-const sum = (values) => values.reduce((total, value) => total + value, 0)
+const sumValues = (values) => values.reduce((total, value) => total + value, 0)
 
 /**
  * Draws `bars` of `{ values, label, axisLabel }`, with one value per colour in `colorNames`. The values
- * stand side by side, or on each other if `isStacked`. Each bar is a button that reads out its `label`.
+ * are drawn side by side, or stacked if `isStacked`. Each bar is a button that reads out its `label`.
  */
 export default function BarPlot({ bars, colorNames, isStacked, formatTick, selectedIndex, onSelect }) {
   const { colors } = useTheme()
   const ticks = computeTicks(
-    Math.max(...bars.map(({ values }) => (isStacked ? sum(values) : Math.max(...values)))),
+    Math.max(...bars.map(({ values }) => (isStacked ? sumValues(values) : Math.max(...values)))),
   )
   const getHeight = (value) => (value / ticks.at(-1)) * PLOT_HEIGHT
   const getY = (value) => PLOT_INSET + PLOT_HEIGHT - getHeight(value)
@@ -33,7 +33,7 @@ export default function BarPlot({ bars, colorNames, isStacked, formatTick, selec
       <Rect
         key={`${barIndex}:${valueIndex}`}
         x={`${slotPercent * (barIndex + (1 - BAR_SHARE) / 2) + (isStacked ? 0 : barPercent * valueIndex)}%`}
-        y={getY(isStacked ? sum(values.slice(0, valueIndex + 1)) : value)}
+        y={getY(isStacked ? sumValues(values.slice(0, valueIndex + 1)) : value)}
         width={`${barPercent}%`}
         height={getHeight(value)}
         rx={2}

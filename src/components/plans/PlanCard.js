@@ -58,7 +58,7 @@ export default function PlanCard({ plan, lowerPlan, allFeatures, isCurrent, isSe
           {!isSelected && addedFeatures.length > 0 && (
             <AppText variant="secondary" color="textMuted">
               {t('plans.adds', {
-                features: joinWithDots(...addedFeatures.map((each) => t(`plans.features.${each}`))),
+                features: joinWithDots(...addedFeatures.map((feature) => t(`plans.features.${feature}`))),
               })}
             </AppText>
           )}

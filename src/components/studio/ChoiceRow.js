@@ -1,7 +1,6 @@
-import Check from 'lucide-react-native/icons/check'
 import { useState } from 'react'
 import { useFeedback } from '../../hooks/useFeedback'
-import { useTheme } from '../../hooks/useTheme'
+import OptionRow from '../common/OptionRow'
 import Row from '../common/Row'
 import RowGroup from '../common/RowGroup'
 import Sheet from '../common/Sheet'
@@ -11,7 +10,6 @@ import Sheet from '../common/Sheet'
  * `getDetail(value)` returns an option's second line.
  */
 export default function ChoiceRow({ icon, title, message, options, getDetail, value, onChange, isReadOnly }) {
-  const { colors } = useTheme()
   const { showError } = useFeedback()
   const [isOpen, setIsOpen] = useState(false)
 
@@ -36,13 +34,11 @@ export default function ChoiceRow({ icon, title, message, options, getDetail, va
         <Sheet title={title} message={message} onClose={() => setIsOpen(false)}>
           <RowGroup>
             {options.map((option) => (
-              <Row
+              <OptionRow
                 key={String(option.value)}
-                role="radio"
-                aria-checked={option.value === value}
+                isSelected={option.value === value}
                 title={option.label}
                 subtitle={getDetail?.(option.value)}
-                trailing={option.value === value ? <Check size={20} color={colors.accentText} /> : null}
                 onPress={() => chooseOption(option)}
               />
             ))}

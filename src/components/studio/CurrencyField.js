@@ -5,23 +5,23 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useTheme } from '../../hooks/useTheme'
-import { joinWithDots } from '../../utils/text'
 import AppText from '../common/AppText'
 import Touchable from '../common/Touchable'
 import Field, { getInputBoxStyle } from '../forms/Field'
 import CurrencySheet from './CurrencySheet'
+import { describeCurrency } from './describeCurrency'
 
-/** An ISO 4217 code of the react-hook-form `control`, chosen in a searchable sheet. */
-export default function CurrencyField({ control, name = 'currency', label, hint, disabled }) {
+/** The ISO 4217 `currency` of the react-hook-form `control`, chosen in a searchable sheet. */
+export default function CurrencyField({ control }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const [isOpen, setIsOpen] = useState(false)
   const {
     field: { value, onChange },
     fieldState: { error },
-  } = useController({ control, name })
-  const fieldLabel = label ?? t('currencies.label')
-  const description = joinWithDots(t(`currencies.names.${value}`, ''), value)
+  } = useController({ control, name: 'currency' })
+  const label = t('currencies.label')
+  const description = describeCurrency(t, value)
 
   function chooseCurrency(code) {
     setIsOpen(false)
@@ -29,10 +29,9 @@ export default function CurrencyField({ control, name = 'currency', label, hint,
   }
 
   return (
-    <Field label={fieldLabel} hint={hint} error={error?.message}>
+    <Field label={label} error={error?.message}>
       <Touchable
-        label={`${fieldLabel}: ${description}`}
-        disabled={disabled}
+        label={`${label}: ${description}`}
         onPress={() => setIsOpen(true)}
         style={[getInputBoxStyle(colors, { hasError: Boolean(error), isFocused: isOpen }), styles.box]}
       >

@@ -4,9 +4,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useTheme } from '../../hooks/useTheme'
-import { joinWithDots } from '../../utils/text'
 import Row from '../common/Row'
 import CurrencySheet from './CurrencySheet'
+import { describeCurrency } from './describeCurrency'
 
 /** `isFixed` shows the lock and its reason. */
 export default function CurrencyRow({ value, onChange, isFixed, isReadOnly }) {
@@ -14,7 +14,7 @@ export default function CurrencyRow({ value, onChange, isFixed, isReadOnly }) {
   const { colors } = useTheme()
   const { confirm, showError } = useFeedback()
   const [isOpen, setIsOpen] = useState(false)
-  const description = joinWithDots(t(`currencies.names.${value}`, ''), value)
+  const description = describeCurrency(t, value)
 
   async function confirmCurrency(currency) {
     setIsOpen(false)

@@ -1,8 +1,10 @@
 import Languages from 'lucide-react-native/icons/languages'
 import SunMoon from 'lucide-react-native/icons/sun-moon'
 import { useTranslation } from 'react-i18next'
+import { useAlertSettings } from '../../queries/alerts'
 import { usePreference } from '../../queries/session'
-import ThisPhoneSettings from '../account/ThisPhoneSettings'
+import AlertsRow from '../alerts/AlertsRow'
+import AppLockRow from '../appLock/AppLockRow'
 import { LANGUAGE_OPTIONS } from '../auth/languageOptions'
 import RowGroup from '../common/RowGroup'
 import Section from '../common/Section'
@@ -15,6 +17,7 @@ export default function PhoneSettings() {
   const { t } = useTranslation()
   const [language, setLanguage] = usePreference('language')
   const [appearance, setAppearance] = usePreference('appearance')
+  const hasAlerts = useAlertSettings().isAvailable
 
   return (
     <Section title={t('settings.thisPhone')}>
@@ -35,7 +38,10 @@ export default function PhoneSettings() {
           onChange={setAppearance}
         />
       </RowGroup>
-      <ThisPhoneSettings />
+      <RowGroup>
+        {hasAlerts && <AlertsRow />}
+        <AppLockRow />
+      </RowGroup>
     </Section>
   )
 }

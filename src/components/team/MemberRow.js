@@ -7,11 +7,10 @@ import { radius } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
 import { getInitials } from '../../utils/text'
+import ActionSheet from '../common/ActionSheet'
 import AppText from '../common/AppText'
 import Badge from '../common/Badge'
 import Row from '../common/Row'
-import RowGroup from '../common/RowGroup'
-import Sheet from '../common/Sheet'
 import { useMemberActions } from './useMemberActions'
 
 const TONE_BY_STATUS = {
@@ -58,11 +57,6 @@ export default function MemberRow({ member }) {
     : email
   const subtitle = [t(`team.roles.${role}`), detail].join('\n')
 
-  function chooseAction(action) {
-    setIsOpen(false)
-    action.onPress()
-  }
-
   return (
     <>
       <Row
@@ -79,13 +73,12 @@ export default function MemberRow({ member }) {
         onPress={actions.length > 0 ? () => setIsOpen(true) : undefined}
       />
       {isOpen && (
-        <Sheet title={name || email} message={subtitle} onClose={() => setIsOpen(false)}>
-          <RowGroup>
-            {actions.map((action) => (
-              <Row key={action.title} {...action} trailing={null} onPress={() => chooseAction(action)} />
-            ))}
-          </RowGroup>
-        </Sheet>
+        <ActionSheet
+          title={name || email}
+          message={subtitle}
+          actions={actions}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   )

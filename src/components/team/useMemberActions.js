@@ -35,7 +35,7 @@ export function useMemberActions(member) {
       removeMember(member).then(() => showToast(t(`team.${textKey}.done`, { name }))),
     )
 
-  function resend() {
+  function sendInviteAgain() {
     if (!checkFeature('teammates')) return
     resendInvite(member).then(() => showToast(t('team.inviteQueued', { email: member.email })), showError)
   }
@@ -47,7 +47,7 @@ export function useMemberActions(member) {
   }
 
   const inviteActions = [
-    { title: t('team.resend'), subtitle: t('team.resendDetail'), icon: Send, onPress: resend },
+    { title: t('team.resend'), subtitle: t('team.resendDetail'), icon: Send, onPress: sendInviteAgain },
     {
       title: t('team.cancel.action'),
       icon: X,

@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off'
 import LogOut from 'lucide-react-native/icons/log-out'
 import Trash from 'lucide-react-native/icons/trash'
 import UserRound from 'lucide-react-native/icons/user-round'
@@ -10,8 +9,8 @@ import DevicesSection from '../../components/account/DevicesSection'
 import PasskeysSection from '../../components/account/PasskeysSection'
 import SignInMethodsSection from '../../components/account/SignInMethodsSection'
 import { useSignOut } from '../../components/account/useSignOut'
+import ConnectionNotice from '../../components/common/ConnectionNotice'
 import IconTile from '../../components/common/IconTile'
-import Notice from '../../components/common/Notice'
 import QueryFallback from '../../components/common/QueryFallback'
 import Row from '../../components/common/Row'
 import RowGroup from '../../components/common/RowGroup'
@@ -37,7 +36,7 @@ export default function AccountScreen() {
     <Screen>
       <ScreenHeader title={t('account.title')} />
       <ScrollContent onRefresh={refetch}>
-        {!isOnline && <Notice tone="textMuted" icon={CloudOff} message={t('account.offline')} />}
+        <ConnectionNotice message={t('account.offline')} />
         <RowGroup>
           <Row
             leading={<IconTile icon={UserRound} tone="accentText" />}
@@ -57,7 +56,7 @@ export default function AccountScreen() {
             <DevicesSection sessions={sessions.data} />
           </>
         )}
-        <RowGroup style={styles.exits}>
+        <RowGroup style={styles.accountActions}>
           <Row icon={LogOut} title={t('account.signOut')} trailing={null} onPress={signOut} />
           <Row
             icon={Trash}
@@ -75,5 +74,5 @@ export default function AccountScreen() {
 }
 
 const styles = StyleSheet.create({
-  exits: { marginTop: spacing.medium },
+  accountActions: { marginTop: spacing.medium },
 })

@@ -24,7 +24,7 @@ const CARDS = [
   { name: 'overview', Illustration: OverviewIllustration },
 ]
 
-/** Stands alone after a studio is created, and is pushed from Settings. */
+/** The only route after a studio is created. Settings also pushes it. */
 export default function TourScreen({ navigation }) {
   const { t } = useTranslation()
   const [, setIsTourPending] = usePreference('isTourPending')

@@ -18,7 +18,7 @@ import { ROUTES } from '../../navigation/routeNames'
 import { usePreference } from '../../queries/session'
 import { useAppServices } from '../../services/contexts'
 
-// On a shorter screen the pitch gives way, so that the buttons show without scrolling.
+// A shorter window omits the headline, so that the buttons show without scrolling.
 const FULL_LAYOUT_MIN_HEIGHT = 700
 
 export default function WelcomeScreen({ navigation }) {
@@ -44,7 +44,7 @@ export default function WelcomeScreen({ navigation }) {
         </View>
         {isRevoked && <Notice tone="warning" message={t('auth.sessionEnded')} />}
         {isTall && !isRevoked && (
-          <View style={styles.pitch}>
+          <View style={styles.introduction}>
             <AppText variant="title">{t('auth.headline')}</AppText>
             <AppText color="textMuted">{t('auth.summary')}</AppText>
           </View>
@@ -75,6 +75,6 @@ export default function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.small },
   name: { marginTop: spacing.small, fontSize: 36, lineHeight: 44, letterSpacing: -1 },
-  pitch: { gap: spacing.tiny, marginBottom: spacing.small },
+  introduction: { gap: spacing.tiny, marginBottom: spacing.small },
   actions: { gap: 10 },
 })

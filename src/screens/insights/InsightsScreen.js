@@ -7,7 +7,10 @@ import QueryFallback from '../../components/common/QueryFallback'
 import Screen from '../../components/common/Screen'
 import ScrollContent from '../../components/common/ScrollContent'
 import TabHeader from '../../components/common/TabHeader'
-import { DecisionsCard, FeesCard, ProgressCard, VisitsCard } from '../../components/insights/topicCards'
+import DecisionsCard from '../../components/insights/DecisionsCard'
+import FeesCard from '../../components/insights/FeesCard'
+import ProgressCard from '../../components/insights/ProgressCard'
+import VisitsCard from '../../components/insights/VisitsCard'
 import { useInsights } from '../../queries/insights'
 
 const PERIOD_DAYS = [30, 90, 365]

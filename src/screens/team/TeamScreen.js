@@ -4,13 +4,13 @@ import Users from 'lucide-react-native/icons/users'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/common/Button'
+import ConnectionNotice from '../../components/common/ConnectionNotice'
 import EmptyState from '../../components/common/EmptyState'
 import Footer from '../../components/common/Footer'
 import QueryFallback from '../../components/common/QueryFallback'
 import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
 import ScrollContent from '../../components/common/ScrollContent'
-import ConnectionNotice from '../../components/studio/ConnectionNotice'
 import OwnerOnly from '../../components/studio/OwnerOnly'
 import InviteSheet from '../../components/team/InviteSheet'
 import MemberSection from '../../components/team/MemberSection'
@@ -21,7 +21,7 @@ import { usePlanTable } from '../../queries/billing'
 import { useMembers } from '../../queries/members'
 import { useHasFeature, useMe } from '../../queries/session'
 
-function Team() {
+function TeamContent() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { studio, plan } = useMe()
@@ -71,7 +71,7 @@ export default function TeamScreen() {
   const { t } = useTranslation()
   return (
     <OwnerOnly title={t('team.title')} message={t('team.ownerOnly')}>
-      <Team />
+      <TeamContent />
     </OwnerOnly>
   )
 }
