@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useStore } from 'zustand'
 import AppLock from '../components/appLock/AppLock'
 import Screen from '../components/common/Screen'
+import { useHasRoleChanged } from '../components/team/useRoleChange'
 import { MeContext, usePreference } from '../queries/session'
 import { authRoutes, onboardingRoutes, tourRoutes } from '../screens/auth/routes'
 import { useAppServices } from '../services/contexts'
@@ -24,6 +25,7 @@ function GuestNavigator({ routes }) {
 export default function RootNavigator() {
   const { isRestored, token, me } = useStore(useAppServices().session.store)
   const [isTourPending] = usePreference('isTourPending')
+  const hasRoleChanged = useHasRoleChanged(me)
   if (!isRestored) return <Screen />
 
   // The keys give each session, membership and role a fresh stack and fresh caches.
@@ -32,7 +34,11 @@ export default function RootNavigator() {
       <AppLock isSignedIn={Boolean(me)}>
         {me?.studio ? (
           <MemberProvider key={`${token}:${getCacheOwner(me)}`}>
-            {isTourPending ? <StackContainer routes={tourRoutes} /> : <MemberNavigator />}
+            {isTourPending ? (
+              <StackContainer routes={tourRoutes} />
+            ) : (
+              <MemberNavigator hasRoleChanged={hasRoleChanged} />
+            )}
           </MemberProvider>
         ) : (
           <GuestNavigator key={token} routes={me ? onboardingRoutes : authRoutes} />

@@ -33,7 +33,7 @@ export function useRowsWithUnsentVisits(rows) {
       projectId,
       projectName: projects.find((project) => project.id === projectId)?.name,
       title: note,
-      localName: photos[0]?.localName,
+      photo: photos[0],
       sync,
     }))
   return [...unsentRows.reverse(), ...rows]

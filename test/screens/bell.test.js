@@ -37,6 +37,19 @@ it('clears the unread state with Mark all as read', async () => {
   await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull())
 })
 
+it('explains that Mark all as read needs a connection, and offers Retry', async () => {
+  const phone = createPhone({ records: { events: [buildEvent({ read: false })] } })
+  phone.api.handle('GET /events/unread-count', () => ({ unreadCount: 1 }))
+  await renderApp(phone, ROUTES.bell)
+  const button = await screen.findByRole('button', { name: 'Mark all as read' })
+  phone.api.isOnline = false
+
+  fireEvent.press(button)
+
+  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+})
+
 it('loads the next page at the end of the list', async () => {
   const phone = createPhone()
   const firstPage = { results: [buildEvent()], next: 'http://localhost/events?cursor=second' }

@@ -120,6 +120,20 @@ describe('team', () => {
 
     expect(await screen.findByText('Arjun Rao is no longer in the studio.')).toBeOnTheScreen()
   })
+
+  it('confirms an ownership transfer to the former owner', async () => {
+    const members = [buildRecord('Member', { name: 'Arjun Rao', role: 'teammate' })]
+    const phone = createPlanPhone({}, { members })
+    await renderApp(phone, ROUTES.team)
+    await pressButton(/Arjun Rao/)
+    await pressButton('Make owner')
+    await screen.findByText('Make Arjun Rao the owner?')
+    phone.api.handle('GET /me', () => ({ ...phone.me, role: 'teammate' }))
+
+    await pressButton('Make owner')
+
+    expect(await screen.findByText(/has a new owner. You are now a teammate/)).toBeOnTheScreen()
+  })
 })
 
 it('uploads a logo without converting it to JPEG', async () => {
@@ -136,4 +150,13 @@ it('uploads a logo without converting it to JPEG', async () => {
     parentId: phone.me.studio.id,
   })
   expect(phone.adapters.photos.resizePhoto).not.toHaveBeenCalled()
+})
+
+it('offers an unlisted currency code that occurs inside a listed name', async () => {
+  await renderApp(createPhone(), ROUTES.settings)
+  await pressButton(/^Currency/)
+
+  fireEvent.changeText(await screen.findByLabelText('Search by name or code'), 'ron')
+
+  expect(await screen.findByRole('radio', { name: 'RON' })).toBeOnTheScreen()
 })

@@ -20,6 +20,11 @@ test('signed out', async ({ app, page, t, capture }) => {
   await fillField(page, t('auth.email'), `meera.${Date.now() % 1000}@example.com`)
   await capture('auth-sign-in')
 
+  await fillField(page, t('auth.password'), 'wrong-password')
+  await page.getByRole('button', { name: t('auth.signIn'), exact: true }).click()
+  await expect(page.getByText(t('errors.invalid_credentials'))).toBeVisible()
+  await capture('auth-sign-in-refused')
+
   await pressButton(page, t('auth.forgotPassword'))
   await capture('auth-reset-email')
   await pressButton(page, t('auth.sendCode'))
@@ -67,6 +72,15 @@ test('account', async ({ app, page, t, capture }) => {
   await capture('auth-account-password')
 
   await app.goTo('account')
+  await page.getByRole('button', { name: t('account.signOut'), exact: true }).click()
+  await capture('auth-sign-out')
+
+  await app.setOffline(true)
+  await app.goTo('account')
+  await expect(page.getByText(t('account.offline'))).toBeVisible()
+  await capture('auth-account-offline')
+
+  await app.setOffline(false)
   await pressButton(page, t('account.delete'))
   await capture('auth-account-delete')
 

@@ -19,6 +19,12 @@ test('overview', async ({ app, page, t, demo, capture }) => {
   await expect(page.getByRole('button', { name: t('common.back') })).toBeVisible()
   await capture('overview-section')
 
+  await page
+    .getByRole('button', { name: t('overview.verified') })
+    .first()
+    .click()
+  await capture('overview-section-item')
+
   await app.setOffline(true)
   await app.goTo('overview')
   await expect(page.getByText(t('sync.offline'))).toBeVisible()
@@ -26,6 +32,25 @@ test('overview', async ({ app, page, t, demo, capture }) => {
   await app.goTo('insights')
   await expect(page.getByText(t('common.notOnPhoneTitle'))).toBeVisible()
   await capture('insights-offline')
+
+  await app.goTo('search')
+  await page.getByRole('searchbox').fill('ho')
+  await expect(page.getByRole('heading', { name: t('search.types.project') })).toBeVisible()
+  await capture('search-offline')
+})
+
+test('overview while loading and after an error', async ({ app, page, t, demo, capture }) => {
+  const overviewUrl = `${process.env.PLINTH_API_URL}/overview`
+  const heldRequest = new Promise((resolve) => page.route(overviewUrl, resolve))
+  await app.open(demo, 'overview')
+  await heldRequest
+  await capture('overview-loading')
+
+  const failRequest = (route) => route.fulfill({ status: 500 })
+  await page.route(overviewUrl, failRequest)
+  await failRequest(await heldRequest)
+  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible()
+  await capture('overview-error')
 })
 
 test('overview and insights of a new studio', async ({ app, page, t, capture }) => {

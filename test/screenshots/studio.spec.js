@@ -1,4 +1,5 @@
-const { createOwner, createProject, signInToDemo } = require('../e2e/support/accounts')
+const { createAccount, createOwner, createProject, signInToDemo } = require('../e2e/support/accounts')
+const { waitForMailedCode } = require('../e2e/support/mail')
 const { test, expect, readArtwork } = require('./fixtures')
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click()
@@ -48,6 +49,23 @@ test('team', async ({ app, page, t, capture, demo }) => {
   await capture('team-invite')
 })
 
+test('team of a new studio', async ({ app, page, t, capture }) => {
+  const [owner, teammate] = await Promise.all([createOwner(), createAccount('Arjun Rao')])
+  await app.open(owner, 'team')
+  await expect(page.getByText(t('team.emptyTitle'))).toBeVisible()
+  await capture('team-empty')
+
+  await owner.api.post('/members', { email: teammate.email })
+  const code = await waitForMailedCode(teammate.email, /^[A-Z]{4}(-[A-Z]{4}){2}$/m)
+  await teammate.api.post('/studio/join', { code })
+  await pressButton(page, 'Arjun Rao')
+  await pressButton(page, t('team.transfer.action'))
+  await expect(page.getByText(t('team.transfer.title', { name: 'Arjun Rao' }))).toBeVisible()
+  await pressButton(page, t('team.transfer.action'))
+  await expect(page.getByRole('alert')).toBeVisible()
+  await capture('team-transferred')
+})
+
 test('plans', async ({ app, page, t, capture }) => {
   const owner = await createOwner({ plan: 'pro' })
   await Promise.all(['Loft', 'Hillside House', 'Clinic'].map((name) => createProject(owner, { name })))
@@ -62,6 +80,11 @@ test('plans', async ({ app, page, t, capture }) => {
   await app.goTo('team')
   await expect(page.getByText(t('errors.plan_lacks_teammates'))).toBeVisible()
   await capture('team-locked')
+
+  await app.setOffline(true)
+  await app.goTo('plans')
+  await expect(page.getByText(t('plans.offline'))).toBeVisible()
+  await capture('plans-offline')
 })
 
 test('teammate', async ({ app, page, t, capture }) => {

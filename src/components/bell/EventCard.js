@@ -5,13 +5,17 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { getTint } from '../../constants/colors'
 import { radius, spacing } from '../../constants/spacing'
+import { useFeedback } from '../../hooks/useFeedback'
 import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
+import { useDetailPane } from '../../navigation/detailPane'
+import { useMarkEventRead } from '../../queries/events'
 import { joinWithDots } from '../../utils/text'
 import { APPEARANCE_BY_STATUS } from '../approvals/approvalStatus'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
 import IconTile from '../common/IconTile'
+import { useOpenItem } from '../overview/useOpenItem'
 
 const APPEARANCE_BY_TYPE = {
   approved: APPEARANCE_BY_STATUS.approved,
@@ -21,10 +25,15 @@ const APPEARANCE_BY_TYPE = {
   todo_done: { icon: ListChecks, tone: 'success' },
 }
 
-export default function EventCard({ event, onPress }) {
+/** Opens the event's item, and marks the event as read. */
+export default function EventCard({ event }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { formatDate, formatTime } = useFormat()
+  const { showError } = useFeedback()
+  const markRead = useMarkEventRead()
+  const openItem = useOpenItem()
+  const { selectedId } = useDetailPane()
   const headline = t(`bell.events.${event.type}`, { name: event.actor, context: event.refType })
   const itemTitle = event.refType === 'visit' ? formatDate(event.refTitle) : event.refTitle
   const itemName = joinWithDots(t(`bell.itemTypes.${event.refType}`), itemTitle)
@@ -33,10 +42,17 @@ export default function EventCard({ event, onPress }) {
     .filter(Boolean)
     .join('. ')
 
+  function openEvent() {
+    const { read, refType, refId, projectId, drawingId } = event
+    if (!read) markRead(event).catch(showError)
+    openItem({ type: refType, id: refId, projectId, drawingId })
+  }
+
   return (
     <Card
       label={label}
-      onPress={onPress}
+      isSelected={event.refId === selectedId}
+      onPress={openEvent}
       style={[styles.card, !event.read && { backgroundColor: getTint(colors.accent) }]}
     >
       <IconTile {...APPEARANCE_BY_TYPE[event.type]} size={44} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import Building from 'lucide-react-native/icons/building'
 import Camera from 'lucide-react-native/icons/camera'
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass'
@@ -8,9 +7,11 @@ import MessageSquare from 'lucide-react-native/icons/message-square'
 import SwatchBook from 'lucide-react-native/icons/swatch-book'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Wallet from 'lucide-react-native/icons/wallet'
-import { getItemRoute } from '../../navigation/itemRoutes'
+import { useTheme } from '../../hooks/useTheme'
+import { useDetailPane } from '../../navigation/detailPane'
 import Row from '../common/Row'
 import Thumbnail from '../photos/Thumbnail'
+import { useOpenItem } from './useOpenItem'
 
 const ICON_BY_TYPE = {
   project: Building,
@@ -25,20 +26,18 @@ const ICON_BY_TYPE = {
   fee: Wallet,
 }
 
-/** Returns the function that opens a row of Overview or of the search results. */
-export function useOpenItem() {
-  const navigation = useNavigation()
-  return ({ type, id, projectId, drawingId }) =>
-    navigation.navigate(...getItemRoute({ itemType: type, itemId: id, projectId, drawingId }))
-}
-
 /** A row about an `item` of any project, which opens it. Other props go to Row. */
 export default function ItemRow({ item, ...rowProps }) {
+  const { colors } = useTheme()
   const openItem = useOpenItem()
+  const isSelected = useDetailPane().selectedId === item.id
   return (
     <Row
-      leading={<Thumbnail url={item.thumbnailUrl} icon={ICON_BY_TYPE[item.type]} tone="info" />}
+      leading={
+        <Thumbnail photo={item.photo} url={item.thumbnailUrl} icon={ICON_BY_TYPE[item.type]} tone="info" />
+      }
       onPress={() => openItem(item)}
+      style={isSelected && { backgroundColor: colors.cardRaised }}
       {...rowProps}
     />
   )

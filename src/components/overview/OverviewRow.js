@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
 import { joinWithDots } from '../../utils/text'
 import Badge from '../common/Badge'
+import SyncBadge from '../sync/SyncBadge'
 import ItemRow from './ItemRow'
 
 const LONG_WAIT_DAYS = 7
@@ -55,5 +56,16 @@ const DESCRIBE_BY_SECTION = {
 export default function OverviewRow({ section, row }) {
   const { t } = useTranslation()
   const { title, subtitle, badge } = DESCRIBE_BY_SECTION[section](row, t, useFormat())
-  return <ItemRow item={row} title={title} subtitle={subtitle} trailing={<Badge {...badge} />} />
+  return (
+    <ItemRow
+      item={row}
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <SyncBadge record={row}>
+          <Badge {...badge} />
+        </SyncBadge>
+      }
+    />
+  )
 }

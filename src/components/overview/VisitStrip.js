@@ -7,7 +7,7 @@ import AppText from '../common/AppText'
 import Card from '../common/Card'
 import ServerImage from '../photos/ServerImage'
 import SyncBadge from '../sync/SyncBadge'
-import { useOpenItem } from './ItemRow'
+import { useOpenItem } from './useOpenItem'
 
 /** The latest visits as photo-led cards that scroll sideways. */
 export default function VisitStrip({ rows }) {
@@ -24,8 +24,8 @@ export default function VisitStrip({ rows }) {
     >
       {rows.map((row) => (
         <Card key={row.id} isFlush onPress={() => openItem(row)} style={styles.card}>
-          <ServerImage url={row.thumbnailUrl} localName={row.localName} style={styles.photo}>
-            {!row.thumbnailUrl && !row.localName && <Camera size={24} color={colors.textMuted} />}
+          <ServerImage url={row.thumbnailUrl} localName={row.photo?.localName} style={styles.photo}>
+            {!row.thumbnailUrl && !row.photo && <Camera size={24} color={colors.textMuted} />}
           </ServerImage>
           <View style={styles.texts}>
             <AppText variant="strong" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import EventCard from '../../components/bell/EventCard'
 import EmptyState from '../../components/common/EmptyState'
 import RecordList from '../../components/common/RecordList'
@@ -8,12 +8,12 @@ import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
 import Section from '../../components/common/Section'
 import SyncBanner from '../../components/sync/SyncBanner'
-import { READABLE_WIDTH, spacing } from '../../constants/spacing'
+import { spacing } from '../../constants/spacing'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useFormat } from '../../hooks/useFormat'
-import { getItemRoute } from '../../navigation/itemRoutes'
 import { ROUTES } from '../../navigation/routeNames'
-import { useEvents, useMarkAllEventsRead, useMarkEventRead, useUnreadCount } from '../../queries/events'
+import { useEvents, useMarkAllEventsRead, useUnreadCount } from '../../queries/events'
+import ItemSplitView from '../overview/ItemSplitView'
 
 export default function BellScreen({ navigation }) {
   const { t } = useTranslation()
@@ -21,14 +21,14 @@ export default function BellScreen({ navigation }) {
   const { showError } = useFeedback()
   const query = useEvents()
   const unreadCount = useUnreadCount()
-  const markRead = useMarkEventRead()
-  const markAllRead = useMarkAllEventsRead()
+  const { mutateAsync, isPending } = useMarkAllEventsRead()
+  const markAllRead = () => mutateAsync().catch((error) => showError(error, markAllRead))
 
   const markAllAction = unreadCount > 0 && {
     label: t('bell.markAllRead'),
     'aria-label': t('bell.markAllRead'),
-    isLoading: markAllRead.isPending,
-    onPress: () => markAllRead.mutateAsync().catch(showError),
+    isLoading: isPending,
+    onPress: markAllRead,
   }
   const projectsAction = {
     label: t('bell.openProjects'),
@@ -36,13 +36,8 @@ export default function BellScreen({ navigation }) {
     onPress: () => navigation.popTo(ROUTES.tabs, { screen: ROUTES.projects }),
   }
 
-  function openEvent(event) {
-    if (!event.read) markRead(event).catch(showError)
-    navigation.navigate(...getItemRoute({ ...event, itemType: event.refType, itemId: event.refId }))
-  }
-
   function renderEvent(event, index) {
-    const card = <EventCard event={event} onPress={() => openEvent(event)} />
+    const card = <EventCard event={event} />
     const date = getDate(event.createdAt)
     if (index > 0 && date === getDate(query.data[index - 1].createdAt)) return card
     return (
@@ -58,8 +53,8 @@ export default function BellScreen({ navigation }) {
         title={t('bell.title')}
         subtitle={unreadCount > 0 && t('bell.unreadCount', { count: unreadCount })}
       />
-      <View style={styles.column}>
-        <SyncBanner style={styles.banner} />
+      <SyncBanner style={styles.banner} />
+      <ItemSplitView isEmpty={query.data?.length === 0}>
         <RecordList
           query={query}
           renderRecord={renderEvent}
@@ -72,12 +67,11 @@ export default function BellScreen({ navigation }) {
             />
           }
         />
-      </View>
+      </ItemSplitView>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   banner: { marginHorizontal: spacing.gutter },
 })
