@@ -45,6 +45,18 @@ describe('plans', () => {
     expect(screen.getByRole('button', { name: 'Upgrade to Solo' })).toBeDisabled()
   })
 
+  it('offers no purchase without a connection', async () => {
+    const phone = createPlanPhone()
+    await renderApp(phone, ROUTES.plans)
+    await screen.findByRole('button', { name: 'Upgrade to Solo' })
+
+    phone.api.isOnline = false
+    phone.adapters.network.setConnected(false)
+
+    await screen.findByText(/Changing your plan needs a connection/)
+    expect(screen.getByRole('button', { name: 'Upgrade to Solo' })).toBeDisabled()
+  })
+
   it('retries a failed verification without buying again', async () => {
     const phone = createPlanPhone()
     phone.adapters.billing.restore.mockResolvedValue({ store: 'app_store', purchaseToken: 'solo' })

@@ -16,11 +16,7 @@ function DeviceRow({ session }) {
 
   if (session.isCurrent) {
     return (
-      <Row
-        icon={Smartphone}
-        title={name}
-        trailing={<Badge label={t('account.thisDevice')} tone="success" />}
-      />
+      <Row icon={Smartphone} title={name} badge={<Badge label={t('account.thisDevice')} tone="success" />} />
     )
   }
   return (

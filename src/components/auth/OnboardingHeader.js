@@ -19,7 +19,13 @@ export default function OnboardingHeader() {
 
   return (
     <AuthHeader>
-      <AppText variant="secondary" color="textMuted" numberOfLines={2} style={styles.email}>
+      <AppText
+        variant="secondary"
+        color="textMuted"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.email}
+      >
         {t('onboarding.signedInAs', { email })}
       </AppText>
       <MenuButton
@@ -39,5 +45,5 @@ export default function OnboardingHeader() {
 }
 
 const styles = StyleSheet.create({
-  email: { flex: 1 },
+  email: { flex: 1, minWidth: 0 },
 })

@@ -7,17 +7,20 @@ import Touchable from './Touchable'
 
 // At the default text size. Larger text gets more lines, so that it shows the same words.
 const LINE_LIMIT = 3
+// From this font scale, a badge beside the texts would leave them one word per line.
+const STACKED_BADGE_MIN_FONT_SCALE = 1.5
 
 /**
- * A list row: `icon` or `leading`, then `title` over `subtitle`, then `trailing`.
- * A pressable row without `trailing` shows a chevron; pass null to hide it.
+ * A list row: `icon` or `leading`, then `title` over `subtitle`, then `badge` or `trailing`.
+ * A pressable row without either shows a chevron; pass null to hide it. With large text, `badge` moves under the texts.
  */
 export default function Row({
   title,
   subtitle,
   icon: Icon,
   leading,
-  trailing,
+  badge,
+  trailing = badge,
   isDestructive,
   style,
   ...props
@@ -26,6 +29,7 @@ export default function Row({
   const { fontScale } = useWindowDimensions()
   const lineLimit = Math.round(LINE_LIMIT * Math.max(1, fontScale))
   const Container = props.onPress ? Touchable : View
+  const isBadgeStacked = Boolean(badge) && fontScale >= STACKED_BADGE_MIN_FONT_SCALE
   const showsChevron = props.onPress && trailing === undefined
 
   return (
@@ -40,9 +44,10 @@ export default function Row({
             {subtitle}
           </AppText>
         )}
+        {isBadgeStacked && <View style={styles.stackedBadge}>{badge}</View>}
       </View>
       {showsChevron && <ChevronRight size={18} color={colors.textMuted} />}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && !isBadgeStacked && <View style={styles.trailing}>{trailing}</View>}
     </Container>
   )
 }
@@ -57,5 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
   },
   texts: { flex: 1 },
+  stackedBadge: { alignItems: 'flex-start', marginTop: spacing.tiny },
   trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: spacing.tiny },
 })

@@ -61,7 +61,7 @@ export default function OverviewRow({ section, row }) {
       item={row}
       title={title}
       subtitle={subtitle}
-      trailing={
+      badge={
         <SyncBadge record={row}>
           <Badge {...badge} />
         </SyncBadge>

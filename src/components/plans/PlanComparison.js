@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useStorePlan } from '../../queries/billing'
+import { useIsOnline } from '../../queries/session'
 import { useAdapters } from '../../services/contexts'
 import { getPlanRank } from '../../utils/plans'
+import Button from '../common/Button'
 import Columns from '../common/Columns'
 import Notice from '../common/Notice'
 import ScrollContent from '../common/ScrollContent'
@@ -12,12 +14,14 @@ import ConnectionNotice from '../studio/ConnectionNotice'
 import CurrentPlanCard from './CurrentPlanCard'
 import PlanCard from './PlanCard'
 import PlanFooter from './PlanFooter'
+import { usePlanActions } from './usePlanActions'
 
 /** The current plan and its usage, every plan of `table`, and the button that changes to the selected one. */
-export default function PlanComparison({ table, actions, onRefresh }) {
+export default function PlanComparison({ table, onRefresh }) {
   const { t } = useTranslation()
   const { plans, currentPlan, subscription, availableStores } = table
-  const { isPending, changePlan, restorePlan } = actions
+  const { isPending, changePlan, restorePlan } = usePlanActions()
+  const isOnline = useIsOnline()
   const canPurchase = availableStores.includes(useAdapters().billing.store)
   const storePlan = useStorePlan()
   const currentRank = getPlanRank(plans, currentPlan)
@@ -54,15 +58,24 @@ export default function PlanComparison({ table, actions, onRefresh }) {
       <ScrollContent isFullWidth onRefresh={onRefresh}>
         <Columns>
           {summaryColumn}
-          <View role="radiogroup" style={styles.plans}>
-            {planCards}
-          </View>
+          <>
+            <View role="radiogroup" style={styles.plans}>
+              {planCards}
+            </View>
+            <Button
+              variant="link"
+              isCompact
+              label={t('plans.restore')}
+              disabled={isPending || !isOnline}
+              onPress={restorePlan}
+            />
+          </>
         </Columns>
       </ScrollContent>
       <PlanFooter
         table={table}
         plan={selectedPlan}
-        canPurchase={canPurchase}
+        canPurchase={canPurchase && isOnline}
         isPending={isPending}
         onChangePlan={() => changePlan(selectedPlan, subscription)}
       />

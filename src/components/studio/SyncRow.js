@@ -21,7 +21,7 @@ export default function SyncRow() {
       icon={RefreshCw}
       title={t('sync.title')}
       subtitle={t(count > 0 ? 'studio.savedOnPhone' : 'sync.emptyTitle')}
-      trailing={count > 0 ? badge : undefined}
+      badge={count > 0 ? badge : undefined}
       onPress={() => navigation.navigate(ROUTES.sync)}
     />
   )

@@ -63,7 +63,7 @@ export default function MemberRow({ member }) {
         leading={<Avatar member={member} />}
         title={name || email}
         subtitle={subtitle}
-        trailing={
+        badge={
           isPending ? (
             <ActivityIndicator color={colors.textMuted} />
           ) : (

@@ -25,6 +25,12 @@ export default function PageDots({ pageIndex, pageCount }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingBottom: spacing.large },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 6,
+    paddingTop: spacing.medium,
+    paddingBottom: spacing.large,
+  },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
 })

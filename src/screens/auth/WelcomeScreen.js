@@ -18,14 +18,15 @@ import { ROUTES } from '../../navigation/routeNames'
 import { usePreference } from '../../queries/session'
 import { useAppServices } from '../../services/contexts'
 
-// A shorter window omits the headline, so that the buttons show without scrolling.
+// At the default text size. A shorter window omits the headline, so that the buttons show without scrolling.
 const FULL_LAYOUT_MIN_HEIGHT = 700
 
 export default function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation()
   const [, setLanguage] = usePreference('language')
   const isRevoked = useStore(useAppServices().session.store, (state) => state.isRevoked)
-  const isTall = useWindowDimensions().height >= FULL_LAYOUT_MIN_HEIGHT
+  const { height, fontScale } = useWindowDimensions()
+  const isTall = height >= FULL_LAYOUT_MIN_HEIGHT * fontScale
 
   return (
     <Screen>

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import Button from '../../components/common/Button'
 import QueryFallback from '../../components/common/QueryFallback'
 import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
 import ScrollContent from '../../components/common/ScrollContent'
 import PlanComparison from '../../components/plans/PlanComparison'
-import { usePlanActions } from '../../components/plans/usePlanActions'
 import OwnerOnly from '../../components/studio/OwnerOnly'
 import { usePlanTable } from '../../queries/billing'
 import { useMe } from '../../queries/session'
@@ -13,21 +11,12 @@ import { useMe } from '../../queries/session'
 function PlansContent() {
   const { t } = useTranslation()
   const query = usePlanTable()
-  const actions = usePlanActions()
 
   return (
     <Screen>
-      <ScreenHeader title={t('plans.title')}>
-        <Button
-          variant="link"
-          isCompact
-          label={t('plans.restore')}
-          disabled={actions.isPending}
-          onPress={actions.restorePlan}
-        />
-      </ScreenHeader>
+      <ScreenHeader title={t('plans.title')} />
       {query.data ? (
-        <PlanComparison table={query.data} actions={actions} onRefresh={query.refetch} />
+        <PlanComparison table={query.data} onRefresh={query.refetch} />
       ) : (
         <ScrollContent>
           <QueryFallback query={query} />
