@@ -11,8 +11,7 @@ from django.db.models import QuerySet
 from plinth.approvals.models import Decision
 from plinth.drawings.models import Drawing, PinComment, RegisterEntry, Revision
 from plinth.extra_work.models import ExtraWork
-from plinth.fees.models import Payment
-from plinth.fees.selectors import select_fee_stages
+from plinth.fees.models import FeeStage, Payment
 from plinth.notifications.models import Event
 from plinth.projects.models import Project
 from plinth.site_queries.models import SiteQuery
@@ -136,7 +135,7 @@ TABLES = [
     ),
     Table(
         "fees.csv",
-        select_fee_stages(),
+        FeeStage.objects.all(),
         ("title", "due_date", "amount", "paid_amount", "balance", *RECORD_COLUMNS),
         ordering="due_date",
     ),

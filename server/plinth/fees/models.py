@@ -11,9 +11,24 @@ class FeeStage(ProjectRecord):
     title = models.CharField(max_length=MAX_NAME_LENGTH)
     amount = models.DecimalField(max_digits=14, decimal_places=2)
     due_date = models.DateField()
+    # The sum of the payments that are not voided. Only `services.update_paid_amount` sets it.
+    paid_amount = models.DecimalField(max_digits=14, decimal_places=2, default=0, editable=False)
+    balance = models.GeneratedField(
+        expression=models.F("amount") - models.F("paid_amount"),
+        output_field=models.DecimalField(max_digits=14, decimal_places=2),
+        db_persist=True,
+    )
 
     class Meta:
-        indexes = [models.Index(fields=["project", "due_date"])]
+        indexes = [
+            models.Index(fields=["project", "due_date"]),
+            models.Index(
+                fields=["project"],
+                include=["due_date", "balance"],
+                condition=models.Q(balance__gt=0),
+                name="unpaid_fees",
+            ),
+        ]
         constraints = [models.CheckConstraint(condition=models.Q(amount__gt=0), name="positive_fee_amount")]
 
 

@@ -1,7 +1,6 @@
 from datetime import date
 from decimal import Decimal
 from functools import cached_property
-from typing import Any
 
 from rest_framework import serializers
 
@@ -39,10 +38,10 @@ class FeeStageSerializer(ProjectRecordSerializer):
     def today(self) -> date:
         return get_member(self.context["request"]).studio.get_today()
 
-    def get_overdue_days(self, fee_stage: Any) -> int:
+    def get_overdue_days(self, fee_stage: FeeStage) -> int:
         return get_overdue_days(fee_stage.due_date, fee_stage.balance, self.today)
 
-    def get_is_overdue(self, fee_stage: Any) -> bool:
+    def get_is_overdue(self, fee_stage: FeeStage) -> bool:
         return self.get_overdue_days(fee_stage) > 0
 
 

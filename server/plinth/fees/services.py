@@ -3,11 +3,12 @@
 from decimal import Decimal
 from uuid import UUID
 
+from django.db.models import Sum
 from django.utils import timezone
 
 from plinth.core.errors import ConflictError, InvalidFieldError
 from plinth.fees.models import FeeStage, Payment, ReceiptCounter
-from plinth.fees.selectors import get_paid_amount
+from plinth.fees.selectors import select_valid_payments
 from plinth.projects.access import notify_change, save_record
 
 
@@ -20,7 +21,7 @@ def allocate_receipt_number(studio_id: UUID) -> int:
 
 
 def require_amount_covers_payments(fee_stage: FeeStage, amount: Decimal) -> None:
-    paid_amount = get_paid_amount(fee_stage)
+    paid_amount = fee_stage.paid_amount
     if amount < paid_amount:
         raise InvalidFieldError("amount", "below_paid_amount", f"amount is below the {paid_amount} paid.")
 
@@ -31,8 +32,15 @@ def require_no_payments(fee_stage: FeeStage) -> None:
         raise ConflictError("fee_has_payments", f"Fee stage {fee_stage.id} has payments.")
 
 
+def update_paid_amount(fee_stage_id: UUID) -> None:
+    payments = select_valid_payments().filter(fee_stage_id=fee_stage_id)
+    sums = payments.aggregate(paid_amount=Sum("amount", default=0))
+    FeeStage.objects.filter(id=fee_stage_id).update(**sums)
+
+
 def save_payment(payment: Payment, author_name: str) -> None:
     save_record(payment, author_name)
+    update_paid_amount(payment.fee_stage_id)
     notify_change(payment.project, FeeStage.resource)
 
 
@@ -42,7 +50,7 @@ def record_payment(payment: Payment, author_name: str) -> None:
         raise InvalidFieldError(
             "paidOn", "date_in_future", "paidOn is after today in the studio's time zone."
         )
-    balance = payment.fee_stage.amount - get_paid_amount(payment.fee_stage)
+    balance = FeeStage.objects.get(id=payment.fee_stage_id).balance
     if payment.amount > balance:
         raise InvalidFieldError("amount", "exceeds_balance", f"amount exceeds the balance of {balance}.")
     payment.receipt_number = allocate_receipt_number(studio.id)

@@ -12,7 +12,7 @@ from plinth.billing.plans import Feature
 from plinth.core.serializers import validate_input
 from plinth.fees import services
 from plinth.fees.models import FeeStage, Payment
-from plinth.fees.selectors import select_fee_stages, sum_fee_stages
+from plinth.fees.selectors import sum_fee_stages
 from plinth.fees.serializers import (
     FeeStageSerializer,
     FeeSummaryQuerySerializer,
@@ -37,7 +37,7 @@ class FeeRecordViewSet(ProjectRecordViewSet):
 
 
 class FeeStageViewSet(FeeRecordViewSet):
-    queryset = select_fee_stages()
+    queryset = FeeStage.objects.all()
     serializer_class = FeeStageSerializer
     ordering = ("due_date", "created_at", "id")
 
@@ -55,7 +55,7 @@ class FeeStageViewSet(FeeRecordViewSet):
     def summary(self, request: Request) -> Response:
         studio = self.member.studio
         project_id = validate_input(FeeSummaryQuerySerializer, request.query_params)["project_id"]
-        fee_stages = select_fee_stages().filter(project=get_object_or_404(studio.projects, id=project_id))
+        fee_stages = FeeStage.objects.filter(project=get_object_or_404(studio.projects, id=project_id))
         return Response(FeeSummarySerializer(sum_fee_stages(fee_stages, studio.get_today())).data)
 
 

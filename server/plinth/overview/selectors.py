@@ -10,7 +10,8 @@ from plinth.approvals.item_types import MODEL_BY_ITEM_TYPE
 from plinth.approvals.models import ApprovalStatus
 from plinth.billing.entitlements import select_active_projects
 from plinth.drawings.models import Revision
-from plinth.fees.selectors import build_overdue_filter, select_fee_balances, select_fee_stages
+from plinth.fees.models import FeeStage
+from plinth.fees.selectors import build_overdue_filter
 from plinth.overview.merged_query_sets import MergedQuerySets
 from plinth.projects.models import Project
 from plinth.projects.selectors import select_last_visit_date
@@ -36,8 +37,7 @@ def select_sent_items(model: Any) -> QuerySet[Any]:
 # Django takes longer to build these queries than PostgreSQL takes to run them, so they are built once.
 WAITING_ITEMS = MergedQuerySets([select_sent_items(model) for model in MODEL_BY_ITEM_TYPE.values()])
 VISITS = restrict_to_active_projects(Visit.objects.only("project_id", "date", "note", "verified"))
-UNPAID_FEES = restrict_to_active_projects(select_fee_stages()).filter(balance__gt=0)
-UNPAID_FEE_BALANCES = select_fee_balances().filter(project__status=Project.Status.ACTIVE, balance__gt=0)
+UNPAID_FEES = restrict_to_active_projects(FeeStage.objects.filter(balance__gt=0))
 
 
 def select_waiting_items(studio: Studio) -> MergedQuerySets:
@@ -69,8 +69,8 @@ def select_unpaid_fees(studio: Studio) -> QuerySet[Any]:
 
 def sum_unpaid_fees(studio: Studio) -> dict[str, Any]:
     """Return the `count`, `outstanding_amount` and `overdue_amount` of `select_unpaid_fees`."""
-    return UNPAID_FEE_BALANCES.filter(project__studio_id=studio.id).aggregate(
-        count=Count("id"),
+    return select_unpaid_fees(studio).aggregate(
+        count=Count("*"),
         outstanding_amount=Sum("balance", default=0),
         overdue_amount=Sum("balance", filter=build_overdue_filter(studio.get_today()), default=0),
     )

@@ -5,6 +5,7 @@ import factory
 from factory.django import DjangoModelFactory
 
 from plinth.fees.models import FeeStage, Payment
+from plinth.fees.services import update_paid_amount
 from tests.factories import ProjectFactory
 
 
@@ -21,6 +22,7 @@ class FeeStageFactory(DjangoModelFactory):
 class PaymentFactory(DjangoModelFactory):
     class Meta:
         model = Payment
+        skip_postgeneration_save = True
 
     fee_stage = factory.SubFactory(FeeStageFactory)
     project = factory.SelfAttribute("fee_stage.project")
@@ -28,6 +30,7 @@ class PaymentFactory(DjangoModelFactory):
     paid_on = date(2027, 1, 5)
     method = Payment.Method.UPI
     receipt_number = factory.Sequence(lambda index: index + 1)
+    update_fee_stage = factory.PostGeneration(lambda payment, *_: update_paid_amount(payment.fee_stage_id))
 
 
 def build_payment_body(fee_stage, **fields):
