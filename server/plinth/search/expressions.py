@@ -1,30 +1,25 @@
 from typing import Any
 
-from django.db.models import BooleanField, Func, Lookup, TextField
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import BooleanField, Func, Lookup, Model, TextField
+from django.db.models.expressions import RawSQL
 
 from plinth.projects.models import Project
-from plinth.search.terms import REPLACEMENT_BY_CHARACTER
 
 
-def build_folding_sql(text_sql: str) -> str:
-    """Return `fold_text` as SQL. PostgreSQL runs these `replace` calls faster than one `translate`."""
-    for character, replacement in REPLACEMENT_BY_CHARACTER.items():
-        text_sql = f"replace({text_sql}, '{character}', '{replacement}')"
-    return f"lower({text_sql})"
+def select_search_text(model: type[Model]) -> RawSQL:
+    """Select the column that this app's migration generates. As a field, every query would load it."""
+    return RawSQL(f"{model._meta.db_table}.search_text", (), output_field=TextField())
 
 
-class JoinedText(Func):
-    """The text of the fields, each after a space."""
+class Symbols(Func):
+    """The characters of a search text, without spaces, digits, and English and Hindi letters.
 
-    template = "(' ' || %(expressions)s)"
-    arg_joiner = " || ' ' || "
-    output_field = TextField()
+    The symbol indexes are on exactly this expression.
+    """
 
-
-class SearchText(JoinedText):
-    """The folded `JoinedText`. The indexes are on exactly this expression."""
-
-    template = build_folding_sql(JoinedText.template)
+    template = r"string_to_array(regexp_replace(%(expressions)s, '[ 0-9a-z\u0900-\u0963]+', '', 'g'), NULL)"
+    output_field = ArrayField(TextField())
 
 
 class ContainsAny(Lookup):

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from plinth.overview.thumbnails import find_thumbnail_urls
 from plinth.search.excerpts import build_excerpt
-from plinth.search.expressions import ContainsAny, IsProjectOfStudio, JoinedText
+from plinth.search.expressions import ContainsAny, IsProjectOfStudio
 from plinth.search.sources import SOURCES, Source
 from plinth.search.terms import parse_terms
 from plinth.studios.models import Studio
@@ -16,17 +16,18 @@ from plinth.visits.models import Visit
 RESULTS_PER_TYPE = 10
 
 
-def build_term_filter(source: Source, term: list[str]) -> Q:
-    """A term of symbols has no trigram, so every row is read. Skipping the folding shortens that."""
+def build_term_filter(term: list[str]) -> Q:
+    """A term of symbols has no trigram, so the index of single symbols finds its candidates."""
+    contains_term = Q(ContainsAny(F("search_text"), term))
     is_symbolic = all(unicodedata.category(character)[0] in "PS" for character in term[0])
-    return Q(ContainsAny(JoinedText(*source.fields) if is_symbolic else F("search_text"), term))
+    return contains_term & Q(search_symbols__contains=list(term[0])) if is_symbolic else contains_term
 
 
 def select_matches(
     source: Source, studio: Studio, terms: list[list[str]], project_id: UUID | None = None
 ) -> QuerySet[Any]:
     """Return the records that match all `terms`, newest first."""
-    conditions = [build_term_filter(source, term) for term in terms]
+    conditions = [build_term_filter(term) for term in terms]
     conditions.append(Q(IsProjectOfStudio("project_id", studio.id)))
     if project_id:
         conditions.append(Q(project_id=project_id))

@@ -1,4 +1,4 @@
-"""The searchable types of record. Each `fields` list equals that of an index in this app's migrations."""
+"""The searchable types of record. This app's migration generates `search_text` from the same `fields`."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -11,7 +11,7 @@ from plinth.drawings.models import Drawing
 from plinth.extra_work.models import ExtraWork
 from plinth.overview.rows import shorten_text
 from plinth.projects.models import Project
-from plinth.search.expressions import SearchText
+from plinth.search.expressions import Symbols, select_search_text
 from plinth.site_queries.models import SiteQuery
 from plinth.snags.models import Snag
 from plinth.specs.models import Spec
@@ -43,7 +43,7 @@ class Source:
     def searchable_records(self) -> QuerySet[Any]:
         return (
             self.records.only("created_at", *self.fields, *self.other_fields)
-            .alias(search_text=SearchText(*self.fields))
+            .alias(search_text=select_search_text(self.records.model), search_symbols=Symbols("search_text"))
             .annotate(project_name=F(f"{self.project_path}name"))
             .order_by("-created_at")
         )

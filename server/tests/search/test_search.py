@@ -1,7 +1,7 @@
 import pytest
 from django.db import connection
 
-from plinth.search.expressions import ContainsAny, SearchText
+from plinth.search.selectors import build_term_filter
 from plinth.search.sources import SOURCES
 from plinth.search.terms import parse_terms
 from tests.drawings.factories import DrawingFactory, RevisionFactory
@@ -42,6 +42,15 @@ def test_every_type_is_found_with_its_project(owner_client, studio):
     assert {result["projectId"] for result in results} == {str(records["project"].id)}
 
 
+@pytest.mark.parametrize("source", SOURCES, ids=lambda source: source.type)
+def test_every_field_of_a_type_is_searched(owner_client, studio, source):
+    record = create_teak_records(studio)[source.type]
+    words = {name: f"word{index}" for index, name in enumerate(source.fields)}
+    type(record).objects.filter(id=record.id).update(**words)
+
+    assert find_values(owner_client, " ".join(words.values()), "id") == [str(record.id)]
+
+
 def test_query_count_does_not_grow_with_results(owner_client, studio, django_assert_num_queries):
     for _ in range(3):
         create_teak_records(studio)
@@ -75,7 +84,9 @@ def test_letter_matches_with_and_without_its_nukta(owner_client, project, query_
     assert len(find_values(owner_client, f"दरवा{query_letter}ा")) == 3
 
 
-@pytest.mark.parametrize("text", ["%", "50%", "_", "a_b", "a.b", "\\", "(east", "[1]", "c++", "it's", "***="])
+@pytest.mark.parametrize(
+    "text", ["%", "50%", "_", "a_b", "a.b", "\\", "(east", "[1]", "c++", "it's", "***=", "₹", "।"]
+)
 def test_special_characters_are_text(owner_client, project, text):
     VisitFactory(project=project, note=f"Note {text}")
     VisitFactory(project=project, note="Note 500 axb east 1 c its")
@@ -144,13 +155,18 @@ def explain_with_index(source, query):
     """Return the plan of a search when the table is too large to scan."""
     with connection.cursor() as cursor:
         cursor.execute("SET LOCAL enable_seqscan = off")
-    condition = ContainsAny(SearchText(*source.fields), parse_terms(query)[0])
-    return source.records.model.objects.filter(condition).explain(analyze=True)
+    condition = build_term_filter(parse_terms(query)[0])
+    return source.searchable_records.filter(condition).order_by().values("id").explain(analyze=True)
 
 
 @pytest.mark.parametrize("source", SOURCES, ids=lambda source: source.type)
 def test_search_text_matches_its_trigram_index(db, source):
     assert f"{source.records.model._meta.db_table}_search" in explain_with_index(source, "teak")
+
+
+@pytest.mark.parametrize("source", SOURCES, ids=lambda source: source.type)
+def test_search_symbols_match_their_index(db, source):
+    assert f"{source.records.model._meta.db_table}_symbols" in explain_with_index(source, "%")
 
 
 @pytest.mark.parametrize("query", ["रसोई", "छत", "A-10"])
