@@ -52,13 +52,14 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "plinth.core.middleware.StaticFileMiddleware",
     "plinth.core.middleware.JsonGzipMiddleware",
-    "plinth.core.middleware.limit_concurrent_requests",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # Synchronous and last, so that Django runs the others in its thread instead of switching for each.
+    "plinth.core.middleware.limit_concurrent_requests",
 ]
 
 ROOT_URLCONF = "config.urls"
