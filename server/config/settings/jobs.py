@@ -25,6 +25,7 @@ _SCHEDULE_BY_TASK = {
     "plinth.core.tasks.purge_expired_admin_sessions": _HOURLY,
     "plinth.core.tasks.purge_expired_cache_rows": _HOURLY,
     "plinth.exports.tasks.purge_expired_exports": _HOURLY,
+    "plinth.insights.tasks.update_all_totals": _HOURLY,
     "plinth.media.purging.purge_unattached_drawing_files": _HOURLY,
     "plinth.studios.tasks.purge_expired_invites": _HOURLY,
     "plinth.transcription.tasks.purge_unattached_voice_notes": _HOURLY,

@@ -90,4 +90,4 @@ class Decision(Record):
                 fields=["item_id", "item_type", "item_version"], name="one_decision_per_version"
             )
         ]
-        indexes = [models.Index(fields=["project", "created_at"])]
+        indexes = [models.Index(fields=["project", "created_at"], include=["sent_at"], name="decision_times")]

@@ -9,6 +9,8 @@ from zoneinfo import ZoneInfo
 
 from django.db.models import TextChoices
 
+from plinth.insights.figures import DailyValue
+
 
 class BucketSize(TextChoices):
     DAY = "day"
@@ -52,11 +54,11 @@ class Period:
         return [self.start_date, *filter(self.is_bucket_start, later_days)]
 
 
-def sum_into_series(period: Period, daily_rows: Iterable[Any], names: Iterable[str]) -> dict[str, Any]:
+def sum_into_series(period: Period, daily_values: Iterable[DailyValue], names: list[str]) -> dict[str, Any]:
     """Return the total of each of `names`, and as `series` its sum in every bucket, empty ones included.
 
-    Each of `daily_rows` has `day` and `names`. A day after the period counts in the last bucket: the date
-    of a record comes from a phone, whose clock can be ahead.
+    A day after the period counts in the last bucket: the date of a record comes from a phone, whose clock
+    can be ahead.
     """
     start_dates = period.list_bucket_starts()
     end_dates = [start_date - timedelta(days=1) for start_date in start_dates[1:]] + [period.end_date]
@@ -64,8 +66,7 @@ def sum_into_series(period: Period, daily_rows: Iterable[Any], names: Iterable[s
         {"start_date": start_date, "end_date": end_date, **dict.fromkeys(names, 0)}
         for start_date, end_date in zip(start_dates, end_dates, strict=True)
     ]
-    for row in daily_rows:
-        bucket = series[bisect_right(start_dates, row["day"]) - 1]
-        for name in names:
-            bucket[name] += row[name]
+    for day, name, value in daily_values:
+        if name in names:
+            series[bisect_right(start_dates, day) - 1][name] += value
     return {"series": series, **{name: sum(bucket[name] for bucket in series) for name in names}}

@@ -1,0 +1,91 @@
+"""Keeps a studio's stored totals current, by recounting only the projects that have changed."""
+
+from collections import defaultdict
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef, TextField, Value
+from django.db.models.functions import Concat
+
+from plinth.insights.figures import count_daily_values, count_stages
+from plinth.insights.models import DailyTotal, ProjectTotals
+from plinth.studios.models import Studio
+from plinth.studios.services import lock_studio
+
+PROJECT_BATCH_SIZE = 50
+
+# What to add to each total, by day and name.
+Changes = defaultdict[tuple[date, str], Decimal]
+
+
+def build_version(studio: Studio) -> Concat:
+    """Every write to a project moves one of its timestamps. The time zone sets a decision's day."""
+    return Concat("updated_at", "owner_records_updated_at", Value(studio.time_zone), output_field=TextField())
+
+
+def remove_outdated_projects(studio: Studio, changes: Changes) -> None:
+    """Subtract what was counted for projects that have since changed or been deleted."""
+    unchanged_projects = studio.projects.alias(version=build_version(studio)).filter(
+        id=OuterRef("project_id"), version=OuterRef("version")
+    )
+    outdated_ids = []
+    for totals in studio.project_totals.filter(~Exists(unchanged_projects)).iterator(PROJECT_BATCH_SIZE):
+        outdated_ids.append(totals.project_id)
+        for day, name, value in totals.daily_values:
+            changes[date.fromisoformat(day), name] -= Decimal(value)
+    ProjectTotals.objects.filter(project_id__in=outdated_ids).delete()
+
+
+def count_projects(studio: Studio, version_by_id: dict[UUID, str]) -> list[ProjectTotals]:
+    values_by_id = count_daily_values(list(version_by_id), studio.zone_info)
+    stage_counts_by_id = count_stages(list(version_by_id))
+    return [
+        ProjectTotals(
+            project_id=id,
+            studio=studio,
+            version=version,
+            daily_values=values_by_id[id],
+            **stage_counts_by_id[id],
+        )
+        for id, version in version_by_id.items()
+    ]
+
+
+def add_uncounted_projects(studio: Studio, changes: Changes) -> None:
+    # A version is read before the records, so a concurrent write can only cause one more recount.
+    versions = list(studio.projects.filter(totals__isnull=True).values_list("id", build_version(studio)))
+    for index in range(0, len(versions), PROJECT_BATCH_SIZE):
+        batch = count_projects(studio, dict(versions[index : index + PROJECT_BATCH_SIZE]))
+        for totals in ProjectTotals.objects.bulk_create(batch):
+            for day, name, value in totals.daily_values:
+                changes[day, name] += value
+
+
+def apply_changes(studio: Studio, changes: Changes) -> None:
+    new_values = {key: change for key, change in changes.items() if change}
+    if not new_values:
+        return
+    stored_totals = studio.daily_totals.filter(day__in={day for day, _ in new_values})
+    for day, name, value in stored_totals.values_list("day", "name", "value"):
+        if (day, name) in new_values:
+            new_values[day, name] += value
+    DailyTotal.objects.bulk_create(
+        (
+            DailyTotal(studio=studio, day=day, name=name, value=value)
+            for (day, name), value in new_values.items()
+        ),
+        update_conflicts=True,
+        unique_fields=["studio", "day", "name"],
+        update_fields=["value"],
+    )
+
+
+@transaction.atomic
+def update_totals(studio_id: UUID) -> None:
+    studio = lock_studio(studio_id)
+    changes: Changes = defaultdict(Decimal)
+    remove_outdated_projects(studio, changes)
+    add_uncounted_projects(studio, changes)
+    apply_changes(studio, changes)
