@@ -27,6 +27,11 @@ export const files = {
 
   copyFile: async (sourceUri, localName) => storeBlob(localName, await (await fetch(sourceUri)).blob()),
 
+  async listDirectory(name) {
+    const localNames = (await keys()).filter((localName) => localName.startsWith(`${name}/`))
+    return [...new Set(localNames.map((localName) => localName.slice(name.length).split('/')[1]))]
+  },
+
   deleteDirectory: async (name) =>
     delMany((await keys()).filter((localName) => localName.startsWith(`${name}/`))),
 

@@ -14,6 +14,12 @@ export const files = {
   hasFile: async (localName) => getFile(localName).exists,
   copyFile: (sourceUri, localName) => new File(sourceUri).copy(prepareFile(localName), { overwrite: true }),
 
+  /** Returns the names of the entries of the directory `name`, which need not exist. */
+  async listDirectory(name) {
+    const directory = new Directory(Paths.document, name)
+    return directory.exists ? directory.list().map((entry) => entry.name) : []
+  },
+
   async deleteDirectory(name) {
     const directory = new Directory(Paths.document, name)
     if (directory.exists) directory.delete()

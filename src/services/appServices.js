@@ -2,6 +2,7 @@ import { createI18n } from '../locales'
 import { createPreferencesStore } from '../store/preferences'
 import { createApiClient } from './api/client'
 import { createConnection } from './connection'
+import { deleteOrphanedFiles } from './orphanedFiles'
 import { createSession } from './session'
 
 /** Creates what lives as long as the app does. `start` returns the function that stops it. */
@@ -26,6 +27,7 @@ export function createAppServices(adapters) {
 
   async function restoreState() {
     await preferences.persist.rehydrate()
+    await deleteOrphanedFiles(adapters).catch((error) => console.warn('deleteOrphanedFiles failed.', error))
     await session.restore()
   }
 

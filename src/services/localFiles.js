@@ -3,7 +3,7 @@ import { sanitizeFileName } from '../utils/text'
 
 // A `localName` is `<area>/<directory>/<file name>`, relative to the document directory, which an iOS
 // update moves. The `unsent` area belongs to drafts and the outbox; `downloads` is cleared with the caches.
-const UNSENT_AREA = 'unsent'
+export const UNSENT_AREA = 'unsent'
 export const DOWNLOADS_AREA = 'downloads'
 
 export const getDownloadName = (key, fileName) => `${DOWNLOADS_AREA}/${key}/${sanitizeFileName(fileName)}`

@@ -2,6 +2,8 @@ import { createStore } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
 import { listDraftFiles } from '../utils/draftValues'
 
+export const DRAFTS_KEY_PREFIX = 'drafts:'
+
 function omitKey(object, key) {
   const { [key]: omittedValue, ...otherValues } = object
   return otherValues
@@ -10,6 +12,8 @@ function omitKey(object, key) {
 const createDraftState = (set, get) => ({
   // The draft that was changed last is the last key.
   draftByKey: {},
+  // The id of the record that a draft becomes, from just before its save.
+  recordIdByKey: {},
   // Files that are ready for a draft, as `{ fieldName, file }`, until its form is open to take them.
   attachmentsByKey: {},
   // `{ draftTarget, side, route }` while a form has the camera or the library open.
@@ -18,7 +22,28 @@ const createDraftState = (set, get) => ({
   saveDraft: (key, values) =>
     set(({ draftByKey }) => ({ draftByKey: { ...omitKey(draftByKey, key), [key]: values } })),
 
-  removeDraft: (key) => set(({ draftByKey }) => ({ draftByKey: omitKey(draftByKey, key) })),
+  removeDraft: (key) =>
+    set(({ draftByKey, recordIdByKey }) => ({
+      draftByKey: omitKey(draftByKey, key),
+      recordIdByKey: omitKey(recordIdByKey, key),
+    })),
+
+  setRecordId: (key, id) => set(({ recordIdByKey }) => ({ recordIdByKey: { ...recordIdByKey, [key]: id } })),
+
+  /**
+   * Removes the drafts whose record or files are among the outbox's `operations`. A process that dies just
+   * after a save leaves one, and saving it again would duplicate the record.
+   */
+  removeSavedDrafts(operations) {
+    const { draftByKey, recordIdByKey, removeDraft } = get()
+    const recordIds = new Set(operations.map(({ recordId }) => recordId))
+    const localNames = new Set(operations.map(({ upload }) => upload?.localName))
+    const isSaved = (key) =>
+      recordIds.has(recordIdByKey[key]) ||
+      listDraftFiles(draftByKey[key]).some(({ localName }) => localNames.has(localName))
+    const savedKeys = Object.keys(draftByKey).filter(isSaved)
+    return Promise.all(savedKeys.map((key) => removeDraft(key)))
+  },
 
   /** Adds `file` to the array `fieldName` of a draft. A draft that does not exist starts as `contextValues`. */
   addAttachment({ key, contextValues }, fieldName, file) {
@@ -49,7 +74,7 @@ const createDraftState = (set, get) => ({
 export const createDraftStore = (storage, memberId) =>
   createStore(
     persist(createDraftState, {
-      name: `drafts:${memberId}`,
+      name: DRAFTS_KEY_PREFIX + memberId,
       version: 1,
       storage: createJSONStorage(() => storage),
       skipHydration: true,

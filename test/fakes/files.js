@@ -9,6 +9,11 @@ export function createFakeFiles(server) {
     copyFile: async (sourceUri, localName) => void contentByName.set(localName, sourceUri),
     downloadFile: async (url, localName) => void contentByName.set(localName, url),
 
+    async listDirectory(name) {
+      const localNames = [...contentByName.keys()].filter((localName) => localName.startsWith(`${name}/`))
+      return [...new Set(localNames.map((localName) => localName.slice(name.length).split('/')[1]))]
+    },
+
     async deleteDirectory(name) {
       for (const localName of [...contentByName.keys()]) {
         if (localName.startsWith(`${name}/`)) contentByName.delete(localName)

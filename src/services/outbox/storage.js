@@ -1,8 +1,10 @@
 import { FORMAT_VERSION } from './operation'
 
+export const OUTBOX_KEY_PREFIX = 'outbox:'
+
 /** Stores one row per operation, so that no row grows with the outbox. */
 export function createOutboxStorage(storage, memberId) {
-  const keyPrefix = `outbox:${memberId}:`
+  const keyPrefix = `${OUTBOX_KEY_PREFIX}${memberId}:`
   const getKey = (operation) => keyPrefix + operation.id
 
   return {
