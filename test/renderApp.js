@@ -51,6 +51,14 @@ export async function renderApp({ adapters }, routeName, params) {
   await waitFor(() => expect(adapters.device.hideSplashScreen).toHaveBeenCalled())
 }
 
+/** Lets no draft change reach `phone`'s storage after its next outbox write, as if the process died then. */
+export function dropDraftWritesAfterSave({ adapters: { storage } }) {
+  const { setItem } = storage
+  const isSaved = () => [...storage.rows.keys()].some((key) => key.startsWith('outbox:'))
+  storage.setItem = async (key, value) =>
+    key.startsWith('drafts:') && isSaved() ? undefined : setItem(key, value)
+}
+
 /** Ends the app's process and starts it again. Only what `phone` has stored survives. */
 export function restartApp(phone, routeName, params) {
   screen.unmount()

@@ -10,13 +10,14 @@ const NO_FIELDS = []
  * Returns a react-hook-form form whose changes are stored under `draftKey` as the user types.
  * The constant `contextFields` names fields whose default can differ next time, such as today's date:
  * they are stored with every draft, and do not make one by themselves.
+ * A save is one outbox commit, followed at once by `clearDraft`. A new record's id is from `reserveRecordId`.
  */
 export function useDraftForm(draftKey, defaultValues, contextFields = NO_FIELDS) {
-  const { drafts, outbox } = useMemberServices()
-  const { files } = useAdapters()
+  const { drafts } = useMemberServices()
+  const { files, device } = useAdapters()
   const [initialValues, setInitialValues] = useState(defaultValues)
   const [discardController, setDiscardController] = useState(() => new AbortController())
-  const { draftByKey, saveDraft, removeDraft, takeAttachments } = drafts.getState()
+  const { draftByKey, saveDraft, removeDraft, setRecordId, takeAttachments } = drafts.getState()
   const form = useForm({ defaultValues: applyDraft(initialValues, draftByKey[draftKey]) })
   const values = useWatch({ control: form.control })
   const { subscribe, getValues, setValue } = form
@@ -47,6 +48,13 @@ export function useDraftForm(draftKey, defaultValues, contextFields = NO_FIELDS)
     drafts.getState().addAttachment(draftTarget, fieldName, file)
   }
 
+  /** Returns the id for the record that the form creates, once it is stored with the draft. */
+  async function reserveRecordId() {
+    const id = device.createId()
+    await setRecordId(draftKey, id)
+    return id
+  }
+
   /** Forgets the draft after a save. `nextValues` starts the form again, for "Save and add another". */
   function clearDraft(nextValues = getValues()) {
     setInitialValues(nextValues)
@@ -55,11 +63,7 @@ export function useDraftForm(draftKey, defaultValues, contextFields = NO_FIELDS)
   }
 
   async function discardDraft() {
-    // A process that dies between a save and `clearDraft` leaves a draft whose files the outbox needs.
-    const queuedNames = outbox.store.getState().operations.map(({ upload }) => upload?.localName)
-    const newFiles = selectNewFiles(getValues(), initialValues).filter(
-      ({ localName }) => !queuedNames.includes(localName),
-    )
+    const newFiles = selectNewFiles(getValues(), initialValues)
     discardController.abort()
     setDiscardController(new AbortController())
     clearDraft(initialValues)
@@ -74,6 +78,7 @@ export function useDraftForm(draftKey, defaultValues, contextFields = NO_FIELDS)
     initialValues,
     hasDraft: createDraft(values, initialValues, contextFields) !== null,
     addAttachment,
+    reserveRecordId,
     clearDraft,
     discardDraft,
     /** Returns what `updateRecord` takes. The form's photos are in the field `photos`. */

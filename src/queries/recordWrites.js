@@ -22,27 +22,31 @@ export function useRecordWrites(resource) {
   const { device } = useAdapters()
   const { user } = useMe()
 
-  return {
-    /** Returns the new record's id. `options` may hold `photos` and the optional fields of an Operation. */
-    async createRecord(values, { localValues, ...options } = {}) {
-      const body = { id: device.createId(), ...values }
-      const shownValues = {
-        ...(resource.photoParentType && { photos: [] }),
-        ...resource.defaults,
-        ...localValues,
-        ...body,
-        createdAt: new Date().toISOString(),
-        createdByName: user.name,
-      }
-      const target = describeTarget(resource, shownValues)
-      await outbox.commit(() => planCreate(target, { body, localValues: shownValues, ...options }))
-      return body.id
-    },
+  /** Returns the operations that create a record. `options` is as for `createRecord`. */
+  function planRecord(values, { localValues, ...options } = {}) {
+    const body = { id: device.createId(), ...values }
+    const shownValues = {
+      ...(resource.photoParentType && { photos: [] }),
+      ...resource.defaults,
+      ...localValues,
+      ...body,
+      createdAt: new Date().toISOString(),
+      createdByName: user.name,
+    }
+    const target = describeTarget(resource, shownValues)
+    return planCreate(target, { body, localValues: shownValues, ...options }).added
+  }
 
-    /** `changes` holds only the changed fields. `photoChanges` is `{ addedPhotos, removedPhotoIds }`. */
-    updateRecord(record, changes, photoChanges) {
+  return {
+    planRecord,
+
+    /** `options` may hold `photos`, `childOperations` and the optional fields of an Operation. */
+    createRecord: (values, options) => outbox.commit(() => ({ added: planRecord(values, options) })),
+
+    /** `changes` holds only the changed fields. `options` is `{ addedPhotos, removedPhotoIds, childOperations }`. */
+    updateRecord(record, changes, options) {
       const target = describeTarget(resource, { ...record, ...changes })
-      return outbox.commit((operations) => planUpdate(operations, target, { changes, ...photoChanges }))
+      return outbox.commit((operations) => planUpdate(operations, target, { changes, ...options }))
     },
 
     /** Queues `POST /<resource>/<id>/<action>`. `options` may hold its `body` and `localValues`. */

@@ -36,11 +36,12 @@ export function useDrawingRevisions(projectId, drawingId) {
 }
 
 export function useRevisionWrites() {
-  const { createRecord, updateRecord, deleteRecord } = useRecordWrites(revisionResource)
+  const { outbox } = useMemberServices()
+  const { planRecord, updateRecord, deleteRecord } = useRecordWrites(revisionResource)
 
-  /** Queues the upload of the stored `file` and the creation of its revision, as one operation. */
-  const uploadRevision = ({ projectId, drawingId, file, note }) =>
-    createRecord(
+  /** Plans the upload of the stored `file` and the creation of its revision, as one operation. */
+  const planRevision = ({ projectId, drawingId, file, note }) =>
+    planRecord(
       { drawingId, mediaId: file.id, note: note.trim() },
       {
         localValues: { projectId, fileName: file.name, byteCount: file.byteCount },
@@ -53,7 +54,9 @@ export function useRevisionWrites() {
       },
     )
 
-  return { uploadRevision, updateRecord, deleteRecord }
+  const uploadRevision = (values) => outbox.commit(() => ({ added: planRevision(values) }))
+
+  return { planRevision, uploadRevision, updateRecord, deleteRecord }
 }
 
 /**

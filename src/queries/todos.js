@@ -18,9 +18,9 @@ export function useTodoWrites() {
   const writes = useRecordWrites(todoResource)
   return {
     ...writes,
-    createTodo: (stage, text) =>
+    createTodo: (stage, values) =>
       writes.createRecord(
-        { stageId: stage.id, text },
+        { stageId: stage.id, ...values },
         { localValues: { projectId: stage.projectId }, parentIds: [stage.id] },
       ),
   }

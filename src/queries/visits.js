@@ -4,6 +4,7 @@ import { compareDates } from '../utils/dates'
 import { useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 import { useMe } from './session'
+import { useVoiceNoteWrites } from './voiceNotes'
 
 /** @type {import('./records').Resource} */
 export const visitResource = {
@@ -22,20 +23,21 @@ export const useVisit = (projectId, id) => useRecord(visitResource, projectId, i
 
 export const useVisitWrites = () => useRecordWrites(visitResource)
 
-/** Returns the function that stores a new visit and resolves with its id, without waiting for the location. */
+/** Returns the function that stores a new visit with its photos and recordings, without waiting for the location. */
 export function useCreateVisit() {
   const { outbox } = useMemberServices()
   const { location } = useAdapters()
   const { memberId } = useMe()
   const { createRecord } = useVisitWrites()
+  const { planVoiceNotes } = useVoiceNoteWrites()
 
-  return async ({ photos, ...values }) => {
-    const id = await createRecord(
+  return async ({ photos, recordings, ...values }) => {
+    const childOperations = planVoiceNotes(values, recordings)
+    await createRecord(
       { ...values, savedAt: new Date().toISOString() },
-      { photos, isHeld: true, localValues: { authorId: memberId } },
+      { photos, childOperations, isHeld: true, localValues: { authorId: memberId } },
     )
-    releaseWithFix({ location, outbox }, id)
-    return id
+    releaseWithFix({ location, outbox }, values.id)
   }
 }
 

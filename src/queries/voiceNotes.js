@@ -47,9 +47,11 @@ export function useVoiceNoteWrites() {
   }
 
   return {
-    /** @param {Recording[]} recordings */
-    attachRecordings: (visit, recordings) =>
-      outbox.commit(() => ({ added: recordings.flatMap((each) => planAttachment(visit, each).added) })),
+    /**
+     * Returns the `childOperations` that attach `recordings` to `visit`.
+     * @param {Recording[]} recordings
+     */
+    planVoiceNotes: (visit, recordings) => recordings.flatMap((each) => planAttachment(visit, each).added),
 
     retryVoiceNote: (visit, { id }) =>
       outbox.commit((operations) =>

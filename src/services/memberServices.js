@@ -43,7 +43,14 @@ export function createMemberServices({ adapters, connection, session }) {
     },
   })
 
-  const restore = () => Promise.all([persistence.restore(), outbox.restore(), drafts.persist.rehydrate()])
+  async function restore() {
+    await Promise.all([persistence.restore(), outbox.restore(), drafts.persist.rehydrate()])
+    // A full disk must not keep the app from opening: the drafts are removed from memory in any case.
+    await drafts
+      .getState()
+      .removeSavedDrafts(outbox.store.getState().operations)
+      .catch((error) => console.warn('Could not store the removal of saved drafts.', error))
+  }
 
   function refreshAll() {
     startupRefetch.endDelay()

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
-import { createPhone, renderApp, restartApp } from '../renderApp'
+import { createPhone, dropDraftWritesAfterSave, renderApp, restartApp } from '../renderApp'
 
 const project = buildRecord('Project', { name: 'Loft', readOnlyReason: null })
 const projectId = project.id
@@ -25,6 +25,38 @@ it('keeps the assignee and clears the title after "Save and add another"', async
   })
   expect(screen.getByLabelText('What needs fixing')).toHaveDisplayValue('')
   expect(screen.getByLabelText('Assigned to')).toHaveDisplayValue('Patil Tiles')
+})
+
+describe('when the process dies during Save', () => {
+  async function fillSnagForm() {
+    const phone = createPhone({ records: { projects: [project] } })
+    await renderApp(phone, ROUTES.snagForm, { projectId })
+    fireEvent.changeText(await screen.findByLabelText('What needs fixing'), 'Cracked tile')
+    return phone
+  }
+
+  it('does not restore the draft of a snag that is in the outbox', async () => {
+    const phone = await fillSnagForm()
+    phone.api.handle('POST /snags', () => buildRefusal(503, 'database_unavailable'))
+    dropDraftWritesAfterSave(phone)
+    await pressButton('Save snag')
+    await waitFor(() => expect(phone.api.listRequests('POST /snags')).toHaveLength(1))
+
+    await restartApp(phone, ROUTES.snagForm, { projectId })
+
+    expect(await screen.findByLabelText('What needs fixing')).toHaveDisplayValue('')
+  })
+
+  it('restores the draft of a snag that did not reach the outbox', async () => {
+    const phone = await fillSnagForm()
+    const multiSet = jest.spyOn(phone.adapters.storage, 'multiSet').mockReturnValue(new Promise(() => {}))
+    fireEvent.press(screen.getByRole('button', { name: 'Save snag' }))
+    await waitFor(() => expect(multiSet).toHaveBeenCalled())
+
+    await restartApp(phone, ROUTES.snagForm, { projectId })
+
+    expect(await screen.findByLabelText('What needs fixing')).toHaveDisplayValue('Cracked tile')
+  })
 })
 
 it('leaves a snag open when the camera is cancelled', async () => {

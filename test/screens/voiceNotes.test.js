@@ -74,6 +74,19 @@ it('uploads, after a restart, a recording that was running at an offline save', 
   expect(phone.api.listRequests('POST /transcribe')[0].body.visitId).toBe(phone.api.records.visits[0].id)
 })
 
+it('stores a visit and its recording in one write', async () => {
+  const phone = await openForm()
+  await startRecording()
+  phone.adapters.network.setConnected(false)
+  const multiSet = jest.spyOn(phone.adapters.storage, 'multiSet')
+
+  await pressButton('Save visit')
+
+  await screen.findByText('Saved on this phone. It will upload when you have signal.')
+  const [rows] = multiSet.mock.calls.find(([[[key]]]) => key.startsWith('outbox:'))
+  expect(rows.map(([, json]) => JSON.parse(json).operation.resource)).toEqual(['visits', 'voice-notes'])
+})
+
 it('stops recording after 600 seconds', async () => {
   const phone = await openForm()
   // The meter's interval stays real, or it would render 6,000 times.

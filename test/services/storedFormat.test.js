@@ -78,6 +78,14 @@ describe('drafts of format version 1', () => {
     })
   })
 
+  it('are removed once the outbox holds their files', async () => {
+    const { operation } = JSON.parse(OUTBOX_ROWS['outbox:member:operation-2'])
+
+    await drafts.getState().removeSavedDrafts([operation])
+
+    expect(drafts.getState().draftByKey).toEqual({})
+  })
+
   it('restore a photo that its form has yet to take', () => {
     expect(drafts.getState().takeAttachments('new-visit:draft-1')).toMatchObject([
       { fieldName: 'photos', file: { localName: 'unsent/file-2/photo.jpg' } },

@@ -50,7 +50,8 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
   async function savePayment(values) {
     if (!checkFeature('fees')) return
     const body = { ...values, amount: parseAmount(values.amount, currency) }
-    await (payment ? correctPayment(payment, body) : recordPayment(body))
+    if (payment) await correctPayment(payment, body)
+    else await recordPayment({ id: await form.reserveRecordId(), ...body })
     form.clearDraft()
     navigation.goBack()
   }

@@ -25,7 +25,8 @@ export function useItemForm(resource, { project, record, defaultValues, parsers 
       await updateRecord(record, parseValues(changes), photoChanges)
     } else {
       const { photos, ...values } = form.getValues()
-      await createRecord({ projectId: project.id, ...parseValues(values) }, { photos })
+      const id = await form.reserveRecordId()
+      await createRecord({ id, projectId: project.id, ...parseValues(values) }, { photos })
     }
     form.clearDraft(nextValues)
   }

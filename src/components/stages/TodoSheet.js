@@ -18,7 +18,7 @@ export default function TodoSheet({ stage, todo, onClose }) {
 
   async function saveTodo({ text }) {
     if (todo) await updateRecord(todo, form.getChanges().changes)
-    else await createTodo(stage, text.trim())
+    else await createTodo(stage, { id: await form.reserveRecordId(), text: text.trim() })
     form.clearDraft()
     onClose()
   }

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { useDraftForm } from '../../hooks/useDraftForm'
 import { useVisitWrites } from '../../queries/visits'
+import { useVoiceNoteWrites } from '../../queries/voiceNotes'
 import ReadOnlyNotice from '../records/ReadOnlyNotice'
 import VisitForm from './VisitForm'
 
 export default function EditVisitForm({ visit, project }) {
   const { t } = useTranslation()
   const { updateRecord } = useVisitWrites()
+  const { planVoiceNotes } = useVoiceNoteWrites()
   const { projectId, date, note, showToClient, photos } = visit
   const form = useDraftForm(`visit:${visit.id}`, {
     projectId,
@@ -19,11 +21,11 @@ export default function EditVisitForm({ visit, project }) {
 
   async function saveChanges() {
     const {
-      changes: { recordings, ...fieldChanges },
+      changes: { recordings = [], ...fieldChanges },
       photoChanges,
     } = form.getChanges()
-    await updateRecord(visit, fieldChanges, photoChanges)
-    return visit.id
+    const childOperations = planVoiceNotes(visit, recordings)
+    await updateRecord(visit, fieldChanges, { ...photoChanges, childOperations })
   }
 
   return (

@@ -50,9 +50,9 @@ export default function NewVisitForm({ projects, openProjectId }) {
   const { projectId, date } = form.values
   const [restoredDate] = useState(date)
 
-  function saveVisit(values) {
+  async function saveVisit(values) {
     setLastProjectId(values.projectId)
-    return createVisit(values)
+    await createVisit({ id: await form.reserveRecordId(), ...values })
   }
 
   return (

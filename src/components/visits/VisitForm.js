@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useFormat } from '../../hooks/useFormat'
 import { useIsOnline } from '../../queries/session'
-import { useVoiceNoteWrites } from '../../queries/voiceNotes'
 import Card from '../common/Card'
 import SwitchRow from '../common/SwitchRow'
 import DateField from '../forms/DateField'
@@ -17,7 +16,7 @@ import NoteField from './NoteField'
 
 /**
  * The form of a new or an edited visit, with `children` above its fields. `onSave(values)` queues the visit
- * and returns its id; the recordings that are not transcribed by then are queued after it.
+ * with the recordings that are not transcribed by then.
  */
 export default function VisitForm({
   form,
@@ -34,15 +33,13 @@ export default function VisitForm({
   const { getToday } = useFormat()
   const { showToast } = useFeedback()
   const isOnline = useIsOnline()
-  const { attachRecordings } = useVoiceNoteWrites()
   const { projectId, showToClient } = form.values
   const recorder = useRecorder((recording) => form.addAttachment('recordings', { ...recording, projectId }))
 
   async function saveVisit() {
     await recorder.stopRecording()
-    const { recordings, ...values } = form.getValues()
-    const id = await onSave(values)
-    await attachRecordings({ id, projectId }, recordings)
+    const values = form.getValues()
+    await onSave(values)
     form.clearDraft({ ...values, recordings: [] })
     navigation.goBack()
     showToast(t(isOnline ? 'visits.saved' : 'sync.savedOnPhone'))

@@ -43,7 +43,7 @@ function NewDrawingForm({ project }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { createRecord } = useDrawingWrites()
-  const { uploadRevision } = useRevisionWrites()
+  const { planRevision } = useRevisionWrites()
   const projectId = project.id
   const form = useDraftForm(`drawings:${projectId}:new`, { files: [], title: '', number: '', note: '' })
 
@@ -54,8 +54,11 @@ function NewDrawingForm({ project }) {
   }
 
   async function saveDrawing({ files: [file], title, number, note }) {
-    const drawingId = await createRecord({ projectId, title: title.trim(), number: number.trim() })
-    await uploadRevision({ projectId, drawingId, file, note })
+    const drawingId = await form.reserveRecordId()
+    await createRecord(
+      { id: drawingId, projectId, title: title.trim(), number: number.trim() },
+      { childOperations: planRevision({ projectId, drawingId, file, note }) },
+    )
     form.clearDraft()
     navigation.replace(ROUTES.drawing, { projectId, id: drawingId })
   }

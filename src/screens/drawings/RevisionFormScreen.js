@@ -27,8 +27,8 @@ function UploadForm({ drawing, revisions, project }) {
 
   async function saveRevision({ files: [file], note }) {
     await uploadRevision({ projectId: project.id, drawingId: drawing.id, file, note })
-    if (refusedRevision) await deleteRecord(refusedRevision)
     form.clearDraft()
+    if (refusedRevision) await deleteRecord(refusedRevision)
     navigation.goBack()
   }
 

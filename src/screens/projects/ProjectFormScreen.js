@@ -41,7 +41,8 @@ function ProjectForm({ project }) {
       showUpgradePrompt('project_limit_reached')
       return
     }
-    const projectId = await createRecord(normalizeValues(values, countryCode))
+    const projectId = await form.reserveRecordId()
+    await createRecord({ id: projectId, ...normalizeValues(values, countryCode) })
     form.clearDraft()
     navigation.replace(ROUTES.project, { projectId })
   }

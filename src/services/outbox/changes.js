@@ -1,5 +1,6 @@
 // Each function plans one user action as the `{ added, updated, removed }` that `outbox.commit` takes.
-// `target` is `{ resource, projectId, recordId, title, photoParentType }`.
+// `target` is `{ resource, projectId, recordId, title, photoParentType }`. `childOperations` create
+// records that belong to the target, so that one commit stores them all or none.
 
 import { collectDiscardedOperations } from './operation'
 
@@ -17,9 +18,9 @@ function createPhotoAddition(target, { id, side, localName }) {
   })
 }
 
-export function planCreate(target, { photos = [], ...values }) {
+export function planCreate(target, { photos = [], childOperations = [], ...values }) {
   const photoAdditions = photos.map((photo) => createPhotoAddition(target, photo))
-  return { added: [createOperation(target, 'create', values), ...photoAdditions] }
+  return { added: [createOperation(target, 'create', values), ...photoAdditions, ...childOperations] }
 }
 
 const hasFieldValues = ({ type, body }) => body && (type === 'create' || type === 'update')
@@ -60,13 +61,15 @@ function planFieldChanges(recordOperations, target, changes) {
   }
 }
 
-export function planUpdate(operations, target, { changes = {}, addedPhotos = [], removedPhotoIds = [] }) {
+export function planUpdate(operations, target, edit) {
+  const { changes = {}, addedPhotos = [], removedPhotoIds = [], childOperations = [] } = edit
   const recordOperations = selectOperationsOf(operations, target)
   const { added = [], updated } = planFieldChanges(recordOperations, target, changes)
   // An upload whose response was lost may have been stored, so its removal is sent in any case.
   const photoRemovals = removedPhotoIds.map((id) => createOperation(target, 'removePhoto', { photo: { id } }))
+  const photoAdditions = addedPhotos.map((photo) => createPhotoAddition(target, photo))
   return {
-    added: [...added, ...photoRemovals, ...addedPhotos.map((photo) => createPhotoAddition(target, photo))],
+    added: [...added, ...photoRemovals, ...photoAdditions, ...childOperations],
     updated,
     removed: recordOperations.filter(
       ({ type, photo }) => type === 'addPhoto' && removedPhotoIds.includes(photo.id),
