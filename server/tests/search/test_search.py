@@ -1,9 +1,11 @@
 import pytest
+from django.contrib.postgres.fields.array import ArrayContains
 from django.db import connection
 
-from plinth.search.selectors import build_term_filter
+from plinth.search.expressions import ContainsAny, Symbols, select_search_text
 from plinth.search.sources import SOURCES
 from plinth.search.terms import parse_terms
+from plinth.visits.models import Visit
 from tests.drawings.factories import DrawingFactory, RevisionFactory
 from tests.extra_work.factories import ExtraWorkFactory
 from tests.factories import ProjectFactory, VisitFactory
@@ -12,6 +14,8 @@ from tests.site_queries.factories import SiteQueryFactory
 from tests.snags.factories import SnagFactory
 from tests.specs.factories import SpecFactory
 from tests.uploads import upload_photo
+
+SEARCHED_MODELS = [source.records.model for source in SOURCES]
 
 
 def find_values(client, query, name="title", **parameters):
@@ -151,30 +155,34 @@ def test_fees_are_not_searched(teammate_client, project):
     assert find_values(teammate_client, "retainer") == []
 
 
-def explain_with_index(source, query):
-    """Return the plan of a search when the table is too large to scan."""
+def explain_with_index(model, condition):
+    """Return the plan of a filter when the table is too large to scan, whatever its statistics say."""
     with connection.cursor() as cursor:
-        cursor.execute("SET LOCAL enable_seqscan = off")
-    condition = build_term_filter(parse_terms(query)[0])
-    return source.searchable_records.filter(condition).order_by().values("id").explain(analyze=True)
+        cursor.execute("SET LOCAL enable_seqscan = off; SET LOCAL enable_indexscan = off")
+    return model.objects.filter(condition).explain(analyze=True)
 
 
-@pytest.mark.parametrize("source", SOURCES, ids=lambda source: source.type)
-def test_search_text_matches_its_trigram_index(db, source):
-    assert f"{source.records.model._meta.db_table}_search" in explain_with_index(source, "teak")
+def explain_word_search(model, query):
+    return explain_with_index(model, ContainsAny(select_search_text(model), parse_terms(query)[0]))
 
 
-@pytest.mark.parametrize("source", SOURCES, ids=lambda source: source.type)
-def test_search_symbols_match_their_index(db, source):
-    assert f"{source.records.model._meta.db_table}_symbols" in explain_with_index(source, "%")
+@pytest.mark.parametrize("model", SEARCHED_MODELS)
+def test_search_text_matches_its_trigram_index(db, model):
+    assert f"{model._meta.db_table}_search" in explain_word_search(model, "teak")
+
+
+@pytest.mark.parametrize("model", SEARCHED_MODELS)
+def test_symbols_match_their_index(db, model):
+    condition = ArrayContains(Symbols(select_search_text(model)), ["%"])
+
+    assert f"{model._meta.db_table}_symbols" in explain_with_index(model, condition)
 
 
 @pytest.mark.parametrize("query", ["रसोई", "छत", "A-10"])
 def test_index_alone_rejects_a_note_without_the_word(project, query):
     VisitFactory(project=project, note="बैठक की दीवार, drawing S-204")
-    visit_source = next(source for source in SOURCES if source.type == "visit")
 
-    plan = explain_with_index(visit_source, query)
+    plan = explain_word_search(Visit, query)
 
     assert "visits_visit_search" in plan
     assert "Rows Removed" not in plan
