@@ -63,21 +63,11 @@ def test_page_names_the_current_stage(link, project):
     assert "Stage 2 of 2 · Joinery, until 28 February 2020" in link.get_page().text
 
 
-@pytest.mark.parametrize(
-    ("values", "expected_html"),
-    [
-        ({"area": "<Hall>"}, '&lt;Hall&gt;<span class="date-range"></span>'),
-        (
-            {"area": "Hall", "start_date": date(2020, 2, 3)},
-            'Hall · <span class="date-range">from 3 February 2020',
-        ),
-        ({"area": "", "end_date": date(2020, 2, 3)}, '"><span class="date-range">until 3 February 2020'),
-    ],
-)
-def test_stage_shows_the_area_and_dates_that_it_has(link, project, values, expected_html):
-    StageFactory(project=project, **values)
+@pytest.mark.parametrize(("field_name", "preposition"), [("start_date", "from"), ("end_date", "until")])
+def test_stage_with_one_date_shows_it(link, project, field_name, preposition):
+    StageFactory(project=project, **{field_name: date(2020, 2, 3)})
 
-    assert expected_html in link.get_page().text
+    assert f'"date-range">{preposition} 3 February 2020<' in link.get_page().text
 
 
 def test_visit_omits_the_photo_of_another_record_type_with_its_id(link, project, owner_client):
@@ -91,6 +81,7 @@ def test_users_text_is_escaped(link, project, studio):
     studio.name = '"><b>Studio'
     studio.save()
     VisitFactory(project=project, note="<b>bold</b>")
+    StageFactory(project=project, area="<b>Hall")
     link.respond(mark_sent(SpecFactory(project=project, title="<b>Oak")), responderName="<b>Asha")
 
     assert "<b>" not in link.get_page().text

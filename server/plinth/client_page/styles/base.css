@@ -145,6 +145,7 @@ label:has(.visually-hidden:focus-visible) {
 
 .masthead .text-button {
   flex: none;
+  justify-content: flex-end;
   font-size: 1em;
 }
 
@@ -272,7 +273,7 @@ button:disabled,
   flex-wrap: wrap;
   justify-content: space-between;
   align-items: center;
-  gap: 4px 12px;
+  gap: 8px 12px;
 }
 
 .notice:has(.button) {

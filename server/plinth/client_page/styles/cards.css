@@ -10,6 +10,7 @@
 
 .card > .text-button {
   align-self: start;
+  margin: -6px 0 -8px;
 }
 
 .card > .button-row {
@@ -39,8 +40,25 @@
   font-size: 0.9375rem;
 }
 
+.facts,
+.stage .muted {
+  overflow: hidden;
+}
+
+.area:not(:empty) {
+  margin-right: 0.6em;
+}
+
 .date-range {
+  position: relative;
   display: inline-block;
+}
+
+/* The separator is outside the box, so it is clipped when the dates start a line. */
+.date-range:not(:empty)::before {
+  position: absolute;
+  right: calc(100% + 0.3em);
+  content: '·';
 }
 
 .prominent .facts {

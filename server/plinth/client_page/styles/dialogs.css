@@ -101,6 +101,10 @@ html:has(dialog[open]) {
   margin: -8px 0;
 }
 
+.known-name .text-button {
+  justify-content: flex-end;
+}
+
 .form-error {
   display: grid;
   gap: 10px;
@@ -126,6 +130,7 @@ html:has(dialog[open]) {
   background: var(--card);
 }
 
+.conflict h2,
 .conflict form > .muted,
 .conflict [type='submit'],
 .form-error:empty {
@@ -173,7 +178,7 @@ progress {
 }
 
 .toast {
-  top: 16px;
+  top: 10px;
   padding: 14px 16px;
   background: var(--text);
   color: #fff;
@@ -202,6 +207,10 @@ progress {
   .sheet.beside-drawing {
     max-width: 23rem;
     margin-right: max(24px, 50vw - 34rem);
+  }
+
+  .drawing-layout:has(.beside-drawing[open]) > :is(.item-details, .action-bar) {
+    visibility: hidden;
   }
 }
 

@@ -11,6 +11,7 @@
   display: flex;
   gap: 4px;
   margin: 10px 0 6px;
+  overflow: hidden;
 }
 
 .progress span {
@@ -173,7 +174,7 @@
     margin-bottom: 20px;
   }
 
-  .card:not(.rows) {
+  .card:not(.rows, .empty) {
     padding: 16px;
   }
 

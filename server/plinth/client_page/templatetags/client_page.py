@@ -46,12 +46,9 @@ def format_date_range(context: Context, iso_start: str | None, iso_end: str | No
 
 @register.simple_tag(takes_context=True)
 def render_stage_facts(context: Context, stage: dict[str, Any]) -> str:
-    area, date_range = (
-        stage.get("area", ""),
-        format_date_range(context, stage.get("startDate"), stage.get("endDate")),
-    )
-    separator = " · " if area and date_range else ""
-    return format_html('{}<span class="date-range">{}</span>', area + separator, date_range)
+    date_range = format_date_range(context, stage.get("startDate"), stage.get("endDate"))
+    template = '<span class="area">{}</span> <span class="date-range">{}</span>'
+    return format_html(template, stage.get("area", ""), date_range)
 
 
 @register.simple_tag(takes_context=True)
@@ -63,7 +60,8 @@ def format_timestamp_date(context: Context, iso_timestamp: str) -> str:
 @register.simple_tag(takes_context=True)
 def format_timestamp(context: Context, iso_timestamp: str) -> str:
     value = datetime.fromisoformat(iso_timestamp)
-    return dates.format_datetime(value, "d MMMM y, h:mm a", context["time_zone"], get_date_locale(context))
+    pattern = "d MMMM y, h:mm\N{NO-BREAK SPACE}a"
+    return dates.format_datetime(value, pattern, context["time_zone"], get_date_locale(context))
 
 
 @register.simple_tag
