@@ -3,6 +3,8 @@ import { joinWithDots } from '../utils/text'
 import { markup } from './markup'
 import { getStatusTone, renderFacts, renderPhotos, renderStatus } from './parts'
 
+const PHOTO_COLUMN_COUNT = 5
+
 export const sortOldestFirst = (decisions) =>
   [...decisions].sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
 
@@ -33,11 +35,13 @@ export function renderDecision(context, decision, number) {
     ...listSnapshotFacts(context, decision),
     ...listEvidenceFacts(context, decision),
   ]
-  return markup`<article class="decision unbroken">
+  // An entry with many photos exceeds a page, and keeping it whole would leave the previous page empty.
+  const isUnbroken = decision.photos.length <= PHOTO_COLUMN_COUNT
+  return markup`<article class="decision ${isUnbroken && 'unbroken'}">
     <header>
       <h3>${number}. ${t(`reports.itemTypes.${decision.itemType}`)} · ${decision.itemTitle}</h3>
       ${renderOutcome(t, decision)}
     </header>
-    ${renderFacts('details', facts)} ${renderPhotos(context, decision.photos, { columnCount: 5 })}
+    ${renderFacts('details', facts)} ${renderPhotos(context, decision.photos, { columnCount: PHOTO_COLUMN_COUNT })}
   </article>`
 }

@@ -53,10 +53,10 @@ export const STYLES = markup`<style>
   .totals dd { font-size: 14pt; font-weight: 800; }
   dt, th, figcaption, small { font-size: 8pt; font-weight: 400; color: ${colors.textMuted}; }
   small { display: block; white-space: pre-wrap; }
-  .details > div { display: flex; gap: 10pt; padding: 2pt 0; border-top: 0.5pt solid ${colors.border}; }
-  .details dt { flex: 0 0 31%; padding-top: 1.5pt; }
+  .details > div { display: flex; align-items: baseline; gap: 10pt; padding: 2pt 0; border-top: 0.5pt solid ${colors.border}; }
+  .details dt { flex: 0 0 31%; }
   .details dd { flex: 1; min-width: 0; }
-  .hash { padding-top: 2pt; font: 7.5pt/1.5 Menlo, 'Roboto Mono', monospace; }
+  .hash { font: 7.5pt/1.5 Menlo, 'Roboto Mono', monospace; }
 
   table { width: 100%; table-layout: fixed; border-spacing: 0; }
   th { font-weight: 700; text-align: left; vertical-align: bottom; padding: 4pt 10pt 4pt 0; border-bottom: 0.75pt solid ${colors.text}; }
@@ -69,7 +69,7 @@ export const STYLES = markup`<style>
   .prose + .prose, .prose + small { margin-top: 8pt; }
   .muted, .empty { color: ${colors.textMuted}; }
   .empty { padding: 12pt 0; border-top: 0.5pt solid ${colors.border}; }
-  .status { font-size: 8.5pt; font-weight: 700; }
+  .status { font-size: 8.5pt; font-weight: 700; line-height: 14.25pt; }
   .success { color: ${colors.success}; }
   .warning { color: ${colors.warning}; }
   .danger { color: ${colors.danger}; }
@@ -77,13 +77,12 @@ export const STYLES = markup`<style>
   .notice p { color: ${colors.text}; }
 
   .photo-row { display: flex; gap: 2%; padding-top: 6pt; }
+  .photo-row + small { padding-top: 3pt; }
   td > .photo-row:first-child { padding-top: 0; }
-  .frame { position: relative; padding-top: 75%; }
+  .frame { position: relative; padding-top: 75%; background: ${colors.background}; }
   .frame > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain; }
-  .frame > img { object-position: left top; }
-  .large img { object-position: left bottom; }
   .frame > span { display: flex; align-items: center; justify-content: center; padding: 2pt; text-align: center;
-    font-size: 7.5pt; line-height: 1.2; color: ${colors.textMuted}; border: 0.5pt dashed; }
+    font-size: 7.5pt; line-height: 1.2; color: ${colors.textMuted}; }
   figcaption { padding: 2pt 0; }
 
   .amount { margin: 28pt 0 22pt; padding: 22pt 24pt; background: ${colors.background}; border-bottom: 5pt solid ${colors.accent}; }

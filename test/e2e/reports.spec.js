@@ -11,7 +11,7 @@ const HEADER_BY_TYPE = {
   feeStatement: /Fee stage (Due|Payment method) Amount/,
   drawingRegister: /Drawing number Title|Date Drawing Issued to/,
   extraWork: /Decision Who decided/,
-  contractorSheet: /Sample Code Item Location/,
+  contractorSheet: /Code Item Location/,
   snagList: /No\. Snag · .+ Before After/s,
 }
 

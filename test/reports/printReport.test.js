@@ -191,6 +191,14 @@ describe('the contractor sheet', () => {
     expect(html.match(/Spec-\w+/g)).toEqual(['Spec-approved'])
   })
 
+  it('has no column for samples when no spec has a photo', async () => {
+    const specs = [buildProjectRecord('Spec', { approvalStatus: 'approved', photos: [] })]
+
+    const { html } = await createPrinter({ records: { specs } }).print('contractorSheet')
+
+    expect(html).not.toContain('Sample')
+  })
+
   it('has the approved values in spite of an unsent edit', async () => {
     const spec = buildProjectRecord('Spec', { approvalStatus: 'approved', title: 'Spec-teak' })
     const operations = [{ type: 'update', resource: 'specs', recordId: spec.id, body: { title: 'Spec-oak' } }]
@@ -199,6 +207,27 @@ describe('the contractor sheet', () => {
 
     expect(html.match(/Spec-\w+/g)).toEqual(['Spec-teak'])
   })
+})
+
+it('lists snags by number, and an unsent one last', async () => {
+  const snags = [undefined, 5, 3].map((number) => ({
+    ...buildProjectRecord('Snag', { assignee: 'Mahesh', title: `Snag-${number ?? 'unsent'}` }),
+    number,
+  }))
+
+  const { html } = await createPrinter().print('snagList', { snags, assigneeKey: null, includesClosed: true })
+
+  expect(html.match(/Snag-\w+/g)).toEqual(['Snag-3', 'Snag-5', 'Snag-unsent'])
+})
+
+it('marks a replaced issue in red only while its recipient lacks the newer revision', async () => {
+  const entries = [true, false].map((isOutdated) =>
+    buildProjectRecord('RegisterEntry', { newerLabel: 'B', isOutdated }),
+  )
+
+  const { html } = await createPrinter({ records: { 'register-entries': entries } }).print('drawingRegister')
+
+  expect(html.match(/\w+(?=">Replaced by)/g).sort()).toEqual(['danger', 'muted'])
 })
 
 it('marks a void receipt, in its file name too', async () => {

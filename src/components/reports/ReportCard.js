@@ -38,7 +38,7 @@ export default function ReportCard({ type, isCompact, progress, result }) {
       {result && (
         <View style={styles.state} aria-live="polite">
           <Badge tone="success" icon={Check} label={t('reports.screen.ready')} style={styles.badge} />
-          <AppText variant="strong" isCentered>
+          <AppText variant="secondary" isCentered>
             {result.fileName}
           </AppText>
         </View>
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
   rowText: { flex: 1, gap: spacing.tiny },
   column: { alignItems: 'center', gap: spacing.large, paddingTop: spacing.gutter },
-  columnText: { maxWidth: 360, gap: spacing.tiny },
+  columnText: { maxWidth: 280, gap: spacing.tiny },
   state: { gap: spacing.small },
   badge: { alignSelf: 'center' },
 })

@@ -9,13 +9,15 @@ export function renderContractorSheet(context, { specs }) {
   const approvedSpecs = specs
     .filter(({ approvalStatus }) => approvalStatus === 'approved')
     .sort((first, second) => naturalOrder.compare(first.code, second.code))
+  const hasSamples = approvedSpecs.some((spec) => selectStudioPhotos(spec).length > 0)
+  const sampleColumn = {
+    label: t('reports.specs.sample'),
+    widthPercent: 24,
+    renderCell: (spec) => renderPhotos(context, selectStudioPhotos(spec).slice(0, 1), { columnCount: 1 }),
+  }
 
   const table = renderTable(approvedSpecs, t('reports.specs.empty'), [
-    {
-      label: t('reports.specs.sample'),
-      widthPercent: 24,
-      renderCell: (spec) => renderPhotos(context, selectStudioPhotos(spec).slice(0, 1), { columnCount: 1 }),
-    },
+    ...(hasSamples ? [sampleColumn] : []),
     { label: t('approvals.fields.code'), widthPercent: 13, renderCell: ({ code }) => renderStrong(code) },
     {
       label: t('reports.specs.item'),

@@ -56,9 +56,13 @@ const renderEntries = ({ t, formatShortDate }, entries) =>
     {
       label: t('approvals.fields.label'),
       widthPercent: 20,
-      renderCell: ({ revisionLabel, newerLabel }) => [
+      renderCell: ({ revisionLabel, newerLabel, isOutdated }) => [
         renderText(t('reports.drawings.revision', { label: revisionLabel })),
-        newerLabel && renderStatus(t('reports.drawings.replacedBy', { label: newerLabel }), 'danger'),
+        newerLabel &&
+          renderStatus(
+            t('reports.drawings.replacedBy', { label: newerLabel }),
+            isOutdated ? 'danger' : 'muted',
+          ),
       ],
     },
   ])

@@ -23,7 +23,7 @@ const renderStages = ({ t, formatShortDate }, stages) =>
     ...['startDate', 'endDate'].map((name) => ({
       label: t(`approvals.fields.${name}`),
       widthPercent: 19,
-      renderCell: (stage) => formatShortDate(stage[name]),
+      renderCell: (stage) => formatShortDate(stage[name]) ?? '–',
     })),
     {
       label: t('reports.status'),

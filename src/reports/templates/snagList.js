@@ -27,12 +27,16 @@ export function groupByAssignee(snags) {
   )
 }
 
+/** A snag that is not uploaded has no number yet, and goes last. */
+const compareNumbers = (first, second) =>
+  (first.number ?? Number.MAX_SAFE_INTEGER) - (second.number ?? Number.MAX_SAFE_INTEGER)
+
 function renderSnags(context, snags, assigneeName) {
   const { t, getDate, formatShortDate } = context
   const describeDate = (key, time) => time && t(key, { date: formatShortDate(getDate(time)) })
-  const createPhotoColumn = (label, selectPhotos) => ({
+  const createPhotoColumn = (label, selectPhotos, widthPercent) => ({
     label,
-    widthPercent: 27,
+    widthPercent,
     renderCell(snag) {
       const photos = selectPhotos(snag)
       if (photos.length === 0) return renderCaption(t('reports.snags.noPhoto'))
@@ -56,8 +60,9 @@ function renderSnags(context, snags, assigneeName) {
         status === 'closed' && renderCaption(describeDate('reports.snags.closedOn', closedAt)),
       ],
     },
-    createPhotoColumn(t('reports.snags.before'), selectBeforePhotos),
-    createPhotoColumn(t('reports.snags.after'), selectAfterPhotos),
+    // The last column has no padding, so these widths give both photos the same size.
+    createPhotoColumn(t('reports.snags.before'), selectBeforePhotos, 28),
+    createPhotoColumn(t('reports.snags.after'), selectAfterPhotos, 26),
   ])
 }
 
@@ -70,7 +75,7 @@ export function renderSnagList(context, { snags, assigneeKey, includesClosed }) 
   const chosenGroup = allGroups.find(({ key }) => key === assigneeKey)
   const groups = allGroups
     .filter(({ key }) => assigneeKey === null || key === assigneeKey)
-    .map((group) => ({ ...group, snags: group.snags.filter(isListed) }))
+    .map((group) => ({ ...group, snags: group.snags.filter(isListed).sort(compareNumbers) }))
     .filter((group) => group.snags.length > 0)
   const listedSnags = groups.flatMap((group) => group.snags)
   const countStatus = (status) => ({
