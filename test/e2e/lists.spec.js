@@ -3,6 +3,7 @@ const { test, expect, readArtwork } = require('./support/fixtures')
 
 const findButton = (page, name) => page.getByRole('button', { name, exact: true })
 const findText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true })
+const findBadge = (page, label) => findText(page.getByTestId('item-badges'), label)
 
 async function createSite() {
   const owner = await createOwner()
@@ -41,8 +42,8 @@ test('shows the comment of a client who requests a change to extra work', async 
   await dialog.locator('[name=responderName]').fill('Anjali')
   await findButton(dialog, 'Send request').click()
 
-  await expect(findText(page, 'Change requested')).toBeVisible()
-  await expect(page.getByText('Use plywood instead')).toBeVisible()
+  await expect(findBadge(page, 'Change requested')).toBeVisible()
+  await expect(findText(page, 'Use plywood instead')).toBeVisible()
   expect((await site.api.get(`/extra-work/${id}`)).status).toBe('change_requested')
 })
 
@@ -62,6 +63,8 @@ test('syncs a snag that was created and closed offline, after a restart', async 
   const { owner, api, projectId } = await createSite()
   await app.open(owner, 'project', { projectId, tab: 'snags' })
   await expect(findText(page, 'No snags yet')).toBeVisible()
+  // The offline restart needs the project, and the cache is stored a moment after its fetch.
+  await page.waitForFunction((id) => localStorage.getItem('cache:0')?.includes(`"id":"${id}"`), projectId)
   await app.setOffline(true)
 
   await findButton(page, 'Add snag').click()
@@ -72,9 +75,9 @@ test('syncs a snag that was created and closed offline, after a restart', async 
   await page.getByRole('button', { name: /Cracked tile/ }).click()
   await findButton(page, 'Close snag').click()
   await app.chooseFiles('Take photo and close', readArtwork('tiles-after.jpg'))
-  await expect(findText(page, 'Closed')).toBeVisible()
+  await expect(findBadge(page, 'Closed')).toBeVisible()
   await page.reload()
-  await expect(findText(page, 'Closed')).toBeVisible()
+  await expect(findBadge(page, 'Closed')).toBeVisible()
   await app.setOffline(false)
 
   await expect
@@ -101,7 +104,7 @@ test('keeps an offline edit of new extra work before and after the sync', async 
   await app.setOffline(false)
 
   await expect.poll(() => api.list(`/extra-work?projectId=${projectId}`)).toMatchObject([{ cost: '750.00' }])
-  await expect(findText(page, 'Draft')).toBeVisible()
+  await expect(findBadge(page, 'Draft')).toBeVisible()
   await expect(findText(page, '₹750')).toBeVisible()
 })
 
@@ -129,7 +132,7 @@ test('applies an offline edit to an approved item only through Revise', async ({
   await app.setOffline(false)
 
   expect((await refusal).status()).toBe(409)
-  await expect(findText(page, 'Edit not applied')).toBeVisible()
+  await expect(findBadge(page, 'Edit not applied')).toBeVisible()
   await expect(findText(page, '₹500')).toBeVisible()
   expect(await getItem()).toMatchObject({ status: 'approved', cost: '500.00' })
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 
-export default function BadgeRow({ style, children }) {
-  return <View style={[styles.row, style]}>{children}</View>
+export default function BadgeRow({ style, ...props }) {
+  return <View style={[styles.row, style]} {...props} />
 }
 
 const styles = StyleSheet.create({

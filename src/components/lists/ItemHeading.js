@@ -9,7 +9,7 @@ const MAX_TITLE_LENGTH = 70
 export default function ItemHeading({ text, badges }) {
   return (
     <View style={styles.heading}>
-      <BadgeRow>{badges}</BadgeRow>
+      <BadgeRow testID="item-badges">{badges}</BadgeRow>
       <AppText selectable variant={text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
         {text}
       </AppText>
