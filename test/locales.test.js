@@ -4,6 +4,24 @@ import { translations } from '../src/locales'
 import englishFiles from '../src/locales/en'
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../src')
+const SERVER_DIRECTORY = path.join(__dirname, '../server/plinth')
+// The first argument of an API error, or the second of a field's.
+const ERROR_CODE_PATTERN =
+  /\b(?:(?:InvalidRequest|Forbidden|Conflict|PayloadTooLarge|Unavailable|DrawingFile)Error\(|InvalidFieldError\(\s*"\w+",)\s*"(\w+)"/g
+const CLIENT_PAGE_CODES = ['item_not_sent']
+// No input of a user causes these.
+const MALFORMED_REQUEST_CODES = [
+  'incomplete_pin',
+  'invalid_choice',
+  'invalid_idempotency_key',
+  'not_a_photo',
+  'parse_error',
+]
+
+function readSource(directory, extension) {
+  const fileNames = readdirSync(directory, { recursive: true }).filter((name) => name.endsWith(extension))
+  return fileNames.map((name) => readFileSync(path.join(directory, name), 'utf8')).join('\n')
+}
 
 const flatten = (object, prefix = '') =>
   Object.entries(object).flatMap(([key, value]) =>
@@ -34,10 +52,17 @@ it('defines each key in one file only', () => {
 })
 
 it('has a text for every key that the source names', () => {
-  const fileNames = readdirSync(SOURCE_DIRECTORY, { recursive: true }).filter((name) => name.endsWith('.js'))
-  const source = fileNames.map((name) => readFileSync(path.join(SOURCE_DIRECTORY, name), 'utf8')).join('\n')
+  const source = readSource(SOURCE_DIRECTORY, '.js')
   const keyPattern = new RegExp(`'((?:${Object.keys(translations.en).join('|')})(?:\\.[\\w-]+)+)'`, 'g')
   const usedKeys = [...source.matchAll(keyPattern)].map(([, key]) => key)
 
   expect(usedKeys.filter((key) => !english[key] && !english[`${key}_other`])).toEqual([])
+})
+
+it('has a text for every error code that the server can give a user of the app', () => {
+  const codes = [...readSource(SERVER_DIRECTORY, '.py').matchAll(ERROR_CODE_PATTERN)].map(([, code]) => code)
+
+  const untranslatedCodes = new Set(codes.filter((code) => !english[`errors.${code}`]))
+
+  expect(untranslatedCodes).toEqual(new Set([...CLIENT_PAGE_CODES, ...MALFORMED_REQUEST_CODES]))
 })
