@@ -15,16 +15,28 @@ const MINUS_SIGN = /^([^\d]*?)[-−–]/
 // No separators, Western groups (125,000) or Indian groups (1,25,000).
 const NUMBER = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d*))?$/
 
+// Hermes on Android constructs each formatter across JNI, and a list formats many amounts.
+const formatByKey = new Map()
+
+function getCurrencyFormat(currency, digitCount) {
+  const key = `${currency}:${digitCount}`
+  if (!formatByKey.has(key)) {
+    const options = {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }
+    formatByKey.set(key, new Intl.NumberFormat(currency === 'INR' ? 'en-IN' : 'en-US', options))
+  }
+  return formatByKey.get(key)
+}
+
 /** Formats the decimal string `amount`. Whole amounts omit their decimals unless `showsDecimals`. */
 export function formatMoney(amount, currency, { showsDecimals = false } = {}) {
   const number = Number(amount)
   const digitCount = showsDecimals || !Number.isInteger(number) ? 2 : 0
-  return new Intl.NumberFormat(currency === 'INR' ? 'en-IN' : 'en-US', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: digitCount,
-    maximumFractionDigits: digitCount,
-  }).format(number)
+  return getCurrencyFormat(currency, digitCount).format(number)
 }
 
 function removeCurrency(text, currency) {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
@@ -108,6 +109,16 @@ it('closes a snag with a new photo after the server has refused its close', asyn
   await waitFor(() => expect(phone.api.listRequests('POST /snags/{id}/close')).toHaveLength(2))
   expect(phone.api.listRequests('POST /media')).toHaveLength(1)
   expect(screen.queryByText(/not sent/)).toBeNull()
+})
+
+it('closes the keyboard, which could cover the error, when a query has no date', async () => {
+  await renderApp(createPhone({ records: { projects: [project] } }), ROUTES.queryForm, { projectId })
+  fireEvent.changeText(await screen.findByLabelText('Question'), 'Switch height?')
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear()
+
+  await pressButton('Save query')
+
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled())
 })
 
 it('sends an answer without the other fields of its query', async () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { BackHandler } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
 import { createPhone, renderApp } from '../renderApp'
@@ -28,6 +29,27 @@ it('sends only the ticked specs', async () => {
   expect(phone.api.listRequests('POST /specs/{id}/send').map(({ pathname }) => pathname)).toEqual([
     `/specs/${specs[0].id}/send`,
   ])
+})
+
+it('keeps the ticked specs when Back closes a screen above them', async () => {
+  const backListeners = new Set()
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    backListeners.add(listener)
+    return { remove: () => backListeners.delete(listener) }
+  })
+  const specs = [buildRecord('Spec', { projectId, approvalStatus: 'draft' })]
+  await renderApp(createPhone({ records: { projects: [project], specs } }), ROUTES.project, {
+    projectId,
+    tab: 'specs',
+  })
+  await pressButton('Select')
+  await pressButton('More options')
+  await pressButton('Edit project')
+  await screen.findByRole('button', { name: 'Save project' })
+
+  act(() => void [...backListeners].findLast((listener) => listener()))
+
+  expect(await screen.findByRole('button', { name: 'Send 1 spec' })).toBeOnTheScreen()
 })
 
 it("leaves the client's photos out of a spec's form", async () => {

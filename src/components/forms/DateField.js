@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar'
 import X from 'lucide-react-native/icons/x'
-import { useState } from 'react'
+import { useImperativeHandle, useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
@@ -38,9 +38,11 @@ export default function DateField({
     validate: (date) => (date ? validate?.(date) : true),
   }
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules })
+  // The form focuses its first invalid field, whose error the keyboard could be covering.
+  useImperativeHandle(ref, () => ({ focus: () => Keyboard.dismiss() }))
   const pickerDate = value || minDate || getToday()
 
   function describeValue() {

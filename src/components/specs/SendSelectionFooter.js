@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import Send from 'lucide-react-native/icons/send'
 import { useTranslation } from 'react-i18next'
 import { useBackButton } from '../../hooks/useBackButton'
@@ -11,7 +12,7 @@ import ButtonRow, { ROW_BUTTON } from '../lists/ButtonRow'
 export default function SendSelectionFooter({ project, selection: { selectedSpecs, stopSelecting } }) {
   const { t } = useTranslation()
   const { sendItems, isSending } = useSendForApproval({ resource: specResource, itemType: 'spec', project })
-  useBackButton(stopSelecting)
+  useBackButton(stopSelecting, useIsFocused())
 
   async function sendSelection() {
     if (await sendItems(selectedSpecs)) stopSelecting()

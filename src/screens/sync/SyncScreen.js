@@ -12,6 +12,7 @@ import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
 import OperationCard from '../../components/sync/OperationCard'
 import { READABLE_WIDTH } from '../../constants/spacing'
+import { useFeedback } from '../../hooks/useFeedback'
 import { useOutboxState } from '../../queries/records'
 import { useIsOnline } from '../../queries/session'
 import { useMemberServices } from '../../services/contexts'
@@ -21,6 +22,7 @@ const compareFailedFirst = (first, second) => Boolean(second.failure) - Boolean(
 export default function SyncScreen() {
   const { t } = useTranslation()
   const { outbox } = useMemberServices()
+  const { showError } = useFeedback()
   const isOnline = useIsOnline()
   const operations = useOutboxState((state) => [...state.operations].sort(compareFailedFirst))
   const hasOperations = operations.length > 0
@@ -48,7 +50,11 @@ export default function SyncScreen() {
       </View>
       {hasOperations && (
         <Footer>
-          <Button label={t('sync.retryAll')} icon={RefreshCw} onPress={() => outbox.retry(operations)} />
+          <Button
+            label={t('sync.retryAll')}
+            icon={RefreshCw}
+            onPress={() => outbox.retry(operations).catch(showError)}
+          />
         </Footer>
       )}
     </Screen>
