@@ -67,5 +67,8 @@ export const convertFromPickerDate = (pickerDate) =>
 export const formatCalendarDate = (date, locale, options) =>
   getDateTimeFormat(locale, { ...options, timeZone: 'UTC' }).format(parseUtcDate(date))
 
+/** A no-break space keeps "pm" on the line of its time. */
 export const formatClockTime = (instant, locale, timeZone) =>
-  getDateTimeFormat(locale, { timeZone, hour: 'numeric', minute: '2-digit' }).format(new Date(instant))
+  getDateTimeFormat(locale, { timeZone, hour: 'numeric', minute: '2-digit' })
+    .format(new Date(instant))
+    .replace(' ', '\u00a0')

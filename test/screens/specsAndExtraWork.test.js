@@ -85,3 +85,18 @@ it('offers neither Edit nor Delete for approved extra work', async () => {
   expect(await screen.findByRole('button', { name: 'Extra work note PDF' })).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull()
 })
+
+it("shows the client's request in the form of a spec", async () => {
+  const spec = buildRecord('Spec', { projectId, approvalStatus: 'change_requested', itemVersion: 2 })
+  const decisions = [
+    [1, 'Use brass'],
+    [2, 'One shade lighter'],
+  ].map(([itemVersion, comment]) =>
+    buildRecord('Decision', { projectId, itemType: 'spec', itemId: spec.id, itemVersion, comment }),
+  )
+  const phone = createPhone({ records: { projects: [project], specs: [spec], decisions } })
+
+  await renderApp(phone, ROUTES.specForm, { projectId, id: spec.id })
+
+  expect(await screen.findByText('The client asked: “One shade lighter”')).toBeOnTheScreen()
+})

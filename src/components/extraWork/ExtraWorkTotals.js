@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import ImpactCard from './ImpactCard'
 import { useImpactText } from './useImpactText'
 
@@ -12,6 +13,11 @@ export default function ExtraWorkTotals({ summary }) {
       cost={summary.approvedCost}
       days={summary.approvedDays}
       note={summary.waitingCount > 0 && t('extraWork.waitingTotal', { impact: waitingImpact })}
+      style={styles.card}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: 6 },
+})

@@ -6,11 +6,11 @@ import Card from '../common/Card'
 import { useImpactText } from './useImpactText'
 
 /** A `cost` in large type with its extra `days`, under `label`. `note` goes below a line. */
-export default function ImpactCard({ label, cost, days, note }) {
+export default function ImpactCard({ label, cost, days, note, style }) {
   const { colors } = useTheme()
   const { describeCost, describeDays } = useImpactText()
   return (
-    <Card>
+    <Card style={style}>
       <View>
         <AppText variant="secondary" color="textMuted">
           {label}

@@ -9,6 +9,8 @@ import Row from '../common/Row'
 import SyncBadge from '../sync/SyncBadge'
 import FeeBadge from './FeeBadge'
 
+const NON_BREAKING_HYPHEN = '\u2011'
+
 export default function FeeRow({ fee }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
@@ -21,7 +23,7 @@ export default function FeeRow({ fee }) {
     if (!isFeePaid(fee)) return t('fees.leftOf', { balance: formatMoney(fee.balance), amount })
     const numbers = fee.payments
       .filter((each) => each.receiptNo && !each.voidedAt)
-      .map((each) => each.receiptNo)
+      .map((each) => each.receiptNo.replace('-', NON_BREAKING_HYPHEN))
     const count = numbers.length
     return joinWithDots(amount, count > 0 && t('fees.receipts', { count, numbers: numbers.join(', ') }))
   }
@@ -30,7 +32,7 @@ export default function FeeRow({ fee }) {
     <Row
       title={fee.title}
       subtitle={describeAmount()}
-      trailing={
+      badge={
         <SyncBadge record={fee}>
           <FeeBadge fee={fee} />
         </SyncBadge>

@@ -49,7 +49,7 @@ export default function PaymentRow({ payment, canVoid }) {
           t(`payments.methods.${payment.method}`),
           formatDate(payment.paidOn, { month: 'short' }),
         )}
-        trailing={voidedAt || sync ? badge : undefined}
+        badge={voidedAt || sync ? badge : undefined}
         onPress={openPayment}
       />
       {openSheet === 'receipt' && (

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '../../constants/spacing'
 import { useItemDecisions } from '../../queries/decisions'
 import ApprovalFooter from '../approvals/ApprovalFooter'
 import ApprovalHistory from '../approvals/ApprovalHistory'
@@ -8,6 +10,7 @@ import Section from '../common/Section'
 import PhotoGallery from '../photos/PhotoGallery'
 import DetailLayout from '../records/DetailLayout'
 import { useDeleteItem } from '../records/useDeleteItem'
+import ButtonRow, { ROW_BUTTON } from './ButtonRow'
 import { selectClientPhotos } from './itemPhotos'
 import { UnappliedEditActions, UnappliedEditCard, UnappliedEditNotice } from './UnappliedEdit'
 import { useEditItem } from './useEditItem'
@@ -40,22 +43,24 @@ export default function ApprovableDetail({
   const isDeletable = isEditable && approvalStatus !== 'change_requested' && decisions.length === 0
   const clientPhotos = selectClientPhotos(item)
 
-  const footer = unappliedEdit ? (
-    <UnappliedEditActions resource={resource} item={item} />
-  ) : (
-    <>
-      {needsChange && (
-        <Button label={t('lists.makeChange')} icon={editItem.icon} onPress={editItem.onPress} />
-      )}
-      <ApprovalFooter
-        resource={resource}
-        itemType={itemType}
-        item={item}
-        project={project}
-        isSecondary={needsChange}
-      />
-    </>
-  )
+  function renderFooter() {
+    if (unappliedEdit) return <UnappliedEditActions resource={resource} item={item} />
+    const approvalProps = { resource, itemType, item, project }
+    if (!needsChange) return <ApprovalFooter {...approvalProps} />
+    return (
+      <ButtonRow>
+        <View style={[ROW_BUTTON, styles.approvalFooter]}>
+          <ApprovalFooter {...approvalProps} isSecondary />
+        </View>
+        <Button
+          label={t('lists.makeChange')}
+          icon={editItem.icon}
+          onPress={editItem.onPress}
+          style={[ROW_BUTTON, styles.editButton]}
+        />
+      </ButtonRow>
+    )
+  }
 
   return (
     <DetailLayout
@@ -67,7 +72,7 @@ export default function ApprovableDetail({
         ...(unappliedEdit ? [] : approval.menuItems),
         isDeletable && deleteItem,
       ]}
-      footer={isWritable && footer}
+      footer={isWritable && renderFooter()}
       {...layoutProps}
     >
       {unappliedEdit && <UnappliedEditNotice />}
@@ -83,3 +88,8 @@ export default function ApprovableDetail({
     </DetailLayout>
   )
 }
+
+const styles = StyleSheet.create({
+  approvalFooter: { gap: spacing.small },
+  editButton: { alignSelf: 'flex-end' },
+})

@@ -44,7 +44,7 @@ function ExtraWorkForm({ title, item, project }) {
       action={{ label: t('extraWork.save'), onSubmit: saveAndClose }}
     >
       {item?.approvalStatus === 'change_requested' && (
-        <Notice message={t('extraWork.clientAsked', { comment: item.clientComment })} />
+        <Notice message={t('lists.clientAsked', { comment: item.clientComment })} />
       )}
       <TextField
         control={form.control}

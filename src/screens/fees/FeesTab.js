@@ -41,10 +41,10 @@ function FeeList({ project, query }) {
   const addFee = () => navigation.navigate(ROUTES.feeForm, { projectId: project.id })
   const recordPayment = () => navigation.navigate(ROUTES.paymentForm, { projectId: project.id })
   // An open detail pane has its own "Record payment".
-  const mainAction =
-    fees.some(canTakePayment) && !selectedId
-      ? { label: t('payments.record'), onPress: recordPayment }
-      : { label: t('fees.add'), onPress: addFee, variant: selectedId ? 'secondary' : 'primary' }
+  const offersPayment = fees.some(canTakePayment) && !selectedId
+  const mainAction = offersPayment
+    ? { label: t('payments.record'), onPress: recordPayment }
+    : { label: t('fees.add'), onPress: addFee, variant: selectedId ? 'secondary' : 'primary' }
 
   return (
     <>
@@ -62,7 +62,10 @@ function FeeList({ project, query }) {
             ) : (
               <ErrorNotice error={summaryQuery.error} onRetry={() => summaryQuery.refetch()} />
             )}
-            <Section title={t('fees.stages')} action={canEdit && { label: t('common.add'), onPress: addFee }}>
+            <Section
+              title={t('fees.stages')}
+              action={canEdit && offersPayment && { label: t('common.add'), onPress: addFee }}
+            >
               <RowGroup>
                 {fees.map((fee) => (
                   <FeeRow key={fee.id} fee={fee} />

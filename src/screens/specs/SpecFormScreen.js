@@ -6,6 +6,7 @@ import { selectStudioPhotos } from '../../components/lists/itemPhotos'
 import Suggestions from '../../components/lists/Suggestions'
 import { useItemForm } from '../../components/lists/useItemForm'
 import PhotoField from '../../components/photos/PhotoField'
+import ChangeRequestNotice from '../../components/specs/ChangeRequestNotice'
 import { specResource, useSpecs } from '../../queries/specs'
 import { suggestValues } from '../../utils/suggestions'
 
@@ -29,6 +30,7 @@ function SpecForm({ screenTitle, spec, project }) {
       form={form}
       action={{ label: t('specs.save'), onSubmit: saveAndClose }}
     >
+      {spec?.approvalStatus === 'change_requested' && <ChangeRequestNotice spec={spec} />}
       <PhotoField form={form} />
       <TextField
         control={form.control}
@@ -41,7 +43,7 @@ function SpecForm({ screenTitle, spec, project }) {
         control={form.control}
         name="code"
         label={t('specs.code')}
-        placeholder="VN-02"
+        placeholder={t('specs.codePlaceholder')}
         maxLength={MAX_CODE_LENGTH}
         autoCapitalize="characters"
         autoCorrect={false}

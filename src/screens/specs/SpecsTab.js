@@ -1,7 +1,7 @@
 import Send from 'lucide-react-native/icons/send'
 import SwatchBook from 'lucide-react-native/icons/swatch-book'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import EmptyState from '../../components/common/EmptyState'
 import Notice from '../../components/common/Notice'
 import RecordList from '../../components/common/RecordList'
@@ -21,7 +21,7 @@ const MAX_GRID_FONT_SCALE = 1.4
 function GridHeader({ project, filter, selection }) {
   const { t } = useTranslation()
   const sendableCount = selection.sendableSpecs.length
-  if (selection.isActive) return <Notice icon={Send} message={t('specs.selectHint')} />
+  if (selection.isActive) return <Notice icon={Send} message={t('specs.selectHint')} style={styles.hint} />
   return (
     <>
       <StatusFilter filter={filter} />
@@ -31,6 +31,7 @@ function GridHeader({ project, filter, selection }) {
           icon={Send}
           message={t('specs.sendableCount', { count: sendableCount })}
           action={{ label: t('specs.select'), onPress: selection.startSelecting }}
+          style={styles.notice}
         />
       )}
     </>
@@ -90,3 +91,8 @@ export default function SpecsTab({ project }) {
     </SplitView>
   )
 }
+
+const styles = StyleSheet.create({
+  hint: { marginVertical: 6 },
+  notice: { marginBottom: 6 },
+})

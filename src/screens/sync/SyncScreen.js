@@ -35,7 +35,9 @@ export default function SyncScreen() {
           query={{ data: operations, refetch: outbox.retryPending }}
           header={
             !isOnline &&
-            hasOperations && <Notice tone="warning" icon={CloudOff} message={t('sync.savedOnPhone')} />
+            hasOperations && (
+              <Notice tone="warning" icon={CloudOff} message={t('sync.savedOnPhone')} style={styles.notice} />
+            )
           }
           renderRecord={(operation) => <OperationCard operation={operation} />}
           empty={
@@ -63,4 +65,5 @@ export default function SyncScreen() {
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+  notice: { marginBottom: 6 },
 })
