@@ -6,9 +6,9 @@ const SESSION_ENDED_CODE = 4401
 
 /**
  * Keeps a WebSocket open and calls `onChange({ resource, projectId })` for each change on the server.
- * Calls `onGap` when changes may have been missed. Returns the function that stops it.
+ * Calls `onResync` when changes may have been missed. Returns the function that stops it.
  */
-export function startLiveUpdates({ adapters, connection, token, onChange, onGap }) {
+export function startLiveUpdates({ adapters, connection, token, onChange, onResync }) {
   let socket
   let reconnectTimer
   let failureCount = 0
@@ -30,14 +30,14 @@ export function startLiveUpdates({ adapters, connection, token, onChange, onGap 
     if (message.type === 'change') onChange(message)
     if (message.type === 'ready') {
       failureCount = 0
-      onGap()
+      onResync()
     }
   }
 
   function handleClose({ code }) {
     disconnect()
     // The refetch gets the 401 that signs the member out.
-    if (code === SESSION_ENDED_CODE) onGap()
+    if (code === SESSION_ENDED_CODE) onResync()
     failureCount += 1
     reconnectTimer = setTimeout(connect, computeBackoffMs(failureCount, MAX_RECONNECT_DELAY_MS))
   }

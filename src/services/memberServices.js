@@ -74,7 +74,7 @@ export function createMemberServices({ adapters, connection, session }) {
         connection,
         token,
         onChange: recordCache.invalidateChange,
-        onGap: refreshAll,
+        onResync: refreshAll,
       }),
       recordCache.stop,
       () => foregroundSubscription.remove(),

@@ -16,7 +16,7 @@ export function computeUnpaidAmount(fee) {
   return subtractAmounts(fee.amount, [fee.paidAmount, ...unsentPayments.map((payment) => payment.amount)])
 }
 
-export const canTakePayment = (fee) => Number(computeUnpaidAmount(fee)) > 0
+export const canRecordPayment = (fee) => Number(computeUnpaidAmount(fee)) > 0
 
 /** Returns the text of a reminder of `balance`, the sum that is unpaid on `fees`. */
 export function buildFeeReminder({ t, format, studio, project, fees, balance }) {

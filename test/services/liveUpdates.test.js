@@ -8,7 +8,7 @@ let stop
 beforeEach(() => {
   jest.useFakeTimers()
   network = createFakeNetwork({})
-  listeners = { onChange: jest.fn(), onGap: jest.fn() }
+  listeners = { onChange: jest.fn(), onResync: jest.fn() }
   const connection = { subscribeToReconnect: () => () => {} }
   stop = startLiveUpdates({
     adapters: { apiUrl: 'https://localhost', network },
@@ -42,7 +42,7 @@ it('reconnects after a close, and reports the gap', () => {
   jest.advanceTimersByTime(1000)
   network.receiveMessage({ type: 'ready' })
 
-  expect([network.sockets.length, listeners.onGap.mock.calls.length]).toEqual([2, 1])
+  expect([network.sockets.length, listeners.onResync.mock.calls.length]).toEqual([2, 1])
 })
 
 it('replaces a socket that does not answer a ping', () => {

@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useUpgradePrompt } from '../../hooks/useUpgradePrompt'
 import { PAYMENT_METHODS, paymentResource, usePaymentWrites } from '../../queries/payments'
 import { useMe } from '../../queries/session'
-import { canTakePayment, computeUnpaidAmount } from '../../utils/fees'
+import { canRecordPayment, computeUnpaidAmount } from '../../utils/fees'
 import { formatAmountInput, parseAmount } from '../../utils/money'
 import Button from '../common/Button'
 import ErrorNotice from '../common/ErrorNotice'
@@ -28,7 +28,7 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
   const { recordPayment, correctPayment } = usePaymentWrites(project.id)
   const draftKey = `${paymentResource.name}:${project.id}:${payment?.id ?? feeId ?? 'new'}`
   const defaultValues = {
-    feeStageId: payment?.feeStageId ?? feeId ?? (fees.find(canTakePayment) ?? fees[0]).id,
+    feeStageId: payment?.feeStageId ?? feeId ?? (fees.find(canRecordPayment) ?? fees[0]).id,
     amount: payment ? formatAmountInput(payment.amount) : '',
     paidOn: payment?.paidOn ?? getToday(),
     method: payment?.method ?? PAYMENT_METHODS[0],
@@ -79,7 +79,7 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
         label={t('fees.stage')}
         hint={fee ? t('payments.leftToPay', { balance }) : t('payments.chooseFee')}
         options={fees
-          .filter((each) => each === fee || canTakePayment(each))
+          .filter((each) => each === fee || canRecordPayment(each))
           .map(({ id, title }) => ({ value: id, label: title }))}
       />
       <AmountField

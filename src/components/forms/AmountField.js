@@ -6,6 +6,9 @@ import { useMe } from '../../queries/session'
 import { parseAmount } from '../../utils/money'
 import TextField from './TextField'
 
+// A decimal pad has no letters for "1.5L" or "2 weeks".
+export const NUMBER_WITH_UNIT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'
+
 /**
  * Holds the amount as typed, and shows back how it is read; call `parseAmount` on submit,
  * with the same `allowsNegative`. `validateAmount(amount)` returns an error message or undefined.
@@ -28,8 +31,7 @@ export default function AmountField({ control, name, hint, allowsNegative, valid
       isRequired
       validate={validate}
       hint={amount === null ? hint : formatMoney(amount, { showsDecimals: true })}
-      // A decimal pad has no letters for "1.5L" or "2 lakh".
-      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+      keyboardType={NUMBER_WITH_UNIT_KEYBOARD}
       autoCorrect={false}
       {...props}
     />

@@ -1,39 +1,16 @@
-import Camera from 'lucide-react-native/icons/camera'
-import Images from 'lucide-react-native/icons/images'
-import { useEffect, useEffectEvent, useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useState } from 'react'
 import { MAX_PHOTOS_PER_RECORD } from '../../constants/config'
 import { useFeedback } from '../../hooks/useFeedback'
 import { usePhotoPicker } from '../../hooks/usePhotoPicker'
 import { useSnagWrites } from '../../queries/snags'
-import { useMemberServices } from '../../services/contexts'
-import Button from '../common/Button'
-import Sheet from '../common/Sheet'
-
-/** Calls `onPhoto` with the photo that `usePhotoRecovery` stores under `draftKey` after process death. */
-function useRecoveredPhoto(draftKey, onPhoto) {
-  const { drafts } = useMemberServices()
-  const handlePhoto = useEffectEvent(onPhoto)
-
-  useEffect(() => {
-    const { takeAttachments, removeDraft } = drafts.getState()
-    function takeRecoveredPhotos() {
-      for (const { file } of takeAttachments(draftKey)) {
-        removeDraft(draftKey)
-        handlePhoto(file)
-      }
-    }
-    takeRecoveredPhotos()
-    return drafts.subscribe(takeRecoveredPhotos)
-  }, [drafts, draftKey])
-}
+import AfterPhotoSheet from './AfterPhotoSheet'
+import { useRecoveredPhoto } from './useRecoveredPhoto'
 
 /**
  * Returns `{ requestPhoto, sheet, isImporting }`. `requestPhoto({ closesSnag })` opens `sheet`, which offers
  * the camera and the library. With `closesSnag`, the close is queued after the photo.
  */
 export function useAfterPhoto(snag) {
-  const { t } = useTranslation()
   const { showError } = useFeedback()
   const { addPhoto, changeStatus } = useSnagWrites()
   const [request, setRequest] = useState(null)
@@ -63,23 +40,12 @@ export function useAfterPhoto(snag) {
   }
 
   const sheet = request && (
-    <Sheet
-      title={t(closesSnag ? 'snags.closeNeedsPhoto' : 'snags.addAfterPhoto')}
-      message={t(closesSnag ? 'errors.after_photo_required' : 'snags.afterPhotoHint')}
+    <AfterPhotoSheet
+      closesSnag={closesSnag}
+      onTakePhoto={() => openSource(takePhoto)}
+      onPickPhoto={() => openSource(() => pickPhotos(1))}
       onClose={() => setRequest(null)}
-    >
-      <Button
-        icon={Camera}
-        label={t(closesSnag ? 'snags.takePhotoAndClose' : 'snags.takePhoto')}
-        onPress={() => openSource(takePhoto)}
-      />
-      <Button
-        variant="secondary"
-        icon={Images}
-        label={t('snags.choosePhoto')}
-        onPress={() => openSource(() => pickPhotos(1))}
-      />
-    </Sheet>
+    />
   )
 
   return { requestPhoto, sheet, isImporting: importingCount > 0 }

@@ -26,13 +26,15 @@ export default function OperationCard({ operation }) {
   const getErrorText = useErrorText()
   const project = useProject(operation.projectId).data
   const actions = useOperationActions(operation, project)
-  const { retryCode, fraction, isBehindFailure } = useOutboxState(({ operations, retryById, progress }) => ({
-    retryCode: retryById[operation.id]?.code,
-    fraction: progress?.operationId === operation.id ? progress.fraction : null,
-    isBehindFailure: operations.some(
-      (each) => each.failure && each.sequence < operation.sequence && dependsOn(operation, each),
-    ),
-  }))
+  const { retryCode, fraction, isBlockedByFailure } = useOutboxState(
+    ({ operations, retryById, progress }) => ({
+      retryCode: retryById[operation.id]?.code,
+      fraction: progress?.operationId === operation.id ? progress.fraction : null,
+      isBlockedByFailure: operations.some(
+        (each) => each.failure && each.sequence < operation.sequence && dependsOn(operation, each),
+      ),
+    }),
+  )
   const { type, resource, failure, upload } = operation
   const isProject = resource === 'projects'
   const title = (isProject && project?.name) || operation.title
@@ -42,7 +44,7 @@ export default function OperationCard({ operation }) {
     if (failure && project === null) return t('sync.projectDeleted')
     if (failure) return getErrorText(failure)
     if (operation.isHeld) return t('sync.waitingForLocation')
-    if (isBehindFailure) return t('sync.waitingForEarlier')
+    if (isBlockedByFailure) return t('sync.waitingForEarlier')
     return t([`sync.retryReasons.${retryCode}`, 'sync.queued'])
   }
 

@@ -8,7 +8,7 @@ import { useOutboxState } from '../../queries/records'
 import { useIsOnline } from '../../queries/session'
 import Notice from '../common/Notice'
 
-/** Says that the phone is offline, or that work is stuck. A write that goes straight through shows nothing. */
+/** Says that the phone is offline, or that work has failed or is being retried. */
 export default function SyncBanner({ style }) {
   const { t } = useTranslation()
   const navigation = useNavigation()

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { Platform } from 'react-native'
 import Notice from '../../components/common/Notice'
 import { useImpactText } from '../../components/extraWork/useImpactText'
-import AmountField from '../../components/forms/AmountField'
+import AmountField, { NUMBER_WITH_UNIT_KEYBOARD } from '../../components/forms/AmountField'
 import TextField from '../../components/forms/TextField'
 import FormLoader from '../../components/lists/FormLoader'
 import ItemForm from '../../components/lists/ItemForm'
@@ -67,7 +66,7 @@ function ExtraWorkForm({ title, item, project }) {
         label={t('extraWork.days')}
         hint={dayCount ? describeDays(dayCount) : t('extraWork.daysHint')}
         validate={(text) => (parseDayCount(text) === null ? t('extraWork.invalidDays') : undefined)}
-        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+        keyboardType={NUMBER_WITH_UNIT_KEYBOARD}
         autoCorrect={false}
       />
       <PhotoField form={form} />

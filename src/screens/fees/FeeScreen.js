@@ -22,7 +22,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { ROUTES } from '../../navigation/routeNames'
 import { feeResource, useFee } from '../../queries/fees'
 import { usePayments } from '../../queries/payments'
-import { canTakePayment, isFeePaid } from '../../utils/fees'
+import { canRecordPayment, isFeePaid } from '../../utils/fees'
 
 const summarizeFee = ({ amount, paidAmount, balance, isOverdue }) => ({
   total: amount,
@@ -53,7 +53,7 @@ function FeeDetail({ fee, project, onRefresh }) {
       onRefresh={onRefresh}
       footer={
         canEdit &&
-        canTakePayment(fee) && <Button icon={Plus} label={t('payments.record')} onPress={recordPayment} />
+        canRecordPayment(fee) && <Button icon={Plus} label={t('payments.record')} onPress={recordPayment} />
       }
     >
       <FeePlanNotice />

@@ -24,7 +24,7 @@ import { ROUTES } from '../../navigation/routeNames'
 import { useFeeSummary, useFees } from '../../queries/fees'
 import { useOutboxState } from '../../queries/records'
 import { useIsOwner } from '../../queries/session'
-import { canTakePayment, isFeeOperation } from '../../utils/fees'
+import { canRecordPayment, isFeeOperation } from '../../utils/fees'
 import FeeScreen from './FeeScreen'
 
 function FeeList({ project, query }) {
@@ -41,7 +41,7 @@ function FeeList({ project, query }) {
   const addFee = () => navigation.navigate(ROUTES.feeForm, { projectId: project.id })
   const recordPayment = () => navigation.navigate(ROUTES.paymentForm, { projectId: project.id })
   // An open detail pane has its own "Record payment".
-  const offersPayment = fees.some(canTakePayment) && !selectedId
+  const offersPayment = fees.some(canRecordPayment) && !selectedId
   const mainAction = offersPayment
     ? { label: t('payments.record'), onPress: recordPayment }
     : { label: t('fees.add'), onPress: addFee, variant: selectedId ? 'secondary' : 'primary' }

@@ -32,7 +32,7 @@ export function createOutbox({ adapters, api, memberId, onSuccess }) {
       const { added = [], updated = [], removed = [] } = planChange(operations)
       const firstSequence = (operations.at(-1)?.sequence ?? 0) + 1
       const createdAt = new Date().toISOString()
-      const written = [
+      const writtenOperations = [
         ...updated,
         ...added.map((values, index) => ({
           ...values,
@@ -41,12 +41,12 @@ export function createOutbox({ adapters, api, memberId, onSuccess }) {
           createdAt,
         })),
       ]
-      await storage.write(written)
+      await storage.write(writtenOperations)
       await storage.remove(removed)
 
       const replacedIds = new Set([...updated, ...removed].map(({ id }) => id))
-      const kept = operations.filter(({ id }) => !replacedIds.has(id))
-      store.setState({ operations: [...kept, ...written].sort(compareBySequence) })
+      const keptOperations = operations.filter(({ id }) => !replacedIds.has(id))
+      store.setState({ operations: [...keptOperations, ...writtenOperations].sort(compareBySequence) })
       sender.wake()
       await Promise.all(removed.map(({ upload }) => upload && deleteLocalFile(files, upload.localName)))
     })
