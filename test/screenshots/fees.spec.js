@@ -18,6 +18,10 @@ test('fees', async ({ app, page, t, capture, demo }) => {
   await pressButton(page, t('payments.void'))
   await capture('fee-void')
 
+  await app.goTo('fee', { projectId, id: fee.id })
+  await pressButton(page, t('payments.voided'))
+  await capture('fee-receipt-voided')
+
   await app.goTo('payment-form', { projectId })
   await page.getByLabel(t('payments.amountReceived')).fill('5L')
   await pressButton(page, t('payments.save'))
@@ -42,6 +46,10 @@ test('fee states', async ({ app, page, t, capture }) => {
     amount: '150000',
     dueDate: '2026-03-30',
   })
+  await pressButton(page, t('fees.remind'))
+  await capture('fees-no-number')
+  await pressButton(page, t('common.cancel'))
+
   await pressButton(page, t('payments.record'))
   await app.setOffline(true)
   await pressButton(page, t('payments.fullBalance'))
