@@ -1,15 +1,16 @@
 import { useMutation } from '@tanstack/react-query'
 import { useAdapters, useMemberServices } from '../services/contexts'
 import { planAction, planCreate, planDelete, planUpdate } from '../services/outbox/changes'
+import { truncateText } from '../utils/text'
 import { useMe } from './session'
 
-const TITLE_LENGTH = 80
+const MAX_TITLE_LENGTH = 80
 
 const describeTarget = (resource, record) => ({
   resource: resource.name,
   projectId: record.projectId ?? record.id,
   recordId: record.id,
-  title: [...resource.getTitle(record)].slice(0, TITLE_LENGTH).join(''),
+  title: truncateText(resource.getTitle(record), MAX_TITLE_LENGTH),
   photoParentType: resource.photoParentType,
 })
 

@@ -3,6 +3,9 @@ import { subtractAmounts } from './money'
 /** The server has refused to record `payment`, so it counts for nothing and can be corrected. */
 export const isPaymentRefused = (payment) => Boolean(payment.sync?.failedOperation) && !payment.receiptNo
 
+/** A non-breaking hyphen keeps "R-0007" on one line. */
+export const formatReceiptNo = (receiptNo) => receiptNo.replace('-', '\u2011')
+
 export const isFeeOperation = ({ resource }) => resource === 'fees' || resource === 'payments'
 
 export const isFeePaid = (fee) => Number(fee.balance) === 0

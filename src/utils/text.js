@@ -10,6 +10,17 @@ export const normalizeNumberText = (text) =>
 
 export const joinWithDots = (...parts) => parts.filter(Boolean).join(' · ')
 
+/** Returns at most `maxLength` code points, the last an ellipsis if `text` is longer. */
+export function truncateText(text, maxLength) {
+  const characters = [...text]
+  return characters.length > maxLength
+    ? `${characters
+        .slice(0, maxLength - 1)
+        .join('')
+        .trimEnd()}…`
+    : text
+}
+
 export const getInitials = (name) =>
   name
     .trim()

@@ -3,13 +3,11 @@ import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
 import { useDetailPane } from '../../navigation/detailPane'
 import { ROUTES } from '../../navigation/routeNames'
-import { isFeePaid } from '../../utils/fees'
+import { formatReceiptNo, isFeePaid } from '../../utils/fees'
 import { joinWithDots } from '../../utils/text'
 import Row from '../common/Row'
 import SyncBadge from '../sync/SyncBadge'
 import FeeBadge from './FeeBadge'
-
-const NON_BREAKING_HYPHEN = '\u2011'
 
 export default function FeeRow({ fee }) {
   const { t } = useTranslation()
@@ -23,7 +21,7 @@ export default function FeeRow({ fee }) {
     if (!isFeePaid(fee)) return t('fees.leftOf', { balance: formatMoney(fee.balance), amount })
     const numbers = fee.payments
       .filter((each) => each.receiptNo && !each.voidedAt)
-      .map((each) => each.receiptNo.replace('-', NON_BREAKING_HYPHEN))
+      .map((each) => formatReceiptNo(each.receiptNo))
     const count = numbers.length
     return joinWithDots(amount, count > 0 && t('fees.receipts', { count, numbers: numbers.join(', ') }))
   }

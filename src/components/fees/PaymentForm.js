@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useDraftForm } from '../../hooks/useDraftForm'
 import { useFormat } from '../../hooks/useFormat'
 import { useUpgradePrompt } from '../../hooks/useUpgradePrompt'
@@ -17,6 +18,8 @@ import ItemForm from '../lists/ItemForm'
 
 // Their defaults can differ when a draft is reopened, and its amount belongs to the original ones.
 const CONTEXT_FIELDS = ['feeStageId', 'paidOn']
+// With larger text, a button inside the amount field would leave no room for the digits.
+const MAX_ACCESSORY_FONT_SCALE = 1.3
 
 /** Records a payment against one of `fees`, at first `feeId`, or corrects the refused `payment`. */
 export default function PaymentForm({ project, fees, feeId, payment }) {
@@ -24,6 +27,7 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
   const navigation = useNavigation()
   const { formatMoney, getToday } = useFormat()
   const { currency } = useMe().studio
+  const isButtonInField = useWindowDimensions().fontScale <= MAX_ACCESSORY_FONT_SCALE
   const { checkFeature } = useUpgradePrompt()
   const { recordPayment, correctPayment } = usePaymentWrites(project.id)
   const draftKey = `${paymentResource.name}:${project.id}:${payment?.id ?? feeId ?? 'new'}`
@@ -58,7 +62,7 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
 
   const fullBalanceButton = Number(unpaidAmount) > 0 && (
     <Button
-      variant="link"
+      variant={isButtonInField ? 'link' : 'secondary'}
       isCompact
       label={t('payments.fullBalance')}
       onPress={() => form.setValue('amount', formatAmountInput(unpaidAmount), { shouldValidate: true })}
@@ -87,8 +91,9 @@ export default function PaymentForm({ project, fees, feeId, payment }) {
         name="amount"
         label={t('payments.amountReceived')}
         validateAmount={validateAmount}
-        accessory={fullBalanceButton}
+        accessory={isButtonInField && fullBalanceButton}
       />
+      {!isButtonInField && fullBalanceButton}
       <DateField
         control={control}
         name="paidOn"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useFormat } from '../../hooks/useFormat'
 import { useVoidPayment } from '../../queries/payments'
+import { formatReceiptNo } from '../../utils/fees'
 import Sheet from '../common/Sheet'
 import SubmitButton from '../forms/SubmitButton'
 import TextField from '../forms/TextField'
@@ -14,7 +15,7 @@ export default function VoidSheet({ payment, onClose }) {
   const { showToast } = useFeedback()
   const voidPayment = useVoidPayment()
   const form = useForm({ defaultValues: { reason: '' } })
-  const { receiptNo } = payment
+  const receiptNo = formatReceiptNo(payment.receiptNo)
 
   async function submitReason({ reason }) {
     await voidPayment(payment, reason)

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
+import { useLineLimit } from '../../hooks/useLineLimit'
 import { useDetailPane } from '../../navigation/detailPane'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
@@ -21,6 +22,8 @@ export default function ItemCard({
   children,
 }) {
   const { openDetail, selectedId } = useDetailPane()
+  const titleLineLimit = useLineLimit(3)
+  const subtitleLineLimit = useLineLimit(2)
   return (
     <Card
       isSelected={selectedId === record.id}
@@ -29,11 +32,11 @@ export default function ItemCard({
       <View style={styles.row}>
         <Thumbnail photo={photo} icon={icon} tone={tone} size={THUMBNAIL_SIZE} />
         <View style={styles.texts}>
-          <AppText variant="strong" numberOfLines={3}>
+          <AppText variant="strong" numberOfLines={titleLineLimit}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            <AppText variant="secondary" color="textMuted" numberOfLines={subtitleLineLimit}>
               {subtitle}
             </AppText>
           )}

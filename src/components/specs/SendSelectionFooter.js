@@ -21,7 +21,7 @@ export default function SendSelectionFooter({ project, selection: { selectedSpec
   return (
     <Footer>
       <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={stopSelecting} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={stopSelecting} style={ROW_BUTTON} />
         <Button
           icon={Send}
           label={t('specs.sendSelected', { count: selectedSpecs.length })}

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useErrorText } from '../../hooks/useErrorText'
 import { useFormat } from '../../hooks/useFormat'
@@ -19,10 +19,14 @@ import Row from '../common/Row'
 import Thumbnail from '../photos/Thumbnail'
 import { useOperationActions } from './useOperationActions'
 
+// With less room beside the badge, the reason moves below it.
+const MIN_REASON_WIDTH = 160
+
 /** One unsent write: what it is, why it waits, and what the user can do about it. */
 export default function OperationCard({ operation }) {
   const { t } = useTranslation()
   const { formatTimestamp } = useFormat()
+  const { fontScale } = useWindowDimensions()
   const getErrorText = useErrorText()
   const project = useProject(operation.projectId).data
   const actions = useOperationActions(operation, project)
@@ -66,7 +70,11 @@ export default function OperationCard({ operation }) {
       <View style={styles.details}>
         <View style={styles.row}>
           <Badge tone={failure ? 'danger' : 'warning'} label={t(failure ? 'sync.failed' : 'sync.pending')} />
-          <AppText variant="secondary" color={failure ? 'text' : 'textMuted'} style={styles.reason}>
+          <AppText
+            variant="secondary"
+            color={failure ? 'text' : 'textMuted'}
+            style={{ flexGrow: 1, flexBasis: MIN_REASON_WIDTH * fontScale }}
+          >
             {describeReason()}
           </AppText>
         </View>
@@ -93,6 +101,5 @@ export default function OperationCard({ operation }) {
 const styles = StyleSheet.create({
   details: { gap: spacing.medium, paddingHorizontal: 14, paddingBottom: 14 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
-  reason: { flexGrow: 1, flexBasis: 180 },
   action: { flexGrow: 1 },
 })
