@@ -62,7 +62,7 @@ export default function MainMenu({ activeTab, isVertical, onOpenTab, onLogVisit 
 const styles = StyleSheet.create({
   bottom: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   side: { width: 92, alignItems: 'center', gap: spacing.medium, borderRightWidth: StyleSheet.hairlineWidth },
-  item: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: spacing.small },
+  item: { alignSelf: 'stretch', alignItems: 'center', gap: 2, paddingTop: spacing.small, paddingBottom: 6 },
   bottomItem: { flex: 1 },
   icon: { width: 46, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 })

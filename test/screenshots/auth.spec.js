@@ -64,19 +64,24 @@ test('account', async ({ app, page, t, capture }) => {
     password,
     deviceName: 'iPad Air',
   })
-  await app.open(owner, 'account')
+  async function reopenAccount() {
+    await app.goTo('studio')
+    await pressButton(page, email)
+  }
+  await app.open(owner, 'studio')
+  await pressButton(page, email)
   await expect(page.getByText('iPad Air')).toBeVisible()
   await capture('auth-account')
 
   await pressButton(page, t('account.changePassword'))
   await capture('auth-account-password')
 
-  await app.goTo('account')
+  await reopenAccount()
   await page.getByRole('button', { name: t('account.signOut'), exact: true }).click()
   await capture('auth-sign-out')
 
   await app.setOffline(true)
-  await app.goTo('account')
+  await reopenAccount()
   await expect(page.getByText(t('account.offline'))).toBeVisible()
   await capture('auth-account-offline')
 
@@ -93,7 +98,8 @@ test('account', async ({ app, page, t, capture }) => {
 })
 
 test('app lock', async ({ app, page, t, capture }) => {
-  await app.open(await createOwner(), 'settings')
+  await app.open(await createOwner(), 'studio')
+  await pressButton(page, t('studio.settingsUse'))
   page.once('dialog', (dialog) => dialog.accept())
   await page.getByRole('switch', { name: t('appLock.title') }).click()
   await page.getByRole('switch', { name: t('alerts.title') }).click()

@@ -25,8 +25,9 @@ test('overview', async ({ app, page, t, demo, capture }) => {
     .click()
   await capture('overview-section-item')
 
-  await app.setOffline(true)
   await app.goTo('overview')
+  await page.waitForLoadState('networkidle')
+  await app.setOffline(true)
   await expect(page.getByText(t('sync.offline'))).toBeVisible()
   await capture('overview-offline')
   await app.goTo('insights')

@@ -13,7 +13,7 @@ test('studio and settings', async ({ app, page, t, capture, demo }) => {
   await expect(page.getByText(t('studio.inviteCount', { count: 1 }))).toBeVisible()
   await capture('studio')
 
-  await pressButton(page, t('settings.title'))
+  await pressButton(page, t('studio.settingsUse'))
   await expect(page.getByText(t('settings.currencyFixed'))).toBeVisible()
   await capture('settings')
 
@@ -27,7 +27,8 @@ test('studio and settings', async ({ app, page, t, capture, demo }) => {
 })
 
 test('logo', async ({ app, page, t, capture }) => {
-  await app.open(await createOwner(), 'settings')
+  await app.open(await createOwner(), 'studio')
+  await pressButton(page, t('studio.settingsUse'))
   await pressButton(page, t('settings.logoUse'))
   await app.chooseFiles(t('settings.chooseLogo'), readArtwork('logo.png'))
   await expect(page.getByRole('button', { name: t('settings.removeLogo') })).toBeEnabled()
@@ -35,7 +36,8 @@ test('logo', async ({ app, page, t, capture }) => {
 })
 
 test('team', async ({ app, page, t, capture, demo }) => {
-  await app.open(demo, 'team')
+  await app.open(demo, 'studio')
+  await pressButton(page, t('studio.teamUse'))
   await expect(page.getByText(t('team.seats'))).toBeVisible()
   await capture('team')
 
@@ -51,7 +53,8 @@ test('team', async ({ app, page, t, capture, demo }) => {
 
 test('team of a new studio', async ({ app, page, t, capture }) => {
   const [owner, teammate] = await Promise.all([createOwner(), createAccount('Arjun Rao')])
-  await app.open(owner, 'team')
+  await app.open(owner, 'studio')
+  await pressButton(page, t('studio.teamUse'))
   await expect(page.getByText(t('team.emptyTitle'))).toBeVisible()
   await capture('team-empty')
 
@@ -77,12 +80,14 @@ test('plans', async ({ app, page, t, capture }) => {
   await pressButton(page, t('plans.switchTo', { plan: 'Free' }))
   await capture('plans-downgrade')
 
-  await app.goTo('team')
+  await app.goTo('studio')
+  await pressButton(page, t('studio.teamUse'))
   await expect(page.getByText(t('errors.plan_lacks_teammates'))).toBeVisible()
   await capture('team-locked')
 
   await app.setOffline(true)
-  await app.goTo('plans')
+  await app.goTo('studio')
+  await pressButton(page, t('studio.planUse'))
   await expect(page.getByText(t('plans.offline'))).toBeVisible()
   await capture('plans-offline')
 })
@@ -95,7 +100,8 @@ test('teammate', async ({ app, page, t, capture }) => {
   await pressButton(page, t('studio.planOfOwner'))
   await capture('plans-teammate')
 
-  await app.goTo('settings')
+  await app.goTo('studio')
+  await pressButton(page, t('studio.settingsUse'))
   await expect(page.getByText(t('settings.ownerEdits'))).toBeVisible()
   await capture('settings-teammate')
 })

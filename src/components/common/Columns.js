@@ -2,10 +2,13 @@ import { Children } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useIsTablet } from '../../hooks/useIsTablet'
+import { useDetailPane } from '../../navigation/detailPane'
 
-/** Stacks `children` on a phone, and alternates them between two columns on a tablet. */
+/** Stacks `children` on a phone or in a detail pane. Otherwise it alternates them between two columns. */
 export default function Columns({ children }) {
-  if (!useIsTablet()) return children
+  const isTablet = useIsTablet()
+  const { isInPane } = useDetailPane()
+  if (!isTablet || isInPane) return children
 
   const blocks = Children.toArray(children)
   return (

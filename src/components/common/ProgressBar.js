@@ -15,11 +15,12 @@ export default function ProgressBar({ fraction, label }) {
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: colors.border }]}
     >
-      <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors.accent }} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   track: { height: 5, borderRadius: radius.pill, overflow: 'hidden' },
+  fill: { flex: 1, borderRadius: radius.pill },
 })

@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import { useTranslation } from 'react-i18next'
 import InsightCard from './InsightCard'
 import PeriodChart from './PeriodChart'
@@ -29,6 +30,7 @@ export default function DecisionsCard({ decisions, bucketSize }) {
       figure={hasMedian ? describeDuration(t, medianResponseHours) : approvedCount + changeRequestedCount}
       caption={t(hasMedian ? 'insights.medianCaption' : 'insights.recordedCaption')}
       isEmpty={approvedCount + changeRequestedCount === 0}
+      emptyIcon={BadgeCheck}
       emptyMessage={t('insights.noDecisions')}
     >
       <PeriodChart

@@ -1,6 +1,7 @@
+import Wallet from 'lucide-react-native/icons/wallet'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
-import { useMe } from '../../queries/session'
+import { useHasFeature, useMe } from '../../queries/session'
 import { abbreviateAmount } from '../../utils/chartScale'
 import InsightCard from './InsightCard'
 import PeriodChart from './PeriodChart'
@@ -9,6 +10,7 @@ export default function FeesCard({ fees, bucketSize }) {
   const { t } = useTranslation()
   const { formatMoney } = useFormat()
   const { currency } = useMe().studio
+  const hasFees = useHasFeature('fees')
   const series = [
     { label: t('insights.received'), color: 'success', getValue: (bucket) => Number(bucket.receivedAmount) },
     { label: t('insights.fellDue'), color: 'textMuted', getValue: (bucket) => Number(bucket.dueAmount) },
@@ -24,7 +26,8 @@ export default function FeesCard({ fees, bucketSize }) {
       isEmpty={[fees.receivedAmount, fees.dueAmount, fees.outstandingAmount].every(
         (amount) => Number(amount) === 0,
       )}
-      emptyMessage={t('insights.noFees')}
+      emptyIcon={Wallet}
+      emptyMessage={t(hasFees ? 'insights.noFees' : 'errors.plan_lacks_fees')}
     >
       <PeriodChart
         buckets={fees.series}

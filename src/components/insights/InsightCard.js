@@ -2,16 +2,17 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
+import EmptyHint from '../common/EmptyHint'
 
 /** One topic: its headline `figure` and `caption` over the chart, or `emptyMessage` if `isEmpty`. */
-export default function InsightCard({ title, figure, caption, isEmpty, emptyMessage, children }) {
+export default function InsightCard({ title, figure, caption, isEmpty, emptyIcon, emptyMessage, children }) {
   return (
     <Card style={styles.card}>
       <AppText variant="heading" role="heading">
         {title}
       </AppText>
       {isEmpty ? (
-        <AppText color="textMuted">{emptyMessage}</AppText>
+        <EmptyHint icon={emptyIcon} message={emptyMessage} />
       ) : (
         <>
           <View accessible style={styles.headline}>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import Flag from 'lucide-react-native/icons/flag'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TOUCH_TARGET, spacing } from '../../constants/spacing'
@@ -18,6 +19,7 @@ export default function ProgressCard({ progress }) {
       figure={formatPercent(progress.signedOffShare)}
       caption={t('insights.progressCaption', progress)}
       isEmpty={progress.stageCount === 0}
+      emptyIcon={Flag}
       emptyMessage={t('insights.noProgress')}
     >
       {progress.projects.map((project) => (

@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera'
 import { useTranslation } from 'react-i18next'
 import { formatPercent } from './formatPercent'
 import InsightCard from './InsightCard'
@@ -19,6 +20,7 @@ export default function VisitsCard({ visits, bucketSize }) {
       figure={visits.visitCount}
       caption={t('insights.visitsCaption', { percent: formatPercent(visits.verifiedShare) })}
       isEmpty={visits.visitCount === 0}
+      emptyIcon={Camera}
       emptyMessage={t('insights.noVisits')}
     >
       <PeriodChart

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
 import { joinWithDots } from '../../utils/text'
+import AppText from '../common/AppText'
 import Badge from '../common/Badge'
 import SyncBadge from '../sync/SyncBadge'
 import ItemRow from './ItemRow'
@@ -38,7 +39,14 @@ const DESCRIBE_BY_SECTION = {
   }),
   recentVisits: (row, t) => ({
     title: row.projectName,
-    subtitle: joinWithDots(row.verified && t('overview.verified'), row.title || t('overview.siteVisit')),
+    subtitle: (
+      <>
+        {row.verified && (
+          <AppText variant="secondary" color="success">{`${t('overview.verified')}\n`}</AppText>
+        )}
+        {row.title || t('overview.siteVisit')}
+      </>
+    ),
     badge: { label: describeAge(t, row) },
   }),
   fees: (row, t, { formatMoney }) => ({

@@ -1,18 +1,31 @@
 import { useNavigation } from '@react-navigation/native'
+import Building from 'lucide-react-native/icons/building'
+import Camera from 'lucide-react-native/icons/camera'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import Send from 'lucide-react-native/icons/send'
+import Wallet from 'lucide-react-native/icons/wallet'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '../../hooks/useFormat'
 import { useIsTablet } from '../../hooks/useIsTablet'
 import { ROUTES } from '../../navigation/routeNames'
 import { useRowsWithUnsentVisits } from '../../queries/overview'
 import { useHasFeature } from '../../queries/session'
-import AppText from '../common/AppText'
 import Card from '../common/Card'
 import Columns from '../common/Columns'
+import EmptyHint from '../common/EmptyHint'
 import RowGroup from '../common/RowGroup'
 import Section from '../common/Section'
 import Stats from '../common/Stats'
 import OverviewRow from './OverviewRow'
 import VisitStrip from './VisitStrip'
+
+const EMPTY_ICON_BY_SECTION = {
+  waitingOnClients: Send,
+  unvisitedSites: CircleCheck,
+  recentVisits: Camera,
+  fees: Wallet,
+  changedProjects: Building,
+}
 
 export default function OverviewSections({ overview }) {
   const { t } = useTranslation()
@@ -41,7 +54,7 @@ export default function OverviewSections({ overview }) {
     if (rows.length === 0) {
       return (
         <Card>
-          <AppText color="textMuted">{t(`overview.empty.${section}`)}</AppText>
+          <EmptyHint icon={EMPTY_ICON_BY_SECTION[section]} message={t(`overview.empty.${section}`)} />
         </Card>
       )
     }

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import Circle from 'lucide-react-native/icons/circle'
-import CircleDot from 'lucide-react-native/icons/circle-dot'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Minus from 'lucide-react-native/icons/minus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -36,7 +36,7 @@ export default function PlanCard({ plan, lowerPlan, allFeatures, isCurrent, isSe
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { name, projectLimit, teammateLimit, features } = plan
-  const RadioIcon = isSelected ? CircleDot : Circle
+  const RadioIcon = isSelected ? CircleCheck : Circle
   const addedFeatures = features.filter((feature) => !lowerPlan?.features.includes(feature))
   const summary = joinWithDots(
     projectLimit === null ? t('plans.unlimitedProjects') : t('plans.projectLimit', { count: projectLimit }),

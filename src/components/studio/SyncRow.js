@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useTranslation } from 'react-i18next'
 import { ROUTES } from '../../navigation/routeNames'
 import { useOutboxState } from '../../queries/records'
 import Badge from '../common/Badge'
-import Row from '../common/Row'
+import PageRow from './PageRow'
 
 /** Opens the Sync screen, and counts the unsent changes. */
 export default function SyncRow() {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const { count, hasFailure } = useOutboxState(({ operations }) => ({
     count: operations.length,
     hasFailure: operations.some(({ failure }) => failure),
@@ -17,12 +15,12 @@ export default function SyncRow() {
   const badge = <Badge tone={hasFailure ? 'danger' : 'warning'} label={t('studio.unsentCount', { count })} />
 
   return (
-    <Row
+    <PageRow
       icon={RefreshCw}
       title={t('sync.title')}
       subtitle={t(count > 0 ? 'studio.savedOnPhone' : 'sync.emptyTitle')}
       badge={count > 0 ? badge : undefined}
-      onPress={() => navigation.navigate(ROUTES.sync)}
+      routeName={ROUTES.sync}
     />
   )
 }

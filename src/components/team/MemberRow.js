@@ -14,7 +14,6 @@ import Row from '../common/Row'
 import { useMemberActions } from './useMemberActions'
 
 const TONE_BY_STATUS = {
-  active: 'success',
   readOnly: 'warning',
   sending: 'textMuted',
   sent: 'info',
@@ -56,6 +55,11 @@ export default function MemberRow({ member }) {
     ? t(`team.inviteDetails.${status}`, { date: formatDate(getDate(invite.expiresAt)) })
     : email
   const subtitle = [t(`team.roles.${role}`), detail].join('\n')
+  // An active member has no badge, so that the exceptions are noticed and the row shows its chevron.
+  const badge =
+    status === 'active' ? undefined : (
+      <Badge tone={TONE_BY_STATUS[status]} label={t(`team.statuses.${status}`)} />
+    )
 
   return (
     <>
@@ -63,13 +67,7 @@ export default function MemberRow({ member }) {
         leading={<Avatar member={member} />}
         title={name || email}
         subtitle={subtitle}
-        badge={
-          isPending ? (
-            <ActivityIndicator color={colors.textMuted} />
-          ) : (
-            <Badge tone={TONE_BY_STATUS[status]} label={t(`team.statuses.${status}`)} />
-          )
-        }
+        badge={isPending ? <ActivityIndicator color={colors.textMuted} /> : badge}
         onPress={actions.length > 0 ? () => setIsOpen(true) : undefined}
       />
       {isOpen && (

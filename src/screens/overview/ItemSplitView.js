@@ -21,11 +21,6 @@ const SCREEN_BY_ROUTE_NAME = {
   [ROUTES.visit]: VisitScreen,
 }
 
-function ItemScreen({ route }) {
-  const DetailScreen = SCREEN_BY_ROUTE_NAME[route.name]
-  return <DetailScreen route={route} />
-}
-
 /** A SplitView for a list that mixes item types, whose rows call `useOpenItem`. */
 export default function ItemSplitView({ isEmpty, children }) {
   const { t } = useTranslation()
@@ -38,7 +33,7 @@ export default function ItemSplitView({ isEmpty, children }) {
     />
   )
   return (
-    <SplitView DetailScreen={ItemScreen} placeholder={placeholder} isEmpty={isEmpty}>
+    <SplitView screenByRouteName={SCREEN_BY_ROUTE_NAME} placeholder={placeholder} isEmpty={isEmpty}>
       {children}
     </SplitView>
   )

@@ -1,16 +1,18 @@
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round'
 import Gem from 'lucide-react-native/icons/gem'
+import PanelRight from 'lucide-react-native/icons/panel-right'
 import Settings from 'lucide-react-native/icons/settings'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 import Badge from '../../components/common/Badge'
-import Columns from '../../components/common/Columns'
-import Row from '../../components/common/Row'
+import EmptyState from '../../components/common/EmptyState'
 import RowGroup from '../../components/common/RowGroup'
 import Screen from '../../components/common/Screen'
 import ScrollContent from '../../components/common/ScrollContent'
+import SplitView from '../../components/common/SplitView'
 import TabHeader from '../../components/common/TabHeader'
 import ReadOnlyNotice from '../../components/records/ReadOnlyNotice'
+import PageRow from '../../components/studio/PageRow'
 import StudioProfile from '../../components/studio/StudioProfile'
 import SyncRow from '../../components/studio/SyncRow'
 import { ROUTES } from '../../navigation/routeNames'
@@ -19,10 +21,24 @@ import { useProjects } from '../../queries/projects'
 import { useIsOwner, useMe } from '../../queries/session'
 import { useMemberServices } from '../../services/contexts'
 import { joinWithDots } from '../../utils/text'
+import AccountScreen from '../account/AccountScreen'
+import PlansScreen from '../plans/PlansScreen'
+import SyncScreen from '../sync/SyncScreen'
+import TeamScreen from '../team/TeamScreen'
+import SettingsScreen from './SettingsScreen'
+
+const SCREEN_BY_ROUTE_NAME = {
+  [ROUTES.account]: AccountScreen,
+  [ROUTES.plans]: PlansScreen,
+  [ROUTES.settings]: SettingsScreen,
+  [ROUTES.sync]: SyncScreen,
+  [ROUTES.team]: TeamScreen,
+}
+const INITIAL_PAGE = { name: ROUTES.settings, params: { id: ROUTES.settings } }
 
 const countByStatus = (records, status) => records?.filter((record) => record.status === status).length
 
-export default function StudioScreen({ navigation }) {
+export default function StudioScreen() {
   const { t } = useTranslation()
   const { queryClient } = useMemberServices()
   const { user, plan, isReadOnly } = useMe()
@@ -39,56 +55,61 @@ export default function StudioScreen({ navigation }) {
     .filter(Boolean)
     .map(({ label, value = '–' }) => ({ label, value }))
 
-  const rows = (
-    <>
-      <RowGroup>
-        {isOwner && (
-          <Row
-            icon={Users}
-            title={t('team.title')}
-            subtitle={joinWithDots(
-              t('studio.teamUse'),
-              inviteCount > 0 && t('studio.inviteCount', { count: inviteCount }),
-            )}
-            onPress={() => navigation.navigate(ROUTES.team)}
-          />
-        )}
-        <Row
-          icon={Gem}
-          title={t('plans.title')}
-          subtitle={t(isOwner ? 'studio.planUse' : 'studio.planOfOwner')}
-          trailing={<Badge tone="accentText" label={t(`plans.names.${plan.name}`)} />}
-          onPress={() => navigation.navigate(ROUTES.plans)}
-        />
-      </RowGroup>
-      <RowGroup>
-        <SyncRow />
-        <Row
-          icon={CircleUserRound}
-          title={t('settings.account')}
-          subtitle={user.email}
-          onPress={() => navigation.navigate(ROUTES.account)}
-        />
-        <Row
-          icon={Settings}
-          title={t('settings.title')}
-          subtitle={t('studio.settingsUse')}
-          onPress={() => navigation.navigate(ROUTES.settings)}
-        />
-      </RowGroup>
-    </>
-  )
-
   return (
     <Screen>
       <TabHeader title={t('navigation.studio')} />
-      <ScrollContent isFullWidth onRefresh={() => queryClient.invalidateQueries()}>
-        {isReadOnly && <ReadOnlyNotice project={{ readOnlyReason: 'member_over_limit' }} />}
-        <Columns>
+      <SplitView
+        screenByRouteName={SCREEN_BY_ROUTE_NAME}
+        initialSelection={INITIAL_PAGE}
+        placeholder={
+          <EmptyState
+            icon={PanelRight}
+            tone="textMuted"
+            title={t('studio.chooseTitle')}
+            message={t('studio.choose')}
+          />
+        }
+      >
+        <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
+          {isReadOnly && <ReadOnlyNotice project={{ readOnlyReason: 'member_over_limit' }} />}
           <StudioProfile counts={counts} />
-          {rows}
-        </Columns>
-      </ScrollContent>
+          <RowGroup>
+            {isOwner && (
+              <PageRow
+                icon={Users}
+                title={t('team.title')}
+                subtitle={joinWithDots(
+                  t('studio.teamUse'),
+                  inviteCount > 0 && t('studio.inviteCount', { count: inviteCount }),
+                )}
+                routeName={ROUTES.team}
+              />
+            )}
+            <PageRow
+              icon={Gem}
+              title={t('plans.title')}
+              subtitle={t(isOwner ? 'studio.planUse' : 'studio.planOfOwner')}
+              trailing={<Badge tone="accentText" label={t(`plans.names.${plan.name}`)} />}
+              routeName={ROUTES.plans}
+            />
+          </RowGroup>
+          <RowGroup>
+            <SyncRow />
+            <PageRow
+              icon={CircleUserRound}
+              title={t('settings.account')}
+              subtitle={user.email}
+              routeName={ROUTES.account}
+            />
+            <PageRow
+              icon={Settings}
+              title={t('settings.title')}
+              subtitle={t('studio.settingsUse')}
+              routeName={ROUTES.settings}
+            />
+          </RowGroup>
+        </ScrollContent>
+      </SplitView>
     </Screen>
   )
 }
