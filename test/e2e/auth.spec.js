@@ -60,7 +60,13 @@ test('a passkey added in Account signs in', async ({ app, page, context }) => {
   await pressButton(page, 'I already have an account')
   await pressButton(page, 'Sign in with a passkey')
 
-  await expect(page.getByText(/^Last used/)).toBeVisible()
+  // A session that is not revoked yet also has a last use, so the text is matched beside the passkey's name.
+  await expect(
+    page
+      .getByText('Browser preview')
+      .locator('..')
+      .getByText(/^Last used/),
+  ).toBeVisible()
 })
 
 test('an invite code joins the studio', async ({ app, page }) => {

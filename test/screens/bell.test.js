@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
 import { createPhone, renderApp } from '../renderApp'
@@ -82,4 +83,21 @@ it('keeps an event that was opened offline read, and tells the server later', as
   phone.adapters.network.setConnected(true)
 
   await waitFor(() => expect(phone.api.listRequests('POST /events/{id}/read')).toHaveLength(1))
+})
+
+it('opens an event’s item beside the list on a tablet', async () => {
+  const project = buildRecord('Project')
+  const stage = buildRecord('Stage', { projectId: project.id, title: 'Joinery' })
+  const event = buildEvent({ projectId: project.id, refType: 'stage', refId: stage.id })
+  await renderApp(
+    createPhone({ records: { projects: [project], stages: [stage], events: [event] } }),
+    ROUTES.bell,
+  )
+  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }))
+  await screen.findByText('Choose an item')
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Asha signed off/ }))
+
+  expect(await screen.findByRole('heading', { name: 'Joinery' })).toBeOnTheScreen()
+  expect(screen.getByRole('heading', { name: 'Notifications' })).toBeOnTheScreen()
 })

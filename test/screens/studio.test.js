@@ -3,7 +3,7 @@ import { billing } from '../../src/adapters/billing'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
-import { createPhone, renderApp } from '../renderApp'
+import { buildMe, createPhone, renderApp } from '../renderApp'
 
 const PLANS = [
   { name: 'free', projectLimit: 1, teammateLimit: 0, features: [], productId: null },
@@ -43,6 +43,15 @@ describe('plans', () => {
 
     expect(await screen.findByText(/^Purchases are unavailable/)).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Upgrade to Solo' })).toBeDisabled()
+  })
+
+  it('names the plan that the fee chart needs', async () => {
+    const phone = createPhone({ me: buildMe({ plan: buildRecord('Plan', { name: 'free', features: [] }) }) })
+    phone.api.handle('GET /insights', () => buildRecord('Insights', { fees: buildRecord('FeeInsights') }))
+
+    await renderApp(phone, ROUTES.insights)
+
+    expect(await screen.findByText('Fees and receipts come with Solo and above.')).toBeOnTheScreen()
   })
 
   it('offers no purchase without a connection', async () => {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
+import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
 import { createPhone, renderApp, restartApp } from '../renderApp'
+import { openVisitForm, saveVisit, typeNote } from './visitHarness'
 
 const appStateListeners = new Set()
 
@@ -167,4 +169,15 @@ describe('alerts', () => {
     await waitFor(() => expect(phone.adapters.sharing.openSettings).toHaveBeenCalled())
     expect(phone.api.listRequests('PUT /device')).toEqual([])
   })
+})
+
+it('lists a visit that is only on this phone among all recent visits', async () => {
+  const phone = await openVisitForm()
+  phone.api.handle('POST /visits', () => buildRefusal(503, 'unavailable'))
+  await typeNote('Lintel cast.')
+  await saveVisit()
+
+  await restartApp(phone, ROUTES.overviewSection, { section: 'recentVisits' })
+
+  expect(await screen.findByRole('button', { name: 'Lintel cast.' })).toHaveTextContent(/Pending/)
 })

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { Keyboard } from 'react-native'
 import { useDetailPane } from '../../navigation/detailPane'
 import { getItemRoute } from '../../navigation/itemRoutes'
 import { ROUTES } from '../../navigation/routeNames'
@@ -13,6 +14,7 @@ export function useOpenItem() {
 
   return function openItem({ type, id, projectId, drawingId }) {
     const [routeName, params] = getItemRoute({ itemType: type, itemId: id, projectId, drawingId })
+    Keyboard.dismiss()
     if (FULL_WIDTH_ROUTES.includes(routeName)) navigation.navigate(routeName, params)
     else openDetail(routeName, params)
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Card from '../../components/common/Card'
 import EmptyState from '../../components/common/EmptyState'
+import QueryFallback from '../../components/common/QueryFallback'
 import RecordList from '../../components/common/RecordList'
 import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
@@ -30,6 +31,8 @@ export default function OverviewSectionScreen({ route }) {
       query={query}
       records={rows}
       numColumns={isTablet && listsProjects ? 2 : 1}
+      // Unsent visits can be listed while the server's rows are missing.
+      footer={!query.data && rows?.length > 0 && <QueryFallback query={query} />}
       empty={
         <EmptyState
           icon={CircleCheck}

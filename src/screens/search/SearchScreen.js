@@ -36,14 +36,14 @@ export default function SearchScreen() {
   return (
     <Screen>
       <SearchHeader text={text} onChangeText={setText} isSearching={query.isFetching} />
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        <ItemSplitView isEmpty={!hasResults}>
+      <ItemSplitView isEmpty={!hasResults}>
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.content}>
           <ScrollContent keyboardDismissMode="on-drag" onRefresh={() => searchText && query.refetch()}>
             <ConnectionNotice message={t('search.offline')} />
             {renderContent()}
           </ScrollContent>
-        </ItemSplitView>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </ItemSplitView>
     </Screen>
   )
 }
