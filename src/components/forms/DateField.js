@@ -34,7 +34,7 @@ export default function DateField({
   const { DatePicker } = useAdapters()
   const [isOpen, setIsOpen] = useState(false)
   const rules = {
-    required: isRequired && t('common.chooseDate'),
+    required: isRequired && t('errors.required'),
     validate: (date) => (date ? validate?.(date) : true),
   }
   const {
