@@ -1,7 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models.lookups import GreaterThan
 from drf_spectacular.utils import extend_schema
 from rest_framework import mixins
 from rest_framework.decorators import action
@@ -35,12 +36,12 @@ class EventViewSet(mixins.ListModelMixin, StudioViewSet):
         events = super().get_queryset()
         if getattr(self, "swagger_fake_view", False):
             return events
-        return events.annotate(
-            read=Exists(EventRead.objects.filter(event=OuterRef("id"), member=self.member))
-        )
+        # For `Exists`, PostgreSQL would load all of the member's read marks to answer for one page.
+        read_count = select_row_count(EventRead.objects.filter(event=OuterRef("id"), member=self.member))
+        return events.annotate(read=GreaterThan(read_count, 0))
 
     def select_unread_events(self) -> QuerySet[Event]:
-        return self.get_queryset().filter(read=False)
+        return self.get_queryset().exclude(read_by=self.member)
 
     def respond_with_unread_count(self) -> Response:
         # Two counts are several times faster than finding the events that have no read mark.
