@@ -139,6 +139,21 @@ it('shows Visits to a teammate who follows a link to Fees', async () => {
   expect(screen.queryByRole('tab', { name: 'Fees' })).toBeNull()
 })
 
+it('disables the client link only after a confirmation', async () => {
+  const phone = createPhone({
+    records: { projects: [{ ...project, clientLinkUrl: 'http://localhost/c/token' }] },
+  })
+  await renderApp(phone, ROUTES.project, params)
+  fireEvent.press(await screen.findByRole('button', { name: 'Share client link' }))
+  fireEvent.press(await screen.findByRole('button', { name: /^Disable link/ }))
+  await screen.findByText('Disable the link?')
+  expect(phone.api.listRequests('POST /projects/{id}/disable-link')).toEqual([])
+
+  fireEvent.press(screen.getByRole('button', { name: 'Disable' }))
+
+  await waitFor(() => expect(phone.api.listRequests('POST /projects/{id}/disable-link')).toHaveLength(1))
+})
+
 it('starts another export after one has failed', async () => {
   const exports = [buildRecord('Export', { ...params, status: 'failed' })]
   const phone = createPhone({ records: { projects: [project], exports } })

@@ -25,6 +25,10 @@ test('stages', async ({ app, page, demo, t, capture }) => {
   await app.goTo('stage-form', { projectId, id: openStage.id })
   await expect(page.getByLabel(t('stages.title'))).toBeVisible()
   await capture('stage-form')
+
+  await app.goTo('stage', { projectId, id: stages.find(({ status }) => status === 'signed_off').id })
+  await expect(page.getByRole('button', { name: t('approvals.revise') })).toBeVisible()
+  await capture('stage-signed-off')
 })
 
 test('sign-off request', async ({ app, page, t, capture }) => {
@@ -70,6 +74,7 @@ test('bell and decisions', async ({ app, page, demo, t, capture }) => {
   for (const itemType of ['revision', 'spec', 'extra_work']) {
     await app.goTo('decision', { projectId, id: decisions.find((each) => each.itemType === itemType).id })
     await expect(page.getByText(t('approvals.snapshotTitle'))).toBeVisible()
+    if (itemType === 'revision') await expect(page.locator('img').last()).toBeVisible()
     await capture(`decision-${itemType.replace('_', '-')}`)
     if (itemType !== 'revision') continue
     await page.getByText(t('approvals.permanentNote')).scrollIntoViewIfNeeded()

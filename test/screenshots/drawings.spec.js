@@ -1,3 +1,4 @@
+const { createStudio } = require('../e2e/client-page-studio')
 const { createOwner, createProject } = require('../e2e/support/accounts')
 const { test, expect, readArtwork } = require('./fixtures')
 
@@ -52,6 +53,9 @@ test('released drawing', async ({ app, page, demo, t, capture }) => {
 
   await getButton(page, t('common.more')).click()
   await capture('drawing-menu')
+
+  await getButton(page, t('drawings.rename')).click()
+  await capture('drawing-rename-locked')
 })
 
 test('drawing upload', async ({ app, page, t, capture }) => {
@@ -79,6 +83,39 @@ test('drawing upload', async ({ app, page, t, capture }) => {
   await app.setOffline(false)
   await expect(page.getByText(t('errors.drawing_damaged'))).toBeVisible()
   await capture('drawing-refused')
+
+  await getButton(page, t('drawings.uploadAnother')).click()
+  await capture('drawing-revision-form')
+})
+
+test('a drawing without a file, and a rename that an approval preceded', async ({
+  app,
+  page,
+  t,
+  capture,
+}) => {
+  const studio = await createStudio()
+  const projectId = studio.project.id
+  const drawing = await studio.create('drawings', { number: 'A-101', title: 'Ground floor' })
+  await app.open(studio.owner, 'drawing-register', { projectId })
+  await expect(page.getByText(t('register.emptyTitle'))).toBeVisible()
+  await capture('drawing-register-empty')
+
+  await app.goTo('drawing', { projectId, id: drawing.id })
+  await expect(page.getByText(t('drawings.noFile'))).toBeVisible()
+  await capture('drawing-no-file')
+
+  const revision = await studio.sendRevision(drawing, readArtwork('ground-floor-plan-a.pdf'))
+  await expect(page.getByText(t('approvals.statusTitles.sent'))).toBeVisible()
+  await getButton(page, t('common.more')).click()
+  await getButton(page, t('drawings.rename')).click()
+  await page.getByLabel(t('drawings.title'), { exact: true }).fill('Ground floor plan')
+  await app.setOffline(true)
+  await getButton(page, t('common.save')).click()
+  await studio.respondAsClient(revision)
+  await app.setOffline(false)
+  await expect(page.getByText(t('lists.approvedBeforeEdit'))).toBeVisible()
+  await capture('drawing-unapplied-edit')
 })
 
 test('photo viewer', async ({ app, page, demo, t, capture }) => {

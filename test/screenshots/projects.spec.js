@@ -1,4 +1,4 @@
-const { createOwner, createProject } = require('../e2e/support/accounts')
+const { createOwner, createProject, signInToDemo } = require('../e2e/support/accounts')
 const { test, expect } = require('./fixtures')
 
 const LONG_NAME = 'श्री लक्ष्मी & Sons Corporate Headquarters and Experience Centre, Phase 2'
@@ -9,6 +9,9 @@ test('projects and the hub', async ({ app, page, demo, t, capture }) => {
   await app.open(demo, 'projects')
   await expect(page.getByText(t('projects.statuses.active')).first()).toBeVisible()
   await capture('projects')
+  await page.getByRole('radio', { name: t('projects.statuses.archived') }).click()
+  await capture('projects-archived')
+  await page.getByRole('radio', { name: t('projects.statuses.active') }).click()
 
   await page.getByRole('button', { name: demo.project.name }).first().click()
   await expect(page.getByRole('tab', { name: t('hub.tabs.visits') })).toBeVisible()
@@ -27,6 +30,9 @@ test('projects and the hub', async ({ app, page, demo, t, capture }) => {
   await app.goTo('project', { projectId: demo.project.id })
   await pressButton(page, t('clientLink.share'))
   await capture('client-link')
+  await page.getByRole('button', { name: t('clientLink.disable') }).click()
+  await capture('client-link-confirm')
+  await pressButton(page, t('common.cancel'))
   await app.setOffline(true)
   await capture('client-link-offline')
 })
@@ -97,4 +103,30 @@ test('an archived project with its link disabled', async ({ app, page, t, captur
 
   await pressButton(page, t('clientLink.share'))
   await capture('client-link-disabled')
+})
+
+test('a teammate', async ({ app, page, t, capture }) => {
+  const teammate = await signInToDemo('teammate@example.com')
+  await app.open(teammate, 'project', { projectId: teammate.project.id })
+  await pressButton(page, t('clientLink.share'))
+  await capture('client-link-teammate')
+
+  await app.goTo('site-pin', { projectId: teammate.project.id })
+  await expect(page.getByLabel(t('sitePin.map'))).toBeVisible()
+  await capture('site-pin-read-only')
+})
+
+test('projects that do not load', async ({ app, page, t, capture }) => {
+  let failRequests
+  const failureSignal = new Promise((resolve) => (failRequests = resolve))
+  await page.route(`${process.env.PLINTH_API_URL}/projects*`, (route) =>
+    failureSignal.then(() => route.abort()),
+  )
+  await app.open(await createOwner(), 'projects')
+  await expect(page.getByRole('button', { name: t('projects.new') })).toBeVisible()
+  await capture('projects-loading')
+
+  failRequests()
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible()
+  await capture('projects-error')
 })

@@ -11,10 +11,11 @@ test('visit', async ({ app, page, t, demo, capture }) => {
   const projectId = demo.project.id
   const visits = await demo.api.list(`/visits?projectId=${projectId}`)
   await app.open(demo, 'project', { projectId, tab: 'visits' })
-  await expect(page.getByText(t('visits.verified')).first()).toBeVisible()
-  await capture('visit-list')
+  const { id, note } = visits.find(({ verified, photos }) => verified && photos.length > 1)
+  await page.getByRole('button', { name: note }).click()
+  await expect(page.getByRole('button', { name: t('common.sharePdf') })).toBeVisible()
+  await capture('visit-from-list')
 
-  const { id } = visits.find(({ verified, photos }) => verified && photos.length > 1)
   await app.goTo('visit', { projectId, id })
   await expect(page.getByText(t('visits.verified'))).toBeVisible()
   await capture('visit-verified')
@@ -66,4 +67,19 @@ test('visit without a project or a pin', async ({ app, page, t, capture }) => {
   await createProject(owner, { pinLat: null, pinLng: null })
   await expect(page.getByText(t('visits.noPinHint'))).toBeVisible()
   await capture('visit-form-no-pin')
+})
+
+test('transcribed and failed voice notes', async ({ app, page, t, capture }) => {
+  const owner = await createOwner()
+  const projectId = (await createProject(owner)).id
+  const visit = await owner.api.post('/visits', { projectId, date: '2026-01-09', note: 'Slab cast.' })
+  const voiceNotes = [
+    { id: 'ready', status: 'ready', durationSeconds: 14, transcript: NOTE },
+    { id: 'failed', status: 'failed', durationSeconds: 6, failureCode: 'no_speech' },
+  ]
+  const json = { results: [{ ...visit, voiceNotes }], next: null }
+  await page.route('**/visits?*', async (route) => route.fulfill({ response: await route.fetch(), json }))
+  await app.open(owner, 'visit', { projectId, id: visit.id })
+  await expect(page.getByText(t('errors.no_speech'))).toBeVisible()
+  await capture('visit-voice-notes')
 })

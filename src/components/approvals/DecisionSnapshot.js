@@ -14,8 +14,8 @@ export default function DecisionSnapshot({ decision }) {
   return (
     <Section title={t('approvals.snapshotTitle')}>
       {decision.itemType === 'revision' && <DecidedDrawing decision={decision} />}
-      <FactList facts={listSnapshotFacts(format, decision)} />
       <PhotoGallery photos={decision.photos.map((photo) => ({ ...photo, status: 'ready' }))} />
+      <FactList facts={listSnapshotFacts(format, decision)} />
     </Section>
   )
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useRef } from 'react'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { spacing } from '../../constants/spacing'
 import { useIsTablet } from '../../hooks/useIsTablet'
 import { ROUTES } from '../../navigation/routeNames'
@@ -27,6 +28,7 @@ export default function RevisionView({ drawing, revision, project, onUpload }) {
   const navigation = useNavigation()
   const { queryClient } = useMemberServices()
   const { width, height } = useWindowDimensions()
+  const { bottom } = useSafeAreaInsets()
   const isSideBySide = useIsTablet() || width > height
   const commentsQuery = useRevisionComments(revision)
   const selection = usePinSelection()
@@ -51,7 +53,13 @@ export default function RevisionView({ drawing, revision, project, onUpload }) {
 
   return (
     <View style={[styles.fill, isSideBySide && styles.row]}>
-      <View style={isSideBySide ? styles.fill : { height: getViewerHeight(revision, { width, height }) }}>
+      <View
+        style={
+          isSideBySide
+            ? [styles.fill, { paddingBottom: bottom }]
+            : { height: getViewerHeight(revision, { width, height }) }
+        }
+      >
         <DrawingViewer
           revision={revision}
           comments={commentsQuery.data ?? []}

@@ -31,10 +31,11 @@ function SourceTile({ icon: Icon, label, color, onPress }) {
   )
 }
 
-/** The field `photos` of a `useDraftForm` form. New photos get `side`. */
-export default function PhotoField({ form, side }) {
+/** The field `photos` of a `useDraftForm` form. New photos get `side`. `columnCount` is optional. */
+export default function PhotoField({ form, side, columnCount }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const isTablet = useIsTablet()
   const { files } = useAdapters()
   const { confirm } = useFeedback()
   const { takePhoto, pickPhotos, importingCount, waitForImports } = usePhotoPicker({
@@ -65,7 +66,7 @@ export default function PhotoField({ form, side }) {
 
   return (
     <Field label={t('photos.fieldLabel', { count: usedCount, limit: MAX_PHOTOS_PER_RECORD })}>
-      <TileGrid columnCount={useIsTablet() ? 5 : 3} aspectRatio={1.08}>
+      <TileGrid columnCount={columnCount ?? (isTablet ? 5 : 3)} aspectRatio={1.08}>
         {remainingCount > 0 && (
           <SourceTile icon={Camera} label={t('photos.camera')} color="accentText" onPress={takePhoto} />
         )}

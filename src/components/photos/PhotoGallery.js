@@ -1,20 +1,30 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useIsTablet } from '../../hooks/useIsTablet'
 import { ROUTES } from '../../navigation/routeNames'
 import Touchable from '../common/Touchable'
 import Photo from './Photo'
 import TileGrid from './TileGrid'
 
-/** A record's photos on its detail screen. A tap opens the full-screen viewer. */
-export default function PhotoGallery({ photos }) {
+/** Returns the grid's `columnCount` and tile `aspectRatio`, and the `leadCount` of full-width photos above it. */
+function getLayout(photoCount, isCompact) {
+  if (isCompact) return { columnCount: photoCount > 2 ? 3 : 2, aspectRatio: 4 / 3, leadCount: 0 }
+  if (photoCount > 5) return { columnCount: 3, aspectRatio: 1, leadCount: 0 }
+  // In two columns an odd photo would leave a gap, so the first one takes the full width.
+  const leadCount = photoCount % 2
+  return { columnCount: 2, aspectRatio: leadCount > 0 ? 4 / 3 : 1, leadCount }
+}
+
+/** A record's photos on its detail screen. A tap opens the full-screen viewer. `isCompact` suits a tablet's pane. */
+export default function PhotoGallery({ photos, isCompact }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isTablet = useIsTablet()
   if (photos.length === 0) return null
 
-  const columnCount = photos.length > 5 ? 3 : 2
-  // In two columns an odd photo would leave a gap, so the first one takes the full width.
-  const leadCount = columnCount === 2 ? photos.length % 2 : 0
+  const { columnCount, aspectRatio, leadCount } = getLayout(photos.length, isCompact)
+  const urlField = columnCount === 3 && !isTablet ? 'thumbnailUrl' : 'mediumUrl'
   const tiles = photos.map((photo, index) => (
     <Touchable
       key={photo.id}
@@ -22,7 +32,7 @@ export default function PhotoGallery({ photos }) {
       onPress={() => navigation.navigate(ROUTES.photoViewer, { photos, index })}
       style={styles.tile}
     >
-      <Photo photo={photo} urlField={columnCount === 3 ? 'thumbnailUrl' : 'mediumUrl'} style={styles.tile} />
+      <Photo photo={photo} urlField={urlField} style={styles.tile} />
     </Touchable>
   ))
 
@@ -30,7 +40,7 @@ export default function PhotoGallery({ photos }) {
     <View style={styles.gallery}>
       {leadCount > 0 && <View style={{ aspectRatio: photos.length === 1 ? 4 / 3 : 16 / 9 }}>{tiles[0]}</View>}
       {photos.length > leadCount && (
-        <TileGrid columnCount={columnCount} aspectRatio={leadCount > 0 ? 4 / 3 : 1}>
+        <TileGrid columnCount={columnCount} aspectRatio={aspectRatio}>
           {tiles.slice(leadCount)}
         </TileGrid>
       )}

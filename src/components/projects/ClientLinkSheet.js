@@ -43,6 +43,16 @@ export default function ClientLinkSheet({ project, onClose }) {
     if (isConfirmed) runAction('regenerate-link', t('clientLink.regenerated'))
   }
 
+  async function disableLink() {
+    const isConfirmed = await confirm({
+      title: t('clientLink.disableTitle'),
+      message: t('clientLink.disableMessage'),
+      confirmLabel: t('clientLink.disableConfirm'),
+      isDestructive: true,
+    })
+    if (isConfirmed) runAction('disable-link')
+  }
+
   return (
     <Sheet title={t('clientLink.title')} message={t('clientLink.about')} onClose={onClose}>
       {!isInPlan && (
@@ -93,7 +103,7 @@ export default function ClientLinkSheet({ project, onClose }) {
               trailing={null}
               isDestructive
               disabled={isBlocked}
-              onPress={() => runAction('disable-link')}
+              onPress={disableLink}
             />
           )}
         </RowGroup>

@@ -13,5 +13,5 @@ export default function HubNotices({ project }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginTop: spacing.medium },
+  notice: { marginHorizontal: spacing.gutter, marginTop: spacing.medium, marginBottom: spacing.tiny },
 })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
+import { useIsTablet } from '../../hooks/useIsTablet'
 import { useProjectWithUnsentWork } from '../../queries/projects'
 import { countDaysBetween } from '../../utils/dates'
 import { joinWithDots } from '../../utils/text'
@@ -33,12 +34,13 @@ function StatusBadge({ project: { readOnlyReason, waitingCount } }) {
 
 export default function ProjectCard({ project: listedProject, onPress }) {
   const { t } = useTranslation()
+  const isTablet = useIsTablet()
   const project = useProjectWithUnsentWork(listedProject)
   const lastVisit = describeLastVisit(t, useFormat(), project.lastVisitDate)
 
   return (
     <Card isFlush onPress={onPress} style={styles.card}>
-      <ProjectCover project={project} style={styles.cover} />
+      <ProjectCover project={project} style={[styles.cover, isTablet && styles.tabletCover]} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
           <AppText variant="heading" numberOfLines={2} style={styles.title}>
@@ -67,6 +69,7 @@ export default function ProjectCard({ project: listedProject, onPress }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   cover: { width: '100%', aspectRatio: 2.6 },
+  tabletCover: { aspectRatio: 1.6 },
   body: { paddingHorizontal: 14, paddingVertical: spacing.medium },
   titleRow: {
     flexDirection: 'row',

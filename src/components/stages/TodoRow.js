@@ -18,14 +18,18 @@ export default function TodoRow({ todo, isReadOnly, onEdit }) {
   const { showError } = useFeedback()
   const { updateRecord } = useTodoWrites()
   const Icon = todo.done ? CircleCheck : Circle
+  // A disabled Touchable would dim the text below the required contrast.
+  const Container = isReadOnly ? View : Touchable
+  const toggleDone = () => updateRecord(todo, { done: !todo.done }).catch(showError)
 
   return (
     <View style={styles.row}>
-      <Touchable
+      <Container
         role="checkbox"
         aria-checked={todo.done}
-        disabled={isReadOnly}
-        onPress={() => updateRecord(todo, { done: !todo.done }).catch(showError)}
+        aria-disabled={isReadOnly}
+        accessible
+        onPress={isReadOnly ? undefined : toggleDone}
         style={styles.checkbox}
       >
         <Icon size={22} color={todo.done ? colors.success : colors.textMuted} />
@@ -35,7 +39,7 @@ export default function TodoRow({ todo, isReadOnly, onEdit }) {
           </AppText>
           <SyncBadge record={todo} />
         </View>
-      </Touchable>
+      </Container>
       {!isReadOnly && (
         <IconButton icon={Pencil} label={`${t('common.edit')}: ${todo.text}`} onPress={onEdit} />
       )}

@@ -1,9 +1,10 @@
 /** Returns "4 Jan – 28 Feb", or the one date that the stage has, or null. */
 export function describeDates(t, formatDate, { startDate, endDate }) {
-  const spansYears = startDate && endDate && startDate.slice(0, 4) !== endDate.slice(0, 4)
-  const options = { month: 'short', ...(spansYears && { year: 'numeric' }) }
-  const [start, end] = [startDate, endDate].map((date) => date && formatDate(date, options))
-  if (start && end) return `${start} – ${end}`
-  if (start) return t('stages.fromDate', { date: start })
-  return end && t('stages.untilDate', { date: end })
+  const formatShortDate = (date, options) => formatDate(date, { month: 'short', ...options })
+  if (!startDate) return endDate && t('stages.untilDate', { date: formatShortDate(endDate) })
+  if (!endDate) return t('stages.fromDate', { date: formatShortDate(startDate) })
+  if (startDate.slice(0, 4) === endDate.slice(0, 4)) {
+    return `${formatShortDate(startDate, { year: undefined })} – ${formatShortDate(endDate)}`
+  }
+  return [startDate, endDate].map((date) => formatShortDate(date, { year: 'numeric' })).join(' – ')
 }

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useFeedback } from '../../hooks/useFeedback'
 import { useFormat } from '../../hooks/useFormat'
 import { useIsOnline } from '../../queries/session'
 import Card from '../common/Card'
+import Columns from '../common/Columns'
 import SwitchRow from '../common/SwitchRow'
 import DateField from '../forms/DateField'
 import DraftHeader from '../forms/DraftHeader'
@@ -56,25 +58,33 @@ export default function VisitForm({
       }
     >
       {children}
-      <PhotoField form={form} />
-      <NoteField form={form} recorder={recorder} />
-      <DateField
-        control={form.control}
-        name="date"
-        label={t('visits.date')}
-        hint={dateHint}
-        isRequired
-        maxDate={getToday()}
-        disabled={isDateFixed}
-      />
-      <Card isFlush>
-        <SwitchRow
-          title={t('visits.showToClient')}
-          subtitle={t(showToClient ? 'visits.shownHint' : 'visits.hiddenHint')}
-          value={showToClient}
-          onChange={(value) => form.setValue('showToClient', value)}
-        />
-      </Card>
+      <Columns>
+        <PhotoField form={form} columnCount={3} />
+        <View style={styles.fields}>
+          <NoteField form={form} recorder={recorder} />
+          <DateField
+            control={form.control}
+            name="date"
+            label={t('visits.date')}
+            hint={dateHint}
+            isRequired
+            maxDate={getToday()}
+            disabled={isDateFixed}
+          />
+          <Card isFlush>
+            <SwitchRow
+              title={t('visits.showToClient')}
+              subtitle={t(showToClient ? 'visits.shownHint' : 'visits.hiddenHint')}
+              value={showToClient}
+              onChange={(value) => form.setValue('showToClient', value)}
+            />
+          </Card>
+        </View>
+      </Columns>
     </FormScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: 20 },
+})

@@ -42,6 +42,8 @@ export default function VisitList({ project, ...listProps }) {
       {!project.readOnlyReason && (
         <Footer>
           <Button
+            // An open detail pane has the screen's primary action.
+            variant={selectedId ? 'secondary' : 'primary'}
             icon={Camera}
             label={t('navigation.logVisit')}
             onPress={() => navigation.navigate(ROUTES.visitForm, { projectId })}

@@ -1,4 +1,3 @@
-import Square from 'lucide-react-native/icons/square'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -8,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
 import IconButton from '../common/IconButton'
 import { formatDuration } from './formatDuration'
+import StopIcon from './StopIcon'
 
 const SAMPLE_INTERVAL_MS = 100
 const BAR_COUNT = 48
@@ -49,7 +49,7 @@ export default function RecordingMeter({ session }) {
       <AppText variant="strong" role="timer" maxFontSizeMultiplier={1.4} style={styles.timer}>
         {formatDuration(elapsedSeconds)}
       </AppText>
-      <IconButton icon={Square} label={t('voiceNotes.stop')} onPress={session.stop} />
+      <IconButton icon={StopIcon} label={t('voiceNotes.stop')} onPress={session.stop} />
     </View>
   )
 }

@@ -1,5 +1,4 @@
 import Play from 'lucide-react-native/icons/play'
-import Square from 'lucide-react-native/icons/square'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -13,6 +12,7 @@ import Card from '../common/Card'
 import IconButton from '../common/IconButton'
 import ProgressBar from '../common/ProgressBar'
 import { formatDuration } from './formatDuration'
+import StopIcon from './StopIcon'
 import { usePlayback } from './usePlayback'
 
 /** The player of `voiceNote`, over its transcript, or else the error `failureCode`, or else `statusText`. */
@@ -37,7 +37,7 @@ export default function VoiceNoteCard({ voiceNote, failureCode, statusText, onRe
     <Card>
       <View style={styles.row}>
         <IconButton
-          icon={isPlaying ? Square : Play}
+          icon={isPlaying ? StopIcon : Play}
           label={t(isPlaying ? 'voiceNotes.stopPlayback' : 'voiceNotes.play')}
           variant="raised"
           onPress={togglePlayback}

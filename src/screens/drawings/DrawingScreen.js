@@ -5,6 +5,7 @@ import EmptyState from '../../components/common/EmptyState'
 import MenuButton from '../../components/common/MenuButton'
 import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
+import ScrollContent from '../../components/common/ScrollContent'
 import DrawingLoader from '../../components/drawings/DrawingLoader'
 import RevisionChips from '../../components/drawings/RevisionChips'
 import RevisionMenu from '../../components/drawings/RevisionMenu'
@@ -48,12 +49,16 @@ function DrawingDetail({ drawing, revisions, project, revisionId }) {
           />
         </>
       ) : (
-        <EmptyState
-          icon={FileUp}
-          title={t('drawings.noFile')}
-          message={t('drawings.fileHint')}
-          action={!project.readOnlyReason && { label: t('drawings.uploadRevision'), onPress: openUploadForm }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon={FileUp}
+            title={t('drawings.noFile')}
+            message={t('drawings.fileHint')}
+            action={
+              !project.readOnlyReason && { label: t('drawings.uploadRevision'), onPress: openUploadForm }
+            }
+          />
+        </ScrollContent>
       )}
     </Screen>
   )

@@ -4,7 +4,7 @@ import DraftingCompass from 'lucide-react-native/icons/drafting-compass'
 import Plus from 'lucide-react-native/icons/plus'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import Button from '../../components/common/Button'
 import EmptyState from '../../components/common/EmptyState'
 import Footer from '../../components/common/Footer'
@@ -15,6 +15,7 @@ import { hasOutdatedHolder } from '../../components/drawings/recipients'
 import { useDrawingSummaries } from '../../components/drawings/useDrawingSummaries'
 import ButtonRow, { ROW_BUTTON } from '../../components/lists/ButtonRow'
 import StatusFilter, { useStatusFilter } from '../../components/lists/StatusFilter'
+import { spacing } from '../../constants/spacing'
 import { useIsTablet } from '../../hooks/useIsTablet'
 import { ROUTES } from '../../navigation/routeNames'
 
@@ -37,6 +38,7 @@ export default function DrawingsTab({ project }) {
     { value: 'on_site', label: t('drawings.onSite') },
   ]
   const filter = useStatusFilter(query.data, statuses, getStatus)
+  const hasDrawings = query.data?.length > 0
   const outdatedCount = query.data?.filter(hasOutdatedHolder).length
   const openRoute = (routeName) => navigation.navigate(routeName, { projectId: project.id })
 
@@ -51,6 +53,7 @@ export default function DrawingsTab({ project }) {
             <StatusFilter filter={filter} />
             {outdatedCount > 0 && (
               <Notice
+                style={styles.notice}
                 tone="warning"
                 icon={TriangleAlert}
                 message={t('register.outdatedCount', { count: outdatedCount })}
@@ -64,25 +67,33 @@ export default function DrawingsTab({ project }) {
         }
         renderRecord={(drawing) => <DrawingCard drawing={drawing} isTile={isTablet} />}
       />
-      <Footer>
-        <ButtonRow>
-          <Button
-            label={t('register.open')}
-            icon={ClipboardList}
-            variant="secondary"
-            onPress={() => openRoute(ROUTES.drawingRegister)}
-            style={ROW_BUTTON}
-          />
-          {!project.readOnlyReason && (
-            <Button
-              label={t('drawings.add')}
-              icon={Plus}
-              onPress={() => openRoute(ROUTES.drawingForm)}
-              style={ROW_BUTTON}
-            />
-          )}
-        </ButtonRow>
-      </Footer>
+      {(hasDrawings || !project.readOnlyReason) && (
+        <Footer>
+          <ButtonRow>
+            {hasDrawings && (
+              <Button
+                label={t('register.open')}
+                icon={ClipboardList}
+                variant="secondary"
+                onPress={() => openRoute(ROUTES.drawingRegister)}
+                style={ROW_BUTTON}
+              />
+            )}
+            {!project.readOnlyReason && (
+              <Button
+                label={t('drawings.add')}
+                icon={Plus}
+                onPress={() => openRoute(ROUTES.drawingForm)}
+                style={ROW_BUTTON}
+              />
+            )}
+          </ButtonRow>
+        </Footer>
+      )}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.medium / 2 },
+})

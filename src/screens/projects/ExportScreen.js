@@ -35,7 +35,7 @@ function ProjectExport({ project, latestExport, onRefresh }) {
   const start = useStartExport(project.id)
   const download = useDownloadExport()
   const isReady = latestExport?.status === 'ready'
-  const isPreparing = start.isPending || latestExport?.status === 'processing'
+  const isPreparing = latestExport?.status === 'processing'
 
   const startExport = () => start.mutateAsync().catch((error) => showError(error, startExport))
 
@@ -94,8 +94,8 @@ function ProjectExport({ project, latestExport, onRefresh }) {
           variant={isReady ? 'secondary' : 'primary'}
           isCompact={isReady}
           label={t(isReady ? 'projectExport.startAgain' : 'projectExport.start')}
-          isLoading={isPreparing}
-          disabled={!isOnline || download.isPending}
+          isLoading={start.isPending}
+          disabled={!isOnline || isPreparing || download.isPending}
           onPress={startExport}
         />
       </Footer>

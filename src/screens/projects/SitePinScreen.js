@@ -76,7 +76,7 @@ function SitePin({ project }) {
       <Footer>
         <ReadOnlyNotice project={project} />
         {canSetPin && <PinStatus status={status} accuracyM={accuracyM} />}
-        <View>
+        <View style={styles.instructions}>
           <AppText variant="strong" maxFontSizeMultiplier={1.5}>
             {canSetPin ? t(pin ? 'sitePin.adjust' : 'sitePin.place') : project.name}
           </AppText>
@@ -108,6 +108,7 @@ export default function SitePinScreen({ route }) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
+  instructions: { paddingBottom: spacing.tiny },
   locateButton: {
     position: 'absolute',
     right: spacing.gutter,

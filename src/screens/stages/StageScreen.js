@@ -19,6 +19,7 @@ import StageFooter from '../../components/stages/StageFooter'
 import StageTodos from '../../components/stages/StageTodos'
 import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
+import { useIsTablet } from '../../hooks/useIsTablet'
 import { ROUTES } from '../../navigation/routeNames'
 import { useItemDecisions } from '../../queries/decisions'
 import { stageResource, useStage, useStages } from '../../queries/stages'
@@ -28,6 +29,7 @@ import { joinWithDots } from '../../utils/text'
 function StageDetail({ stage, project }) {
   const { t } = useTranslation()
   const { formatDate } = useFormat()
+  const isTablet = useIsTablet()
   const stages = useStages(project.id)
   const todos = useStageTodos(stage)
   const decisions = useItemDecisions('stage', stage)
@@ -76,7 +78,7 @@ function StageDetail({ stage, project }) {
           action={canEdit && { label: t('common.add'), onPress: editItem.onPress }}
         >
           {stage.photos.length === 0 && <AppText color="textMuted">{t('stages.noPhotos')}</AppText>}
-          <PhotoGallery photos={stage.photos} />
+          <PhotoGallery photos={stage.photos} isCompact={isTablet} />
         </Section>
       )}
       {approval.sheets}

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
 import Milestone from 'lucide-react-native/icons/milestone'
-import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/common/Button'
@@ -10,6 +8,7 @@ import Footer from '../../components/common/Footer'
 import RecordList from '../../components/common/RecordList'
 import Section from '../../components/common/Section'
 import SplitView from '../../components/common/SplitView'
+import ListFooter from '../../components/lists/ListFooter'
 import NoStages from '../../components/stages/NoStages'
 import StageCard from '../../components/stages/StageCard'
 import StageReorderCard from '../../components/stages/StageReorderCard'
@@ -20,7 +19,6 @@ import StageScreen from './StageScreen'
 
 export default function StagesTab({ project }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const query = useStages(project.id)
   const stages = query.data ?? []
   const [isReorderChosen, setIsReorderChosen] = useState(false)
@@ -48,13 +46,6 @@ export default function StagesTab({ project }) {
       message={t('stages.choose')}
     />
   )
-  const primaryAction = isReordering
-    ? { label: t('stages.reorderDone'), icon: Check, onPress: () => setIsReorderChosen(false) }
-    : {
-        label: t('stages.add'),
-        icon: Plus,
-        onPress: () => navigation.navigate(ROUTES.stageForm, { projectId: project.id }),
-      }
 
   const renderStage = (stage, index) => (
     <TimelineRow stages={stages} index={index}>
@@ -70,10 +61,12 @@ export default function StagesTab({ project }) {
         renderRecord={renderStage}
         empty={<NoStages project={project} />}
       />
-      {!project.readOnlyReason && (
+      {isReordering ? (
         <Footer>
-          <Button {...primaryAction} />
+          <Button label={t('stages.reorderDone')} icon={Check} onPress={() => setIsReorderChosen(false)} />
         </Footer>
+      ) : (
+        <ListFooter project={project} addLabel={t('stages.add')} formRouteName={ROUTES.stageForm} />
       )}
     </SplitView>
   )

@@ -5,19 +5,20 @@ import QueryFallback from '../../components/common/QueryFallback'
 import Screen from '../../components/common/Screen'
 import ScreenHeader from '../../components/common/ScreenHeader'
 import ScrollContent from '../../components/common/ScrollContent'
+import { useNewProject } from '../../components/projects/useNewProject'
 import ReadOnlyNotice from '../../components/records/ReadOnlyNotice'
 import RecordLoader from '../../components/records/RecordLoader'
 import EditVisitForm from '../../components/visits/EditVisitForm'
 import NewVisitForm from '../../components/visits/NewVisitForm'
-import { ROUTES } from '../../navigation/routeNames'
 import { useProjects } from '../../queries/projects'
 import { useIsOwner } from '../../queries/session'
 import { useVisit } from '../../queries/visits'
 
-function NewVisit({ navigation, projectId }) {
+function NewVisit({ projectId }) {
   const { t } = useTranslation()
   const query = useProjects()
   const isOwner = useIsOwner()
+  const openNewProject = useNewProject()
   const activeProjects = query.data?.filter(({ status }) => status === 'active') ?? []
   const writableProjects = activeProjects.filter(({ readOnlyReason }) => !readOnlyReason)
   if (writableProjects.length > 0)
@@ -26,7 +27,7 @@ function NewVisit({ navigation, projectId }) {
   const createAction = {
     label: t('visits.createProject'),
     icon: Plus,
-    onPress: () => navigation.navigate(ROUTES.projectForm),
+    onPress: openNewProject,
   }
   return (
     <Screen>
@@ -56,8 +57,8 @@ function EditVisit({ projectId, id }) {
   )
 }
 
-export default function VisitFormScreen({ navigation, route }) {
+export default function VisitFormScreen({ route }) {
   const { projectId, id } = route.params ?? {}
   if (id) return <EditVisit key={id} projectId={projectId} id={id} />
-  return <NewVisit navigation={navigation} projectId={projectId} />
+  return <NewVisit projectId={projectId} />
 }

@@ -9,9 +9,12 @@ import PhotoGallery from '../../components/photos/PhotoGallery'
 import DetailLayout from '../../components/records/DetailLayout'
 import RecordLoader from '../../components/records/RecordLoader'
 import { useDeleteItem } from '../../components/records/useDeleteItem'
+import PhotoPaneLayout from '../../components/visits/PhotoPaneLayout'
 import VisitFacts from '../../components/visits/VisitFacts'
 import VisitVoiceNotes from '../../components/voiceNotes/VisitVoiceNotes'
 import { useFormat } from '../../hooks/useFormat'
+import { useIsTablet } from '../../hooks/useIsTablet'
+import { useDetailPane } from '../../navigation/detailPane'
 import { ROUTES } from '../../navigation/routeNames'
 import { useIsVisitEditor, useVisit, visitResource } from '../../queries/visits'
 
@@ -22,8 +25,10 @@ function VisitDetail({ visit, project, onRefresh }) {
   const canEdit = useIsVisitEditor(visit) && !project.readOnlyReason
   const editItem = useEditItem(ROUTES.visitForm, visit)
   const deleteItem = useDeleteItem(visitResource, visit, t('visits.deleteQuestion'))
+  const { isInPane } = useDetailPane()
+  const hasPhotoPane = useIsTablet() && !isInPane && visit.photos.length > 0
 
-  return (
+  const details = (
     <DetailLayout
       title={formatDate(visit.date, { weekday: 'long' })}
       record={visit}
@@ -40,7 +45,7 @@ function VisitDetail({ visit, project, onRefresh }) {
         />
       }
     >
-      <PhotoGallery photos={visit.photos} />
+      {!hasPhotoPane && <PhotoGallery photos={visit.photos} isCompact={isInPane} />}
       {Boolean(visit.note) && (
         <Card>
           <AppText variant="label" color="textMuted">
@@ -53,6 +58,7 @@ function VisitDetail({ visit, project, onRefresh }) {
       <VisitFacts visit={visit} project={project} />
     </DetailLayout>
   )
+  return hasPhotoPane ? <PhotoPaneLayout photos={visit.photos}>{details}</PhotoPaneLayout> : details
 }
 
 export default function VisitScreen({ route }) {
