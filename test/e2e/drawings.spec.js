@@ -53,6 +53,8 @@ test('uploading revision B refuses the client’s approval of A', async ({ app, 
   await app.open(studio.owner, 'drawing', params)
   await getButton(page, 'More options').click()
   await getButton(page, 'Upload revision').click()
+  // The closing menu has a button with the same name as the form's.
+  await expect(page.getByRole('dialog')).toBeHidden()
   await app.chooseFiles('Choose a PDF or image', readArtwork('ground-floor-plan-b.pdf'))
   await expect(page.getByText('ground-floor-plan-b.pdf')).toBeVisible()
   await getButton(page, 'Upload revision').click()

@@ -29,6 +29,7 @@ test('regenerating the client link makes the old one unavailable', async ({ app,
   await page.getByRole('button', { name: 'Regenerate link' }).click()
   await pressButton(page, 'Regenerate')
   await expect(page.getByText('New link ready')).toBeVisible()
+  await expect(page.getByText('/c/')).not.toHaveText(project.clientLinkUrl)
 
   await clientPage.goto(project.clientLinkUrl)
   await expect(clientPage.getByText('This page is not available')).toBeVisible()

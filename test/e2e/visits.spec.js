@@ -45,7 +45,7 @@ test('a visit logged from launch in three taps, 50 m from the pin, is verified o
 
   await expect.poll(() => owner.api.list(`/visits?projectId=${project.id}`)).toHaveLength(1)
   await app.goTo('project', { projectId: project.id, tab: 'visits' })
-  await expect(page.getByText('Verified on site')).toBeVisible()
+  await expect(getCard(page, 'Verified on site')).toBeVisible()
 })
 
 test('a visit saved 2 km from the pin has no badge, and says why', async ({ app, page, context }) => {

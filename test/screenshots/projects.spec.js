@@ -50,6 +50,7 @@ test('a first project', async ({ app, page, t, capture }) => {
   await capture('project-form')
 
   await pressButton(page, t('projects.save'))
+  await expect(page.getByText(t('hub.noVisits'))).toBeVisible()
   await capture('project-hub-new')
   await pressButton(page, t('clientLink.share'))
   await capture('client-link-locked')

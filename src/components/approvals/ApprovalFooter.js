@@ -54,7 +54,7 @@ export default function ApprovalFooter({ resource, itemType, item, project, titl
   return (
     <>
       {disabled && (
-        <AppText variant="secondary" color="textMuted" isCentered>
+        <AppText variant="secondary" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
           {t(`errors.${blockingCode}`)}
         </AppText>
       )}

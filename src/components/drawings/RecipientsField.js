@@ -53,7 +53,7 @@ export default function RecipientsField({ form, revision }) {
         leading={<Icon size={24} color={isChecked ? colors.accentText : colors.textMuted} />}
         title={recipient.name}
         subtitle={recipient.company}
-        trailing={
+        badge={
           heldLabel ? (
             <Badge
               tone={heldLabel === revision.label ? 'success' : 'warning'}

@@ -15,7 +15,7 @@ export default function RegisterRow({ entry }) {
     <Row
       title={entry.recipient}
       subtitle={joinWithDots(entry.company, formatDate(entry.issuedOn))}
-      trailing={
+      badge={
         entry.isOutdated ? (
           <Badge tone="warning" icon={TriangleAlert} label={t('register.stillHolds', { label })} />
         ) : (

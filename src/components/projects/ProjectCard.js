@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
 import { useIsTablet } from '../../hooks/useIsTablet'
@@ -16,6 +16,8 @@ import ProjectCover from './ProjectCover'
 import StageSegments from './StageSegments'
 
 const MAX_RELATIVE_DAY_COUNT = 60
+// At the default font scale.
+const LINE_LIMIT = 2
 
 function describeLastVisit(t, { getToday, formatDate }, date) {
   if (!date) return t('projects.notVisited')
@@ -35,6 +37,7 @@ function StatusBadge({ project: { readOnlyReason, waitingCount } }) {
 export default function ProjectCard({ project: listedProject, onPress }) {
   const { t } = useTranslation()
   const isTablet = useIsTablet()
+  const lineLimit = Math.round(LINE_LIMIT * Math.max(1, useWindowDimensions().fontScale))
   const project = useProjectWithUnsentWork(listedProject)
   const lastVisit = describeLastVisit(t, useFormat(), project.lastVisitDate)
 
@@ -43,20 +46,20 @@ export default function ProjectCard({ project: listedProject, onPress }) {
       <ProjectCover project={project} style={[styles.cover, isTablet && styles.tabletCover]} />
       <View style={styles.body}>
         <View style={styles.titleRow}>
-          <AppText variant="heading" numberOfLines={2} style={styles.title}>
+          <AppText variant="heading" numberOfLines={lineLimit} style={styles.title}>
             {project.name}
           </AppText>
           <SyncBadge record={project}>
             <StatusBadge project={project} />
           </SyncBadge>
         </View>
-        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+        <AppText variant="secondary" color="textMuted" numberOfLines={lineLimit}>
           {joinWithDots(project.clientName, lastVisit)}
         </AppText>
         {project.currentStage && (
           <>
             <StageSegments currentStage={project.currentStage} />
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary" numberOfLines={lineLimit}>
               {describeStage(t, project)}
             </AppText>
           </>

@@ -46,7 +46,7 @@ export default function ProjectField({ control, projects }) {
           subtitle={project ? project.clientName : t('visits.projectUnavailable')}
           trailing={
             isChangeable && (
-              <AppText variant="strong" color="accentText">
+              <AppText variant="strong" color="accentText" maxFontSizeMultiplier={1.3}>
                 {t('visits.changeProject')}
               </AppText>
             )

@@ -1,10 +1,8 @@
 import Building from 'lucide-react-native/icons/building'
-import Check from 'lucide-react-native/icons/check'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
-import Row from '../common/Row'
+import OptionRow from '../common/OptionRow'
 import RowGroup from '../common/RowGroup'
 import Sheet from '../common/Sheet'
 import TextField from '../forms/TextField'
@@ -16,7 +14,6 @@ const MAX_ROW_COUNT = 30
 /** Offers `projects`, and calls `onChoose` with the id of one. */
 export default function ProjectSheet({ projects, selectedId, onChoose, onClose }) {
   const { t } = useTranslation()
-  const { colors } = useTheme()
   const { control } = useForm({ defaultValues: { searchText: '' } })
   const searchText = useWatch({ control, name: 'searchText' }).trim().toLowerCase()
   const matches = projects.filter(({ name, clientName = '' }) =>
@@ -31,14 +28,12 @@ export default function ProjectSheet({ projects, selectedId, onChoose, onClose }
       {matches.length === 0 && <AppText color="textMuted">{t('visits.noMatchingProject')}</AppText>}
       <RowGroup>
         {matches.slice(0, MAX_ROW_COUNT).map(({ id, name, clientName, coverThumbnailUrl }) => (
-          <Row
+          <OptionRow
             key={id}
-            role="radio"
-            aria-checked={id === selectedId}
+            isSelected={id === selectedId}
             leading={<Thumbnail url={coverThumbnailUrl} icon={Building} />}
             title={name}
             subtitle={clientName}
-            trailing={id === selectedId ? <Check size={20} color={colors.accentText} /> : null}
             onPress={() => onChoose(id)}
           />
         ))}

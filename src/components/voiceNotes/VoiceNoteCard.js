@@ -43,7 +43,7 @@ export default function VoiceNoteCard({ voiceNote, failureCode, statusText, onRe
           onPress={togglePlayback}
         />
         <View style={styles.track}>
-          <AppText variant="strong">
+          <AppText variant="strong" maxFontSizeMultiplier={1.5}>
             {joinWithDots(
               t('voiceNotes.title'),
               formatDuration(isPlaying ? positionSeconds : durationSeconds),

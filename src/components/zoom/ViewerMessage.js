@@ -9,11 +9,11 @@ export default function ViewerMessage({ icon, tone, title, message, action, chil
   return (
     <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
       <IconTile icon={icon} tone={tone} />
-      <AppText variant="heading" isCentered style={styles.title}>
+      <AppText variant="heading" isCentered maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText variant="secondary" color="textMuted" isCentered>
+        <AppText variant="secondary" color="textMuted" isCentered maxFontSizeMultiplier={1.5}>
           {message}
         </AppText>
       )}

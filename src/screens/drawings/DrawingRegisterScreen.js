@@ -25,6 +25,7 @@ function DrawingRegister({ project }) {
   const filter = useStatusFilter(releasedDrawings, statuses, (drawing) =>
     hasOutdatedHolder(drawing) ? 'outdated' : 'current',
   )
+  const openDrawings = () => navigation.popTo(ROUTES.project, { projectId: project.id, tab: 'drawings' })
   const openReport = () =>
     navigation.navigate(ROUTES.report, { type: 'drawingRegister', projectId: project.id })
 
@@ -37,7 +38,12 @@ function DrawingRegister({ project }) {
         numColumns={useIsTablet() ? 2 : 1}
         header={<StatusFilter filter={filter} />}
         empty={
-          <EmptyState icon={ClipboardList} title={t('register.emptyTitle')} message={t('register.empty')} />
+          <EmptyState
+            icon={ClipboardList}
+            title={t('register.emptyTitle')}
+            message={t('register.empty')}
+            action={{ label: t('register.openDrawings'), variant: 'secondary', onPress: openDrawings }}
+          />
         }
         renderRecord={(drawing) => <RegisterCard drawing={drawing} project={project} />}
       />

@@ -70,7 +70,7 @@ function ReleaseForm({ drawing, revision }) {
       }
       footer={
         <>
-          <AppText variant="secondary" color="textMuted" isCentered>
+          <AppText variant="secondary" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
             {blockingCode ? t(`errors.${blockingCode}`) : t('release.hint')}
           </AppText>
           <SubmitButton
