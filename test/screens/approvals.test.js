@@ -103,6 +103,18 @@ it('says on the form that an edit withdraws a sent item', async () => {
   expect(await screen.findByText(/Saving a change withdraws it/)).toBeOnTheScreen()
 })
 
+it('disables Save on the stage form of an archived project', async () => {
+  await renderStage({ projectValues: { readOnlyReason: 'project_archived' }, routeName: ROUTES.stageForm })
+
+  expect(await screen.findByRole('button', { name: 'Save stage' })).toBeDisabled()
+})
+
+it('shows the year once for a stage within one past year', async () => {
+  await renderStage({ stageValues: { startDate: '2020-03-21', endDate: '2020-06-29' } })
+
+  expect(await screen.findByText('21 Mar – 29 Jun 2020')).toBeOnTheScreen()
+})
+
 it('refuses a stage that ends before it starts', async () => {
   await renderStage({
     stageValues: { startDate: '2027-01-10', endDate: '2027-01-20' },

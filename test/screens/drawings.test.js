@@ -193,6 +193,14 @@ it('replaces the stored pages when a newer revision is released', async () => {
   await waitFor(() => expect(listLocalNames(phone)).toEqual(expectedNames))
 })
 
+it('opens the Drawings tab from an empty register', async () => {
+  await renderApp(createDrawingPhone(), ROUTES.drawingRegister, { projectId })
+
+  await pressButton('Open the drawings')
+
+  expect(await screen.findByRole('tab', { name: 'Drawings', selected: true })).toBeOnTheScreen()
+})
+
 describe('a rename that an approval preceded', () => {
   let phone, revision
 

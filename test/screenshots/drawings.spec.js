@@ -106,7 +106,7 @@ test('a drawing without a file, and a rename that an approval preceded', async (
   await capture('drawing-no-file')
 
   const revision = await studio.sendRevision(drawing, readArtwork('ground-floor-plan-a.pdf'))
-  await expect(page.getByText(t('approvals.statusTitles.sent'))).toBeVisible()
+  await expect(getButton(page, t('approvals.remind'))).toBeVisible()
   await getButton(page, t('common.more')).click()
   await getButton(page, t('drawings.rename')).click()
   await page.getByLabel(t('drawings.title'), { exact: true }).fill('Ground floor plan')
