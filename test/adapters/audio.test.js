@@ -1,8 +1,15 @@
-import { AudioModule, createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
 import { audio } from '../../src/adapters/audio'
 
 jest.mock('expo-audio', () => ({
-  AudioModule: { AudioRecorder: jest.fn() },
+  AudioModule: {
+    AudioRecorder: class {
+      prepareToRecordAsync() {
+        return Promise.reject(new Error('The microphone is in use.'))
+      }
+      release() {}
+    },
+  },
   RecordingPresets: { HIGH_QUALITY: {} },
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(),
@@ -25,11 +32,6 @@ it('releases the native player when playback stops', async () => {
 })
 
 it('leaves recording mode when the recorder cannot be prepared', async () => {
-  AudioModule.AudioRecorder.mockImplementation(() => ({
-    prepareToRecordAsync: () => Promise.reject(new Error('The microphone is in use.')),
-    release() {},
-  }))
-
   await expect(audio.startRecording({ maxDurationSeconds: 600 })).rejects.toThrow('in use')
 
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }))

@@ -1,9 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
 import { useFormat } from '../../hooks/useFormat'
 import { useIsTablet } from '../../hooks/useIsTablet'
+import { useLineLimit } from '../../hooks/useLineLimit'
 import { useProjectWithUnsentWork } from '../../queries/projects'
 import { countDaysBetween } from '../../utils/dates'
 import { joinWithDots } from '../../utils/text'
@@ -16,8 +17,6 @@ import ProjectCover from './ProjectCover'
 import StageSegments from './StageSegments'
 
 const MAX_RELATIVE_DAY_COUNT = 60
-// At the default font scale.
-const LINE_LIMIT = 2
 
 function describeLastVisit(t, { getToday, formatDate }, date) {
   if (!date) return t('projects.notVisited')
@@ -37,7 +36,7 @@ function StatusBadge({ project: { readOnlyReason, waitingCount } }) {
 export default function ProjectCard({ project: listedProject, onPress }) {
   const { t } = useTranslation()
   const isTablet = useIsTablet()
-  const lineLimit = Math.round(LINE_LIMIT * Math.max(1, useWindowDimensions().fontScale))
+  const lineLimit = useLineLimit(2)
   const project = useProjectWithUnsentWork(listedProject)
   const lastVisit = describeLastVisit(t, useFormat(), project.lastVisitDate)
 

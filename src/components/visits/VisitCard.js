@@ -4,6 +4,7 @@ import Mic from 'lucide-react-native/icons/mic'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../hooks/useFormat'
+import { useLineLimit } from '../../hooks/useLineLimit'
 import { getVisitSummary } from '../../queries/visits'
 import { useVoiceNotes } from '../../queries/voiceNotes'
 import AppText from '../common/AppText'
@@ -17,6 +18,7 @@ import PhotoStrip from './PhotoStrip'
 export default function VisitCard({ visit, onPress, isSelected }) {
   const { t } = useTranslation()
   const { formatDay } = useFormat()
+  const lineLimit = useLineLimit(3)
   const summary = getVisitSummary(visit)
   const voiceNoteCount = useVoiceNotes(visit).length
 
@@ -30,7 +32,7 @@ export default function VisitCard({ visit, onPress, isSelected }) {
           {visit.verified && <Badge tone="success" icon={BadgeCheck} label={t('visits.verified')} />}
         </SyncBadge>
       </BadgeRow>
-      {Boolean(summary) && <AppText numberOfLines={3}>{summary}</AppText>}
+      {Boolean(summary) && <AppText numberOfLines={lineLimit}>{summary}</AppText>}
       <PhotoStrip photos={visit.photos} />
       <BadgeRow>
         <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.author}>

@@ -24,6 +24,7 @@ export default function StagesTab({ project }) {
   const [isReorderChosen, setIsReorderChosen] = useState(false)
   const canReorder = stages.length > 1 && !project.readOnlyReason
   const isReordering = canReorder && isReorderChosen
+  const currentStage = stages.find(({ status }) => status !== 'signed_off')
   const signedOffCount = stages.filter(({ status }) => status === 'signed_off').length
 
   const header = stages.length > 0 && (
@@ -54,7 +55,16 @@ export default function StagesTab({ project }) {
   )
 
   return (
-    <SplitView DetailScreen={StageScreen} isEmpty={query.data?.length === 0} placeholder={placeholder}>
+    <SplitView
+      // Remounts once the stages have loaded, so that the pane opens with the current one.
+      key={query.data ? 'loaded' : 'loading'}
+      initialSelection={
+        currentStage && { name: ROUTES.stage, params: { projectId: project.id, id: currentStage.id } }
+      }
+      DetailScreen={StageScreen}
+      isEmpty={query.data?.length === 0}
+      placeholder={placeholder}
+    >
       <RecordList
         query={query}
         header={header}
