@@ -89,25 +89,27 @@ test('a visit logged offline survives a restart, syncs and reaches the client', 
 test.describe('the photo viewer', () => {
   test.use({ hasTouch: true })
 
-  const swipeLeft = (page) =>
+  const SWIPE_X_POSITIONS = [340, 300, 240, 160, 80, 20]
+  const swipeThrough = (page, xPositions) =>
     sendTouches(
       page,
-      [340, 300, 240, 160, 80, 20].map((x) => [{ x, y: 420 }]),
+      xPositions.map((x) => [{ x, y: 420 }]),
     )
 
   test('pages on a swipe, and pans instead after a pinch', async ({ app, page }) => {
     await openVisitsTab(app)
     await startVisit(page, 'Slab cast')
-    await app.chooseFiles('Library', ['kitchen.jpg', 'joinery.jpg', 'bedroom.jpg'].map(readArtwork))
-    await expect(page.getByRole('button', { name: 'Remove photo 3' })).toBeVisible()
+    // With a third photo, the fling's velocity would decide the page.
+    await app.chooseFiles('Library', ['kitchen.jpg', 'joinery.jpg'].map(readArtwork))
+    await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible()
     await app.setOffline(true)
     await saveVisit(page)
     await getCard(page, 'Slab cast').click()
-    await page.getByRole('button', { name: 'Photo 1 of 3' }).click()
-    await expect(page.getByRole('img', { name: 'Photo 1 of 3' })).toBeVisible()
+    await page.getByRole('button', { name: 'Photo 1 of 2' }).click()
+    await expect(page.getByRole('img', { name: 'Photo 1 of 2' })).toBeVisible()
 
-    await swipeLeft(page)
-    const photo = page.getByRole('img', { name: 'Photo 2 of 3' })
+    await swipeThrough(page, SWIPE_X_POSITIONS)
+    const photo = page.getByRole('img', { name: 'Photo 2 of 2' })
     const getPhotoLeft = async () => (await photo.boundingBox()).x
     await expect.poll(getPhotoLeft).toBe(0)
 
@@ -117,9 +119,9 @@ test.describe('the photo viewer', () => {
     )
     await expect(page.getByRole('button', { name: 'Zoom out' })).toBeEnabled()
     const zoomedLeft = await getPhotoLeft()
-    await swipeLeft(page)
+    await swipeThrough(page, SWIPE_X_POSITIONS.toReversed())
 
-    await expect.poll(getPhotoLeft).toBeLessThan(zoomedLeft - 100)
-    await expect(page.getByRole('heading', { name: 'Photo 2 of 3' })).toBeVisible()
+    await expect.poll(getPhotoLeft).toBeGreaterThan(zoomedLeft + 100)
+    await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible()
   })
 })
