@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
+import { Dimensions } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
@@ -63,6 +64,18 @@ it('shows the edited amount of an unsent fee stage as its balance', async () => 
 
   await screen.findByText(/^₹0 received of ₹750/)
   expect(screen.queryByText('₹500')).toBeNull()
+})
+
+it('opens the first unpaid fee stage beside the list on a tablet', async () => {
+  const phone = createFeePhone()
+  const { projectId } = phone.params
+  const paidValues = { projectId, title: 'Concept design', balance: '0.00', dueDate: '2019-01-04' }
+  phone.api.records.fees.push(buildRecord('FeeStage', paidValues))
+  await renderApp(phone, ROUTES.project, { projectId, tab: 'fees' })
+
+  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }))
+
+  expect(await screen.findByRole('heading', { name: 'Site supervision' })).toBeOnTheScreen()
 })
 
 describe('payments', () => {

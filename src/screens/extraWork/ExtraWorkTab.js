@@ -2,11 +2,11 @@ import Hammer from 'lucide-react-native/icons/hammer'
 import { useTranslation } from 'react-i18next'
 import EmptyState from '../../components/common/EmptyState'
 import RecordList from '../../components/common/RecordList'
-import SplitView from '../../components/common/SplitView'
 import ExtraWorkCard from '../../components/extraWork/ExtraWorkCard'
 import ExtraWorkTotals from '../../components/extraWork/ExtraWorkTotals'
 import ListFooter from '../../components/lists/ListFooter'
 import StatusFilter from '../../components/lists/StatusFilter'
+import TabSplitView from '../../components/lists/TabSplitView'
 import { useApprovalFilter } from '../../components/lists/useApprovalFilter'
 import { ROUTES } from '../../navigation/routeNames'
 import { useExtraWorkItems, useExtraWorkSummary } from '../../queries/extraWork'
@@ -20,17 +20,11 @@ export default function ExtraWorkTab({ project }) {
   const refetch = () => Promise.all([query.refetch(), summaryQuery.refetch()])
 
   return (
-    <SplitView
+    <TabSplitView
       DetailScreen={ExtraWorkScreen}
-      isEmpty={query.data?.length === 0}
-      placeholder={
-        <EmptyState
-          icon={Hammer}
-          tone="textMuted"
-          title={t('extraWork.chooseTitle')}
-          message={t('extraWork.choose')}
-        />
-      }
+      routeName={ROUTES.extraWork}
+      records={query.data}
+      placeholder={{ icon: Hammer, title: t('extraWork.chooseTitle'), message: t('extraWork.choose') }}
     >
       <RecordList
         query={{ ...query, refetch }}
@@ -45,6 +39,6 @@ export default function ExtraWorkTab({ project }) {
         renderRecord={(item) => <ExtraWorkCard item={item} />}
       />
       <ListFooter project={project} addLabel={t('extraWork.add')} formRouteName={ROUTES.extraWorkForm} />
-    </SplitView>
+    </TabSplitView>
   )
 }

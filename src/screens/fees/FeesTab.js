@@ -4,27 +4,26 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Button from '../../components/common/Button'
-import EmptyState from '../../components/common/EmptyState'
 import ErrorNotice from '../../components/common/ErrorNotice'
 import Footer from '../../components/common/Footer'
 import QueryFallback from '../../components/common/QueryFallback'
 import RowGroup from '../../components/common/RowGroup'
 import ScrollContent from '../../components/common/ScrollContent'
 import Section from '../../components/common/Section'
-import SplitView from '../../components/common/SplitView'
 import BalanceCard from '../../components/fees/BalanceCard'
 import FeePlanNotice from '../../components/fees/FeePlanNotice'
 import FeeRow from '../../components/fees/FeeRow'
 import FeesEmptyState from '../../components/fees/FeesEmptyState'
 import FeeSharing from '../../components/fees/FeeSharing'
 import { useCanEditFees } from '../../components/fees/useCanEditFees'
+import TabSplitView from '../../components/lists/TabSplitView'
 import { spacing } from '../../constants/spacing'
 import { useDetailPane } from '../../navigation/detailPane'
 import { ROUTES } from '../../navigation/routeNames'
 import { useFeeSummary, useFees } from '../../queries/fees'
 import { useOutboxState } from '../../queries/records'
 import { useIsOwner } from '../../queries/session'
-import { canRecordPayment, isFeeOperation } from '../../utils/fees'
+import { canRecordPayment, isFeeOperation, isFeePaid } from '../../utils/fees'
 import FeeScreen from './FeeScreen'
 
 function FeeList({ project, query }) {
@@ -89,18 +88,16 @@ function FeeSplitView({ project }) {
   const { t } = useTranslation()
   const query = useFees(project.id)
 
-  const placeholder = (
-    <EmptyState
-      icon={ReceiptText}
-      tone="textMuted"
-      title={t('fees.chooseTitle')}
-      message={t('fees.choose')}
-    />
-  )
   return (
-    <SplitView DetailScreen={FeeScreen} isEmpty={query.data?.length === 0} placeholder={placeholder}>
+    <TabSplitView
+      DetailScreen={FeeScreen}
+      routeName={ROUTES.fee}
+      records={query.data}
+      initialRecord={query.data?.find((fee) => !isFeePaid(fee))}
+      placeholder={{ icon: ReceiptText, title: t('fees.chooseTitle'), message: t('fees.choose') }}
+    >
       <FeeList project={project} query={query} />
-    </SplitView>
+    </TabSplitView>
   )
 }
 

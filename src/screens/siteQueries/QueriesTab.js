@@ -2,9 +2,9 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import { useTranslation } from 'react-i18next'
 import EmptyState from '../../components/common/EmptyState'
 import RecordList from '../../components/common/RecordList'
-import SplitView from '../../components/common/SplitView'
 import ListFooter from '../../components/lists/ListFooter'
 import StatusFilter, { useStatusFilter } from '../../components/lists/StatusFilter'
+import TabSplitView from '../../components/lists/TabSplitView'
 import QueryCard from '../../components/siteQueries/QueryCard'
 import { ROUTES } from '../../navigation/routeNames'
 import { QUERY_STATUSES, getQueryStatus, useSiteQueries } from '../../queries/siteQueries'
@@ -17,17 +17,15 @@ export default function QueriesTab({ project }) {
   const filter = useStatusFilter(query.data, statuses, getQueryStatus)
 
   return (
-    <SplitView
+    <TabSplitView
       DetailScreen={QueryScreen}
-      isEmpty={query.data?.length === 0}
-      placeholder={
-        <EmptyState
-          icon={MessageCircleQuestionMark}
-          tone="textMuted"
-          title={t('queries.chooseTitle')}
-          message={t('queries.choose')}
-        />
-      }
+      routeName={ROUTES.query}
+      records={query.data}
+      placeholder={{
+        icon: MessageCircleQuestionMark,
+        title: t('queries.chooseTitle'),
+        message: t('queries.choose'),
+      }}
     >
       <RecordList
         query={query}
@@ -43,6 +41,6 @@ export default function QueriesTab({ project }) {
         renderRecord={(siteQuery) => <QueryCard siteQuery={siteQuery} />}
       />
       <ListFooter project={project} addLabel={t('queries.add')} formRouteName={ROUTES.queryForm} />
-    </SplitView>
+    </TabSplitView>
   )
 }

@@ -2,9 +2,9 @@ import Wrench from 'lucide-react-native/icons/wrench'
 import { useTranslation } from 'react-i18next'
 import EmptyState from '../../components/common/EmptyState'
 import RecordList from '../../components/common/RecordList'
-import SplitView from '../../components/common/SplitView'
 import ListFooter from '../../components/lists/ListFooter'
 import StatusFilter, { useStatusFilter } from '../../components/lists/StatusFilter'
+import TabSplitView from '../../components/lists/TabSplitView'
 import SnagCard from '../../components/snags/SnagCard'
 import { ROUTES } from '../../navigation/routeNames'
 import { SNAG_STATUSES, useSnags } from '../../queries/snags'
@@ -17,17 +17,11 @@ export default function SnagsTab({ project }) {
   const filter = useStatusFilter(query.data, statuses, (snag) => snag.status)
 
   return (
-    <SplitView
+    <TabSplitView
       DetailScreen={SnagScreen}
-      isEmpty={query.data?.length === 0}
-      placeholder={
-        <EmptyState
-          icon={Wrench}
-          tone="textMuted"
-          title={t('snags.chooseTitle')}
-          message={t('snags.choose')}
-        />
-      }
+      routeName={ROUTES.snag}
+      records={query.data}
+      placeholder={{ icon: Wrench, title: t('snags.chooseTitle'), message: t('snags.choose') }}
     >
       <RecordList
         query={query}
@@ -42,6 +36,6 @@ export default function SnagsTab({ project }) {
         formRouteName={ROUTES.snagForm}
         report={query.data?.length > 0 && { type: 'snagList', label: t('snags.report') }}
       />
-    </SplitView>
+    </TabSplitView>
   )
 }

@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 import EmptyState from '../../components/common/EmptyState'
 import Notice from '../../components/common/Notice'
 import RecordList from '../../components/common/RecordList'
-import SplitView from '../../components/common/SplitView'
 import ListFooter from '../../components/lists/ListFooter'
 import StatusFilter from '../../components/lists/StatusFilter'
+import TabSplitView from '../../components/lists/TabSplitView'
 import { useApprovalFilter } from '../../components/lists/useApprovalFilter'
 import SendSelectionFooter from '../../components/specs/SendSelectionFooter'
 import SpecCard from '../../components/specs/SpecCard'
@@ -47,17 +47,11 @@ export default function SpecsTab({ project }) {
   const hasApprovedSpec = query.data?.some(({ approvalStatus }) => approvalStatus === 'approved')
 
   return (
-    <SplitView
+    <TabSplitView
       DetailScreen={SpecScreen}
-      isEmpty={query.data?.length === 0}
-      placeholder={
-        <EmptyState
-          icon={SwatchBook}
-          tone="textMuted"
-          title={t('specs.chooseTitle')}
-          message={t('specs.choose')}
-        />
-      }
+      routeName={ROUTES.spec}
+      records={query.data}
+      placeholder={{ icon: SwatchBook, title: t('specs.chooseTitle'), message: t('specs.choose') }}
     >
       <RecordList
         query={query}
@@ -88,7 +82,7 @@ export default function SpecsTab({ project }) {
           report={hasApprovedSpec && { type: 'contractorSheet', label: t('specs.report') }}
         />
       )}
-    </SplitView>
+    </TabSplitView>
   )
 }
 
