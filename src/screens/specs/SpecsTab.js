@@ -48,6 +48,9 @@ export default function SpecsTab({ project }) {
 
   return (
     <TabSplitView
+      // Selecting closes the pane, whose own Send would compete with that of the selection.
+      key={selection.isActive ? 'selecting' : 'browsing'}
+      initialRecord={selection.isActive ? null : query.data?.[0]}
       DetailScreen={SpecScreen}
       routeName={ROUTES.spec}
       records={query.data}
