@@ -10,6 +10,12 @@ test('overview', async ({ app, page, t, demo, capture }) => {
   await app.open(demo, 'overview')
   await expect(page.getByText('VN-02 Rosewood veneer')).toBeVisible()
   await capture('overview')
+  await app.setOffline(true)
+  await expect(page.getByText(t('sync.offline'))).toBeVisible()
+  await capture('overview-offline')
+
+  await app.setOffline(false)
+  await expect(page.getByText(t('sync.offline'))).toBeHidden()
   await scrollToEnd(page)
   await capture('overview-end')
 
@@ -25,11 +31,7 @@ test('overview', async ({ app, page, t, demo, capture }) => {
     .click()
   await capture('overview-section-item')
 
-  await app.goTo('overview')
-  await page.waitForLoadState('networkidle')
   await app.setOffline(true)
-  await expect(page.getByText(t('sync.offline'))).toBeVisible()
-  await capture('overview-offline')
   await app.goTo('insights')
   await expect(page.getByText(t('common.notOnPhoneTitle'))).toBeVisible()
   await capture('insights-offline')

@@ -15,6 +15,7 @@ import { APPEARANCE_BY_STATUS } from '../approvals/approvalStatus'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
 import IconTile from '../common/IconTile'
+import { useLineLimit } from '../common/useLineLimit'
 import { useOpenItem } from '../overview/useOpenItem'
 
 const APPEARANCE_BY_TYPE = {
@@ -34,6 +35,7 @@ export default function EventCard({ event }) {
   const markRead = useMarkEventRead()
   const openItem = useOpenItem()
   const { selectedId } = useDetailPane()
+  const lineLimit = useLineLimit(3)
   const headline = t(`bell.events.${event.type}`, { name: event.actor, context: event.refType })
   const itemTitle = event.refType === 'visit' ? formatDate(event.refTitle) : event.refTitle
   const itemName = joinWithDots(t(`bell.itemTypes.${event.refType}`), itemTitle)
@@ -58,11 +60,11 @@ export default function EventCard({ event }) {
       <IconTile {...APPEARANCE_BY_TYPE[event.type]} size={44} />
       <View style={styles.texts}>
         <AppText variant="strong">{headline}</AppText>
-        <AppText numberOfLines={2}>{itemName}</AppText>
+        <AppText numberOfLines={lineLimit}>{itemName}</AppText>
         {Boolean(event.text) && (
           <AppText
             variant="secondary"
-            numberOfLines={3}
+            numberOfLines={lineLimit}
             style={[styles.quote, { borderLeftColor: colors.textMuted }]}
           >
             {event.text}

@@ -4,8 +4,8 @@ import { spacing } from '../../constants/spacing'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from './AppText'
 import Touchable from './Touchable'
+import { useLineLimit } from './useLineLimit'
 
-// At the default text size. Larger text gets more lines, so that it shows the same words.
 const LINE_LIMIT = 3
 // From this font scale, a badge beside the texts would leave them one word per line.
 const STACKED_BADGE_MIN_FONT_SCALE = 1.5
@@ -27,7 +27,7 @@ export default function Row({
 }) {
   const { colors } = useTheme()
   const { fontScale } = useWindowDimensions()
-  const lineLimit = Math.round(LINE_LIMIT * Math.max(1, fontScale))
+  const lineLimit = useLineLimit(LINE_LIMIT)
   const Container = props.onPress ? Touchable : View
   const isBadgeStacked = Boolean(badge) && fontScale >= STACKED_BADGE_MIN_FONT_SCALE
   const showsChevron = props.onPress && trailing === undefined

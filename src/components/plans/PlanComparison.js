@@ -39,6 +39,13 @@ export default function PlanComparison({ table, onRefresh }) {
         />
       )}
       <CurrentPlanCard table={table} />
+      <Button
+        variant="link"
+        isCompact
+        label={t('plans.restore')}
+        disabled={isPending || !isOnline}
+        onPress={restorePlan}
+      />
     </>
   )
   const planCards = plans.map((plan, rank) => (
@@ -58,18 +65,9 @@ export default function PlanComparison({ table, onRefresh }) {
       <ScrollContent isFullWidth onRefresh={onRefresh}>
         <Columns>
           {summaryColumn}
-          <>
-            <View role="radiogroup" style={styles.plans}>
-              {planCards}
-            </View>
-            <Button
-              variant="link"
-              isCompact
-              label={t('plans.restore')}
-              disabled={isPending || !isOnline}
-              onPress={restorePlan}
-            />
-          </>
+          <View role="radiogroup" style={styles.plans}>
+            {planCards}
+          </View>
         </Columns>
       </ScrollContent>
       <PlanFooter
