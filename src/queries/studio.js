@@ -16,7 +16,7 @@ export function useStudioActions() {
   const studioId = useMe().studio.id
   const refreshStudio = useStudioRefresh()
 
-  /** Sends the file unchanged, because `resizePhoto` writes a JPEG, which has no transparency. */
+  /** Returns the media id. The file is sent unchanged, because `resizePhoto` writes a JPEG, which has no transparency. */
   async function uploadLogo(uri) {
     const localName = await importFile(adapters, uri, uri.split('/').pop())
     const fields = { id: adapters.device.createId(), parentType: 'studio', parentId: studioId }
@@ -26,6 +26,7 @@ export function useStudioActions() {
       await deleteLocalFile(adapters.files, localName)
     }
     await refreshStudio()
+    return fields.id
   }
 
   return {

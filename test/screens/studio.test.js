@@ -173,6 +173,19 @@ it('uploads a logo without converting it to JPEG', async () => {
   expect(phone.adapters.photos.resizePhoto).not.toHaveBeenCalled()
 })
 
+it('shows a logo as uploading until the server has processed it', async () => {
+  const phone = createPhone()
+  phone.adapters.photos.pickPhotos.mockResolvedValue(['file:///cache/logo.png'])
+  await renderApp(phone, ROUTES.settings)
+  await pressButton(/^Logo/)
+  const requestCount = phone.api.listRequests('GET /me').length
+
+  await pressButton('Choose logo')
+
+  await waitFor(() => expect(phone.api.listRequests('GET /me').length).toBeGreaterThan(requestCount))
+  expect(await screen.findByRole('button', { name: 'Choose logo', busy: true })).toBeOnTheScreen()
+})
+
 it('offers an unlisted currency code that occurs inside a listed name', async () => {
   await renderApp(createPhone(), ROUTES.settings)
   await pressButton(/^Currency/)

@@ -10,9 +10,11 @@ import { useHasFeature, useMe } from '../../queries/session'
 import { useStudioActions } from '../../queries/studio'
 import { useAdapters } from '../../services/contexts'
 import Button from '../common/Button'
+import Notice from '../common/Notice'
 import Row from '../common/Row'
 import Sheet from '../common/Sheet'
 import StudioLogo from './StudioLogo'
+import { useLogoUpload } from './useLogoUpload'
 
 /** Adds, replaces and removes the logo. Removing it is possible on any plan. */
 export default function LogoRow() {
@@ -20,22 +22,21 @@ export default function LogoRow() {
   const { photos } = useAdapters()
   const { confirm, showError } = useFeedback()
   const { checkFeature } = useUpgradePrompt()
-  const { uploadLogo, removeLogo } = useStudioActions()
+  const { removeLogo } = useStudioActions()
+  const { startUpload, resetUpload, isUploading, hasTimedOut } = useLogoUpload()
   const { logoUrl } = useMe().studio
   const hasBranding = useHasFeature('branding')
   const [isOpen, setIsOpen] = useState(false)
-  const [isUploading, setIsUploading] = useState(false)
 
   async function chooseLogo() {
     if (!checkFeature('branding')) return setIsOpen(false)
     const [uri] = await photos.pickPhotos(1)
-    if (!uri) return
-    setIsUploading(true)
-    await uploadLogo(uri).finally(() => setIsUploading(false))
+    if (uri) await startUpload(uri)
   }
 
   async function confirmRemoval() {
     setIsOpen(false)
+    resetUpload()
     const prompt = {
       title: t('settings.removeLogoTitle'),
       message: t('settings.removeLogoMessage'),
@@ -59,6 +60,7 @@ export default function LogoRow() {
           <View style={styles.preview}>
             <StudioLogo size={120} />
           </View>
+          {hasTimedOut && <Notice tone="warning" message={t('settings.logoNotReady')} />}
           <Button
             icon={ImagePlus}
             label={t(logoUrl ? 'settings.replaceLogo' : 'settings.chooseLogo')}
