@@ -16,12 +16,13 @@ export const useExtraWorkItems = (projectId) => useApprovableRecords(extraWorkRe
 
 export const useExtraWorkItem = (projectId, id) => useApprovableRecord(extraWorkResource, projectId, id)
 
+export const getExtraWorkSummaryOptions = (api, projectId) => ({
+  queryKey: [extraWorkResource.name, projectId, 'summary'],
+  queryFn: () => api.get('/extra-work/summary', { params: { query: { projectId } } }),
+})
+
 /** Returns the server's totals of the approved items and of those that wait for the client. */
 export function useExtraWorkSummary(projectId) {
   const { api } = useMemberServices()
-  return useQuery({
-    queryKey: [extraWorkResource.name, projectId, 'summary'],
-    queryFn: () => api.get('/extra-work/summary', { params: { query: { projectId } } }),
-    enabled: !useIsUnsent(projectId),
-  })
+  return useQuery({ ...getExtraWorkSummaryOptions(api, projectId), enabled: !useIsUnsent(projectId) })
 }

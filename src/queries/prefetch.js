@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { useMemberServices } from '../services/contexts'
+import { getExtraWorkSummaryOptions } from './extraWork'
 import { getFeeSummaryOptions } from './fees'
 import { useProjects } from './projects'
 import { getListOptions } from './records'
@@ -30,6 +31,7 @@ async function prefetchProjects({ api, queryClient }, projects, isOwner, signal)
       await queryClient.prefetchInfiniteQuery(options)
       if (queryClient.getQueryState(options.queryKey)?.status !== 'success') return
     }
+    if (!isCurrent) await queryClient.prefetchQuery(getExtraWorkSummaryOptions(api, project.id))
     if (isOwner && !isCurrent) await queryClient.prefetchQuery(getFeeSummaryOptions(api, project.id))
     queryClient.setQueryData(versionKey, project.updatedAt)
   }

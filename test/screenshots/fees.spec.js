@@ -54,7 +54,7 @@ test('fee states', async ({ app, page, t, capture }) => {
   await app.setOffline(true)
   await pressButton(page, t('payments.fullBalance'))
   await pressButton(page, t('payments.save'))
-  await expect(page.getByText(t('fees.updatesAfterSync'))).toBeVisible()
+  await expect(page.getByText(t('sync.updatesAfterSync'))).toBeVisible()
   await capture('fees-pending')
 
   await owner.api.post('/billing/purchases', { store: 'app_store', purchaseToken: 'free' })

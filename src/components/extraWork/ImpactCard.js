@@ -3,10 +3,11 @@ import { spacing } from '../../constants/spacing'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from '../common/AppText'
 import Card from '../common/Card'
+import BadgeRow from '../lists/BadgeRow'
 import { useImpactText } from './useImpactText'
 
 /** A `cost` in large type with its extra `days`, under `label`. `note` goes below a line. */
-export default function ImpactCard({ label, cost, days, note, style }) {
+export default function ImpactCard({ label, cost, days, note, badge, style }) {
   const { colors } = useTheme()
   const { describeCost, describeDays } = useImpactText()
   return (
@@ -24,6 +25,7 @@ export default function ImpactCard({ label, cost, days, note, style }) {
           </AppText>
         </View>
       </View>
+      {badge && <BadgeRow>{badge}</BadgeRow>}
       {Boolean(note) && (
         <AppText variant="secondary" color="info" style={[styles.note, { borderTopColor: colors.border }]}>
           {note}

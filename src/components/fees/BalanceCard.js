@@ -1,4 +1,3 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { radius, spacing } from '../../constants/spacing'
@@ -6,8 +5,8 @@ import { useFormat } from '../../hooks/useFormat'
 import { useTheme } from '../../hooks/useTheme'
 import { joinWithDots } from '../../utils/text'
 import AppText from '../common/AppText'
-import Badge from '../common/Badge'
 import Card from '../common/Card'
+import PendingTotalsBadge from '../sync/PendingTotalsBadge'
 
 /**
  * The server's last `summary`. `isPending` marks it as outdated by unsent work; otherwise `badge` is shown.
@@ -30,7 +29,7 @@ export default function BalanceCard({ summary: { total, paid, balance, overdue }
           <AppText variant="secondary" color="textMuted">
             {t('fees.balance')}
           </AppText>
-          {isPending ? <Badge tone="warning" icon={CloudUpload} label={t('fees.updatesAfterSync')} /> : badge}
+          {isPending ? <PendingTotalsBadge /> : badge}
         </View>
         <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.balance}>
           {formatMoney(balance)}

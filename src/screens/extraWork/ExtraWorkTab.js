@@ -17,6 +17,8 @@ export default function ExtraWorkTab({ project }) {
   const query = useExtraWorkItems(project.id)
   const summaryQuery = useExtraWorkSummary(project.id)
   const filter = useApprovalFilter(query.data)
+  // A new item is a draft, which counts in no total.
+  const isPending = query.data?.some(({ sync }) => sync && !sync.isNew)
   const refetch = () => Promise.all([query.refetch(), summaryQuery.refetch()])
 
   return (
@@ -31,7 +33,9 @@ export default function ExtraWorkTab({ project }) {
         records={filter.records}
         header={
           <>
-            {summaryQuery.data && query.data?.length > 0 && <ExtraWorkTotals summary={summaryQuery.data} />}
+            {summaryQuery.data && query.data?.length > 0 && (
+              <ExtraWorkTotals summary={summaryQuery.data} isPending={isPending} />
+            )}
             <StatusFilter filter={filter} />
           </>
         }
