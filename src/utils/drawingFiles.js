@@ -1,4 +1,5 @@
 const MEGABYTE = 1024 * 1024
+const GIGABYTE = 1024 * MEGABYTE
 const MAX_DRAWING_BYTES = 100 * MEGABYTE
 
 const CAD_EXTENSIONS = ['.dwg', '.dxf']
@@ -27,5 +28,8 @@ export function parseDrawingName(fileName) {
   return { number, title: title.trim() }
 }
 
-export const formatByteCount = (byteCount) =>
-  byteCount < MEGABYTE ? `${Math.ceil(byteCount / 1024)} KB` : `${(byteCount / MEGABYTE).toFixed(1)} MB`
+export function formatByteCount(byteCount) {
+  if (byteCount < MEGABYTE) return `${Math.ceil(byteCount / 1024)} KB`
+  if (byteCount < GIGABYTE) return `${(byteCount / MEGABYTE).toFixed(1)} MB`
+  return `${(byteCount / GIGABYTE).toFixed(1)} GB`
+}

@@ -1,7 +1,7 @@
 const { randomUUID } = require('node:crypto')
 const { createAccount, createOwner } = require('./support/accounts')
 const { test, expect } = require('./support/fixtures')
-const { waitForMailedCode } = require('./support/mail')
+const { INVITE_CODE_PATTERN, waitForMailedCode } = require('./support/mail')
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click()
 const fillField = (page, label, text) => page.getByLabel(label, { exact: true }).last().fill(text)
@@ -72,7 +72,7 @@ test('a passkey added in Account signs in', async ({ app, page, context }) => {
 test('an invite code joins the studio', async ({ app, page }) => {
   const [owner, teammate] = await Promise.all([createOwner(), createAccount('Arjun Rao')])
   await owner.api.post('/members', { email: teammate.email })
-  const code = await waitForMailedCode(teammate.email, /^[A-Z]{4}(-[A-Z]{4}){2}$/m)
+  const code = await waitForMailedCode(teammate.email, INVITE_CODE_PATTERN)
   await app.open(teammate)
   await page.getByRole('button', { name: 'Invited to a studio?' }).click()
   await fillField(page, 'Invite code', code.toLowerCase())

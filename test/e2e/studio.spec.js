@@ -1,8 +1,6 @@
 const { createAccount, createOwner, createProject } = require('./support/accounts')
 const { test, expect, createApp } = require('./support/fixtures')
-const { waitForMailedCode } = require('./support/mail')
-
-const INVITE_CODE = /^[A-Z]{4}(-[A-Z]{4}){2}$/m
+const { INVITE_CODE_PATTERN, waitForMailedCode } = require('./support/mail')
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click()
 
@@ -17,7 +15,9 @@ test('a teammate who joined by the mailed code has no Fees tab, and the fees API
   await pressButton(page, 'Invite a teammate')
   await page.getByLabel('Email address').fill(` ${teammate.email.toUpperCase()} `)
   await pressButton(page, 'Send invitation')
-  await teammate.api.post('/studio/join', { code: await waitForMailedCode(teammate.email, INVITE_CODE) })
+  await teammate.api.post('/studio/join', {
+    code: await waitForMailedCode(teammate.email, INVITE_CODE_PATTERN),
+  })
   await expect(page.getByRole('button', { name: 'Arjun Rao' })).toContainText('Teammate')
 
   await (await createApp(teammatePage, {})).open(teammate, 'project', { projectId, tab: 'fees' })

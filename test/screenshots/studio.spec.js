@@ -1,5 +1,5 @@
 const { createAccount, createOwner, createProject, signInToDemo } = require('../e2e/support/accounts')
-const { waitForMailedCode } = require('../e2e/support/mail')
+const { INVITE_CODE_PATTERN, waitForMailedCode } = require('../e2e/support/mail')
 const { test, expect, readArtwork } = require('./fixtures')
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click()
@@ -59,7 +59,7 @@ test('team of a new studio', async ({ app, page, t, capture }) => {
   await capture('team-empty')
 
   await owner.api.post('/members', { email: teammate.email })
-  const code = await waitForMailedCode(teammate.email, /^[A-Z]{4}(-[A-Z]{4}){2}$/m)
+  const code = await waitForMailedCode(teammate.email, INVITE_CODE_PATTERN)
   await teammate.api.post('/studio/join', { code })
   await pressButton(page, 'Arjun Rao')
   await pressButton(page, t('team.transfer.action'))

@@ -1,4 +1,4 @@
-import { getFileErrorCode, parseDrawingName } from '../../src/utils/drawingFiles'
+import { formatByteCount, getFileErrorCode, parseDrawingName } from '../../src/utils/drawingFiles'
 
 const MAX_BYTES = 100 * 1024 * 1024
 
@@ -21,4 +21,12 @@ it.each([
   ['रसोई.pdf', '', 'रसोई'],
 ])('reads the number and title of %s', (fileName, number, title) => {
   expect(parseDrawingName(fileName)).toEqual({ number, title })
+})
+
+it.each([
+  [1500, '2 KB'],
+  [MAX_BYTES, '100.0 MB'],
+  [15 * MAX_BYTES, '1.5 GB'],
+])('formats %d bytes as %s', (byteCount, expected) => {
+  expect(formatByteCount(byteCount)).toBe(expected)
 })

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   scrolledRow: { gap: spacing.small, paddingHorizontal: spacing.gutter },
   wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
-  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: spacing.tiny },
   chip: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.small, borderRadius: radius.pill },
   label: { fontWeight: '700' },
 })

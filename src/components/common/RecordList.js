@@ -49,6 +49,7 @@ export default function RecordList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        flexGrow: records?.length ? 0 : 1,
         paddingHorizontal: spacing.gutter - HALF_GAP,
         paddingBottom: bottom + spacing.medium,
       }}

@@ -1,14 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../constants/spacing'
+import { useIsLargeText } from '../../hooks/useIsLargeText'
+import { useLineLimit } from '../../hooks/useLineLimit'
 import { useTheme } from '../../hooks/useTheme'
 import AppText from './AppText'
 import Touchable from './Touchable'
-import { useLineLimit } from './useLineLimit'
 
 const LINE_LIMIT = 3
-// From this font scale, a badge beside the texts would leave them one word per line.
-const STACKED_BADGE_MIN_FONT_SCALE = 1.5
 
 /**
  * A list row: `icon` or `leading`, then `title` over `subtitle`, then `badge` or `trailing`.
@@ -26,10 +25,10 @@ export default function Row({
   ...props
 }) {
   const { colors } = useTheme()
-  const { fontScale } = useWindowDimensions()
+  const isLargeText = useIsLargeText()
   const lineLimit = useLineLimit(LINE_LIMIT)
   const Container = props.onPress ? Touchable : View
-  const isBadgeStacked = Boolean(badge) && fontScale >= STACKED_BADGE_MIN_FONT_SCALE
+  const isBadgeStacked = Boolean(badge) && isLargeText
   const showsChevron = props.onPress && trailing === undefined
 
   return (

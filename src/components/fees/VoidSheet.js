@@ -7,7 +7,7 @@ import { formatReceiptNo } from '../../utils/fees'
 import Sheet from '../common/Sheet'
 import SubmitButton from '../forms/SubmitButton'
 import TextField from '../forms/TextField'
-import ConnectionNotice from '../studio/ConnectionNotice'
+import ConnectionNotice from '../common/ConnectionNotice'
 
 export default function VoidSheet({ payment, onClose }) {
   const { t } = useTranslation()

@@ -29,6 +29,7 @@ export default function TextField({
   const { SheetTextInput } = useAdapters()
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput
   const [isFocused, setIsFocused] = useState(false)
+  const textColor = props.editable === false ? colors.textMuted : colors.text
   const defaultMaxLength = props.multiline ? MAX_TEXT_LENGTH : MAX_NAME_LENGTH
   const rules = useFieldRules({ isRequired, maxLength: maxLength ?? defaultMaxLength, validate })
   const {
@@ -50,7 +51,7 @@ export default function TextField({
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
-          style={[styles.input, props.multiline && styles.multiline, { color: colors.text }]}
+          style={[styles.input, props.multiline && styles.multiline, { color: textColor }]}
           {...props}
         />
         {accessory && (

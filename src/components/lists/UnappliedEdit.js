@@ -55,12 +55,14 @@ export function UnappliedEditActions({ resource, item }) {
         onPress={confirmDiscard}
         style={ROW_BUTTON}
       />
-      <Button
-        label={t('lists.reviseWithEdit')}
-        isLoading={isRevising}
-        onPress={confirmRevise}
-        style={ROW_BUTTON}
-      />
+      {!item.releasedAt && (
+        <Button
+          label={t('lists.reviseWithEdit')}
+          isLoading={isRevising}
+          onPress={confirmRevise}
+          style={ROW_BUTTON}
+        />
+      )}
     </ButtonRow>
   )
 }

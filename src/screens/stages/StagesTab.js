@@ -3,12 +3,11 @@ import Milestone from 'lucide-react-native/icons/milestone'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import Button from '../../components/common/Button'
-import EmptyState from '../../components/common/EmptyState'
 import Footer from '../../components/common/Footer'
 import RecordList from '../../components/common/RecordList'
 import Section from '../../components/common/Section'
-import SplitView from '../../components/common/SplitView'
 import ListFooter from '../../components/lists/ListFooter'
+import TabSplitView from '../../components/lists/TabSplitView'
 import NoStages from '../../components/stages/NoStages'
 import StageCard from '../../components/stages/StageCard'
 import StageReorderCard from '../../components/stages/StageReorderCard'
@@ -39,14 +38,6 @@ export default function StagesTab({ project }) {
       }
     />
   )
-  const placeholder = stages.length > 0 && (
-    <EmptyState
-      icon={Milestone}
-      tone="textMuted"
-      title={t('stages.chooseTitle')}
-      message={t('stages.choose')}
-    />
-  )
 
   const renderStage = (stage, index) => (
     <TimelineRow stages={stages} index={index}>
@@ -55,15 +46,12 @@ export default function StagesTab({ project }) {
   )
 
   return (
-    <SplitView
-      // Remounts once the stages have loaded, so that the pane opens with the current one.
-      key={query.data ? 'loaded' : 'loading'}
-      initialSelection={
-        currentStage && { name: ROUTES.stage, params: { projectId: project.id, id: currentStage.id } }
-      }
+    <TabSplitView
       DetailScreen={StageScreen}
-      isEmpty={query.data?.length === 0}
-      placeholder={placeholder}
+      routeName={ROUTES.stage}
+      records={query.data}
+      initialRecord={currentStage}
+      placeholder={{ icon: Milestone, title: t('stages.chooseTitle'), message: t('stages.choose') }}
     >
       <RecordList
         query={query}
@@ -78,6 +66,6 @@ export default function StagesTab({ project }) {
       ) : (
         <ListFooter project={project} addLabel={t('stages.add')} formRouteName={ROUTES.stageForm} />
       )}
-    </SplitView>
+    </TabSplitView>
   )
 }

@@ -2,6 +2,8 @@ const { expect } = require('@playwright/test')
 const { existsSync, readFileSync, readdirSync } = require('node:fs')
 const path = require('node:path')
 
+const INVITE_CODE_PATTERN = /^[A-Z]{4}(-[A-Z]{4}){2}$/m
+
 /** Resolves with the text that matches `codePattern` in the mail to `email`. */
 async function waitForMailedCode(email, codePattern) {
   const directory = process.env.PLINTH_MAIL_DIRECTORY
@@ -14,4 +16,4 @@ async function waitForMailedCode(email, codePattern) {
   return findCode()
 }
 
-module.exports = { waitForMailedCode }
+module.exports = { INVITE_CODE_PATTERN, waitForMailedCode }

@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import { useIsOnline } from '../../queries/session'
-import Notice from '../common/Notice'
+import Notice from './Notice'
 
 /** Shows `message` while offline, on a screen whose changes need a connection. */
 export default function ConnectionNotice({ message }) {
