@@ -36,13 +36,13 @@ module.exports = {
     // expo-screen-capture registers a callback at start that needs DETECT_SCREEN_CAPTURE.
     permissions: ['CAMERA', 'DETECT_SCREEN_CAPTURE', 'POST_NOTIFICATIONS'],
     // Libraries declare these. The system's photo and file pickers need no storage permission.
+    // WRITE_EXTERNAL_STORAGE is not blocked: before Android 10, expo-image-picker's camera requires it.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     adaptiveIcon: {
       foregroundImage: `${__dirname}/assets/adaptive-icon.png`,

@@ -49,6 +49,7 @@ describe('without build variables', () => {
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
     ])
   })
 
@@ -59,7 +60,6 @@ describe('without build variables', () => {
       'RECEIVE_BOOT_COMPLETED',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_CONTACTS',
-      'WRITE_EXTERNAL_STORAGE',
     ])
   })
 
