@@ -18,7 +18,7 @@ def add_snag(
     return snag
 
 
-def close_with_photo(member: Member, snag: Snag, day_offset: int, photo_name: str) -> None:
+def close_snag_with_photo(member: Member, snag: Snag, day_offset: int, photo_name: str) -> None:
     with backdate(day_offset, hour=11):
         add_photo(snag, photo_name, Media.Side.AFTER)
         close_snag(member, snag)
@@ -27,11 +27,11 @@ def close_with_photo(member: Member, snag: Snag, day_offset: int, photo_name: st
 def seed_snags(member: Member, projects: Projects) -> None:
     baner = projects.baner
     tiles = add_snag(member, baner, -21, "Three hollow tiles by the basin", "Ramesh (tiling)", "tiles-before")
-    close_with_photo(member, tiles, -13, "tiles-after")
+    close_snag_with_photo(member, tiles, -13, "tiles-after")
     switch = add_snag(
         member, baner, -13, "Bare wires by the study door", "Salim (electrical)", "switch-before"
     )
-    close_with_photo(member, switch, -7, "switch-after")
+    close_snag_with_photo(member, switch, -7, "switch-after")
     tread = add_snag(member, baner, -7, "Fourth stair tread creaks", "Mahesh (carpentry)", "staircase")
     with backdate(-3):
         fix_snag(member, tread)
