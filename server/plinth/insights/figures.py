@@ -3,6 +3,7 @@
 from collections import defaultdict
 from datetime import date
 from decimal import Decimal
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -39,23 +40,34 @@ class DailyValue(NamedTuple):
     value: Decimal
 
 
+# Django takes longer to build these queries than PostgreSQL takes to run them, so they are built once.
+STAGE_COUNTS = Stage.objects.values("project_id").annotate(**STAGE_FIGURES)
+
+
+@cache
+def list_daily_queries(zone_info: ZoneInfo) -> list[QuerySet[Any]]:
+    """Each query returns `project_id`, `day` and the figures of one type of record."""
+    decision_day = TruncDate("created_at", tzinfo=zone_info)
+    return [
+        Visit.objects.values("project_id", day=F("date")).annotate(**VISIT_FIGURES),
+        Decision.objects.values("project_id", day=decision_day).annotate(**DECISION_FIGURES),
+        select_valid_payments().values("project_id", day=F("paid_on")).annotate(**PAYMENT_FIGURES),
+        FeeStage.objects.values("project_id", day=F("due_date")).annotate(**FEE_FIGURES),
+    ]
+
+
 def count_daily_values(project_ids: list[UUID], zone_info: ZoneInfo) -> dict[UUID, list[DailyValue]]:
     """Return the non-zero values of each project."""
-    sources: list[tuple[QuerySet[Any], Any, dict[str, Any]]] = [
-        (Visit.objects.all(), F("date"), VISIT_FIGURES),
-        (Decision.objects.all(), TruncDate("created_at", tzinfo=zone_info), DECISION_FIGURES),
-        (select_valid_payments(), F("paid_on"), PAYMENT_FIGURES),
-        (FeeStage.objects.all(), F("due_date"), FEE_FIGURES),
-    ]
     values_by_project_id: dict[UUID, list[DailyValue]] = defaultdict(list)
-    for records, day, figures in sources:
-        rows = records.filter(project_id__in=project_ids).values("project_id", day=day).annotate(**figures)
-        for row in rows:
-            values = [DailyValue(row["day"], name, row[name]) for name in figures if row[name]]
-            values_by_project_id[row["project_id"]] += values
+    for query in list_daily_queries(zone_info):
+        for row in query.filter(project_id__in=project_ids):
+            project_id, day = row.pop("project_id"), row.pop("day")
+            values_by_project_id[project_id] += [
+                DailyValue(day, name, value) for name, value in row.items() if value
+            ]
     return values_by_project_id
 
 
 def count_stages(project_ids: list[UUID]) -> dict[UUID, dict[str, int]]:
-    rows = Stage.objects.filter(project_id__in=project_ids).values("project_id").annotate(**STAGE_FIGURES)
+    rows = STAGE_COUNTS.filter(project_id__in=project_ids)
     return defaultdict(dict, {row["project_id"]: {name: row[name] for name in STAGE_FIGURES} for row in rows})

@@ -6,8 +6,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, OuterRef, TextField, Value
-from django.db.models.functions import Concat
+from django.db.models import Func, TextField, Value
 
 from plinth.insights.figures import count_daily_values, count_stages
 from plinth.insights.models import DailyTotal, ProjectTotals
@@ -20,22 +19,21 @@ PROJECT_BATCH_SIZE = 50
 Changes = defaultdict[tuple[date, str], Decimal]
 
 
-def build_version(studio: Studio) -> Concat:
+def build_version(studio: Studio, project_path: str = "") -> Func:
     """Every write to a project moves one of its timestamps. The time zone sets a decision's day."""
-    return Concat("updated_at", "owner_records_updated_at", Value(studio.time_zone), output_field=TextField())
+    timestamps = (f"{project_path}updated_at", f"{project_path}owner_records_updated_at")
+    return Func(*timestamps, Value(studio.time_zone), function="concat", output_field=TextField())
 
 
 def remove_outdated_projects(studio: Studio, changes: Changes) -> None:
     """Subtract what was counted for projects that have since changed or been deleted."""
-    unchanged_projects = studio.projects.alias(version=build_version(studio)).filter(
-        id=OuterRef("project_id"), version=OuterRef("version")
-    )
+    current_totals = studio.project_totals.filter(version=build_version(studio, "project__"))
     outdated_ids = []
-    for totals in studio.project_totals.filter(~Exists(unchanged_projects)).iterator(PROJECT_BATCH_SIZE):
-        outdated_ids.append(totals.project_id)
+    for totals in studio.project_totals.exclude(pk__in=current_totals).iterator(PROJECT_BATCH_SIZE):
+        outdated_ids.append(totals.pk)
         for day, name, value in totals.daily_values:
             changes[date.fromisoformat(day), name] -= Decimal(value)
-    ProjectTotals.objects.filter(project_id__in=outdated_ids).delete()
+    ProjectTotals.objects.filter(pk__in=outdated_ids).delete()
 
 
 def count_projects(studio: Studio, version_by_id: dict[UUID, str]) -> list[ProjectTotals]:

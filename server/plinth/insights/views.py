@@ -6,7 +6,6 @@ from rest_framework.views import APIView
 from plinth.core.serializers import validate_input
 from plinth.insights.selectors import build_insights
 from plinth.insights.serializers import InsightsQuerySerializer, InsightsSerializer
-from plinth.overview.summary_cache import get_or_build_summary
 from plinth.studios.permissions import get_member
 
 
@@ -15,7 +14,4 @@ class InsightsView(APIView):
     def get(self, request: Request) -> Response:
         member = get_member(request)
         days = validate_input(InsightsQuerySerializer, request.query_params)["days"]
-        insights = get_or_build_summary(
-            member, f"insights.{days}", lambda: InsightsSerializer(build_insights(member, days)).data
-        )
-        return Response(insights)
+        return Response(InsightsSerializer(build_insights(member, days)).data)

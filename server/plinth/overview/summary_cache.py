@@ -1,4 +1,4 @@
-"""Caches figures that read a whole studio, for as long as its projects and fees stay unchanged."""
+"""Caches the Overview, for as long as the studio's projects and fees stay unchanged."""
 
 from collections.abc import Callable
 from typing import Any
@@ -23,9 +23,9 @@ def get_data_version(studio: Studio) -> tuple[Any, ...]:
     return studio.get_today(), studio.updated_at, *checksums.values()
 
 
-def get_or_build_summary(member: Member, name: str, build: Callable[[], dict[str, Any]]) -> dict[str, Any]:
-    """Return the result of `build`, which members of the same studio and role share under `name`."""
-    key = f"summary.{name}.{member.studio_id}.{member.role}"
+def get_or_build_summary(member: Member, build: Callable[[], dict[str, Any]]) -> dict[str, Any]:
+    """Return the result of `build`, which members of the same studio and role share."""
+    key = f"overview.{member.studio_id}.{member.role}"
     # The version is read before the data, so a concurrent write can only cause an extra rebuild.
     version = get_data_version(member.studio)
     cached_version, summary = cache.get(key, (None, None))

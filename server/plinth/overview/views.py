@@ -16,9 +16,7 @@ class OverviewView(APIView):
     @extend_schema(responses=OverviewSerializer)
     def get(self, request: Request) -> Response:
         member = get_member(request)
-        return Response(
-            get_or_build_summary(member, "overview", lambda: OverviewSerializer(build_overview(member)).data)
-        )
+        return Response(get_or_build_summary(member, lambda: OverviewSerializer(build_overview(member)).data))
 
 
 class SectionView(ListAPIView[Any]):

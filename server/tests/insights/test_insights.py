@@ -146,7 +146,7 @@ def test_records_of_another_studio_change_no_figure(owner_client, project):
     DecisionFactory(project=other_project, sent_at=NOW)
     PaymentFactory(fee_stage__project=other_project)
     StageFactory(project=other_project)
-    # Saving the project invalidates the cache.
+    # Saving the project makes the next request count it again.
     project.save()
 
     assert get_insights(owner_client) == expected_insights
