@@ -1,11 +1,18 @@
 // The server matches a shorter term only at the start of a word.
 const MIN_SUBSTRING_LENGTH = 3
 
-/** Lowers the case, and drops the nukta and the zero-width joiners, which Hindi keyboards type inconsistently. */
+const HINDI_DIGITS = '०१२३४५६७८९'
+
+/** Lowers the case and unifies what keyboards type in more than one way, as the server's search does. */
 const foldText = (text) =>
   text
     .normalize('NFC')
     .replace(/\u093c|\u200c|\u200d/g, '')
+    .replace(/\u0901/g, '\u0902')
+    .replace(/[०-९]/g, (digit) => HINDI_DIGITS.indexOf(digit))
+    .replace(/[‘’′]/g, "'")
+    .replace(/[“”″]/g, '"')
+    .replace(/[–—]/g, '-')
     .toLowerCase()
 
 const splitTerms = (searchText) =>
@@ -16,7 +23,7 @@ const splitTerms = (searchText) =>
 function matchesTerm(word, term) {
   const foldedWord = foldText(word)
   if (term.length >= MIN_SUBSTRING_LENGTH) return foldedWord.includes(term)
-  return [foldedWord, ...foldedWord.split(/[-/(]/)].some((part) => part.startsWith(term))
+  return [foldedWord, ...foldedWord.split(/[-/(,"]/)].some((part) => part.startsWith(term))
 }
 
 export const matchesSearch = (text, searchText) =>

@@ -25,3 +25,7 @@ it('matches a text only if it has every word, in any order', () => {
   expect(matchesSearch('Baner Residence Kulkarni family', 'kulkarni  baner')).toBe(true)
   expect(matchesSearch('Baner Residence Kulkarni family', 'kulkarni aundh')).toBe(false)
 })
+
+it.each(["owner's", '6"', 'पांच', '4', 'wc'])('matches %s in text from another keyboard', (searchText) => {
+  expect(matchesSearch('Owner’s room, 6” tile, ४ या पाँच, tap,wc', searchText)).toBe(true)
+})

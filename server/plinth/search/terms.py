@@ -4,15 +4,21 @@ import unicodedata
 
 MAX_TERM_COUNT = 8
 TRIGRAM_LENGTH = 3
-WORD_SEPARATORS = " \n-/("
+WORD_SEPARATORS = ' \n-/(,"'
 
-# A Hindi letter such as ज़ is typed as one code point, as its base letter and a nukta, or without the nukta.
-# Folding leaves the base letter, and also drops the two zero-width joiners.
-REPLACEMENT_BY_CHARACTER = {
-    **dict(zip("\u0958\u0959\u095a\u095b\u095c\u095d\u095e\u095f", "कखगजडढफय", strict=True)),
-    **dict.fromkeys("\u093c\u200c\u200d", ""),
-}
-FOLDING_TABLE = str.maketrans(REPLACEMENT_BY_CHARACTER)
+# What keyboards type in more than one way. The migration that generates `search_text` has the same table.
+FOLDING_TABLE = str.maketrans(
+    {
+        # A letter such as ज़ is one code point, or its base letter and a nukta, or typed without the nukta.
+        **dict(zip("\u0958\u0959\u095a\u095b\u095c\u095d\u095e\u095f", "कखगजडढफय", strict=True)),
+        # The nukta and the two zero-width joiners.
+        **dict.fromkeys("\u093c\u200c\u200d", ""),
+        # The chandrabindu of पाँच and the anusvara of पांच.
+        "\u0901": "\u0902",
+        **dict(zip("०१२३४५६७८९", "0123456789", strict=True)),
+        **dict(zip("‘’′“”″–—", "'''\"\"\"--", strict=True)),
+    }
+)
 
 
 def fold_text(text: str) -> str:

@@ -4,7 +4,7 @@ from django.db import connection
 
 from plinth.search.expressions import ContainsAny, Symbols, select_search_text
 from plinth.search.sources import SOURCES
-from plinth.search.terms import parse_terms
+from plinth.search.terms import FOLDING_TABLE, fold_text, parse_terms
 from plinth.visits.models import Visit
 from tests.drawings.factories import DrawingFactory, RevisionFactory
 from tests.extra_work.factories import ExtraWorkFactory
@@ -96,6 +96,20 @@ def test_special_characters_are_text(owner_client, project, text):
     VisitFactory(project=project, note="Note 500 axb east 1 c its")
 
     assert find_values(owner_client, text) == [f"Note {text}"]
+
+
+def test_stored_text_is_folded_as_a_query_is(project):
+    note = "".join(map(chr, FOLDING_TABLE))
+    VisitFactory(project=project, note=note)
+
+    assert Visit.objects.values_list(select_search_text(Visit), flat=True).get() == f" {fold_text(note)}"
+
+
+@pytest.mark.parametrize("query", ["owner's", '6"', "12”", "पांच", "4", "hw", "wc"])
+def test_text_from_another_keyboard_is_found(owner_client, project, query):
+    visit = VisitFactory(project=project, note='Owner’s room, 6” or 12" tile, ४ या पाँच, "HW" tap,wc')
+
+    assert find_values(owner_client, query) == [visit.note]
 
 
 @pytest.mark.parametrize("query", ["", "   ", "\u200b"])

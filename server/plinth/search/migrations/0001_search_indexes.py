@@ -17,24 +17,17 @@ COLUMNS_BY_TABLE = {
 }
 
 
-def build_operation(table: str, columns: list[str]) -> migrations.RunSQL:
-    """Add the column `search_text`: the text of `columns`, each after a space, folded as by `fold_text`.
-
-    The trigram index finds a rare word, and the symbol index a term such as `%`, which has no trigram.
-    The newest matches of a common term are found sooner by date.
-    """
-    text = " || ".join(f"' ' || {column}" for column in columns)
+def build_index_operation(table: str, columns: list[str]) -> migrations.RunSQL:
+    """The trigram index finds a rare term. The newest matches of a common one are found sooner by date."""
+    search_text = " || ".join(f"' ' || {column}" for column in columns)
     for character, replacement in REPLACEMENT_BY_CHARACTER.items():
-        text = f"replace({text}, '{character}', '{replacement}')"
-    symbols = r"string_to_array(regexp_replace(search_text, '[ 0-9a-z\u0900-\u0963]+', '', 'g'), NULL)"
+        search_text = f"replace({search_text}, '{character}', '{replacement}')"
     return migrations.RunSQL(
         [
-            f"ALTER TABLE {table} ADD search_text text GENERATED ALWAYS AS (lower({text})) STORED",
-            f"CREATE INDEX {table}_search ON {table} USING gin (search_text gin_trgm_ops)",
-            f"CREATE INDEX {table}_symbols ON {table} USING gin ({symbols})",
+            f"CREATE INDEX {table}_search ON {table} USING gin (lower({search_text}) gin_trgm_ops)",
             f"CREATE INDEX {table}_newest ON {table} (created_at)",
         ],
-        reverse_sql=[f"ALTER TABLE {table} DROP search_text", f"DROP INDEX {table}_newest"],
+        reverse_sql=[f"DROP INDEX {table}_search", f"DROP INDEX {table}_newest"],
     )
 
 
@@ -51,5 +44,5 @@ class Migration(migrations.Migration):
 
     operations = [
         TrigramExtension(),
-        *(build_operation(table, columns) for table, columns in COLUMNS_BY_TABLE.items()),
+        *(build_index_operation(table, columns) for table, columns in COLUMNS_BY_TABLE.items()),
     ]
