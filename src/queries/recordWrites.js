@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { useMutation } from '@tanstack/react-query'
 import { useAdapters, useMemberServices } from '../services/contexts'
 import { planAction, planCreate, planDelete, planUpdate } from '../services/outbox/changes'
@@ -73,4 +74,23 @@ export function useServerAction(resource) {
     onSettled: (response, error, { record }) =>
       recordCache.invalidateChange({ resource: resource.name, projectId: record.projectId ?? record.id }),
   })
+}
+
+/** Returns the id of the last record that was created on this device while the component was mounted. */
+export function useLastCreatedId() {
+  const { outbox } = useMemberServices()
+  const [createdId, setCreatedId] = useState(null)
+
+  // A subscription also sees an operation that is sent before the next render.
+  useEffect(
+    () =>
+      outbox.store.subscribe(({ operations }, previousState) => {
+        if (operations.length <= previousState.operations.length) return
+        const knownIds = new Set(previousState.operations.map(({ recordId }) => recordId))
+        const creation = operations.find(({ type, recordId }) => type === 'create' && !knownIds.has(recordId))
+        if (creation) setCreatedId(creation.recordId)
+      }),
+    [outbox],
+  )
+  return createdId
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { BackHandler } from 'react-native'
+import { BackHandler, Dimensions } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
 import { createPhone, renderApp } from '../renderApp'
@@ -99,4 +99,19 @@ it("shows the client's request in the form of a spec", async () => {
   await renderApp(phone, ROUTES.specForm, { projectId, id: spec.id })
 
   expect(await screen.findByText('The client asked: “One shade lighter”')).toBeOnTheScreen()
+})
+
+it('opens newly added extra work beside the list on a tablet', async () => {
+  const item = buildRecord('ExtraWork', { projectId, description: 'Shelving', approvalStatus: 'draft' })
+  const phone = createPhone({ records: { projects: [project], 'extra-work': [item] } })
+  await renderApp(phone, ROUTES.project, { projectId, tab: 'extraWork' })
+  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }))
+  await waitFor(() => expect(screen.getAllByText('Shelving')).toHaveLength(2))
+  await pressButton('Add extra work')
+  fireEvent.changeText(await screen.findByLabelText('What is the work'), 'Wardrobe')
+  fireEvent.changeText(screen.getByLabelText('Cost'), '500')
+
+  await pressButton('Save extra work')
+
+  await waitFor(() => expect(screen.getAllByText('Wardrobe')).toHaveLength(2))
 })

@@ -1,6 +1,25 @@
+import { useEffect, useEffectEvent } from 'react'
 import { useIsTablet } from '../../hooks/useIsTablet'
+import { useDetailPane } from '../../navigation/detailPane'
+import { useLastCreatedId } from '../../queries/recordWrites'
 import EmptyState from '../common/EmptyState'
 import SplitView from '../common/SplitView'
+
+/** Opens a record that the user has just added, so that the pane's actions are not those of another. */
+function NewRecordOpener({ records, routeName }) {
+  const { openDetail } = useDetailPane()
+  const createdId = useLastCreatedId()
+  const record = records.find(({ id }) => id === createdId)
+  const recordId = record?.id
+  const openRecord = useEffectEvent(() =>
+    openDetail(routeName, { projectId: record.projectId, id: record.id }),
+  )
+
+  useEffect(() => {
+    if (recordId) openRecord()
+  }, [recordId])
+  return null
+}
 
 /**
  * A tab's SplitView, whose pane opens with `initialRecord` at `routeName`. `records` is undefined while they load.
@@ -11,6 +30,7 @@ export default function TabSplitView({
   initialRecord = records?.[0],
   routeName,
   placeholder,
+  children,
   ...props
 }) {
   const isTablet = useIsTablet()
@@ -27,6 +47,9 @@ export default function TabSplitView({
       isEmpty={records?.length === 0}
       placeholder={<EmptyState tone="textMuted" {...placeholder} />}
       {...props}
-    />
+    >
+      {children}
+      {isTablet && records && <NewRecordOpener records={records} routeName={routeName} />}
+    </SplitView>
   )
 }
