@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useMemberServices } from '../services/contexts'
 import { APPROVABLE_DEFAULTS, useApprovableRecord, useApprovableRecords } from './approvableRecords'
-import { useIsUnsent } from './records'
+import { useIsUnsent, useOutboxState } from './records'
 
 /** @type {import('./records').Resource} */
 export const extraWorkResource = {
@@ -26,3 +26,14 @@ export function useExtraWorkSummary(projectId) {
   const { api } = useMemberServices()
   return useQuery({ ...getExtraWorkSummaryOptions(api, projectId), enabled: !useIsUnsent(projectId) })
 }
+
+/** Returns whether unsent work can change the totals. A new item cannot, because it is a draft. */
+export const useHasUnsentExtraWorkChange = (projectId) =>
+  useOutboxState(({ operations }) =>
+    operations.some(
+      (operation) =>
+        operation.resource === extraWorkResource.name &&
+        operation.projectId === projectId &&
+        operation.type !== 'create',
+    ),
+  )

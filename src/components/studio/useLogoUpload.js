@@ -11,7 +11,8 @@ export function useLogoUpload() {
   const [isSending, setIsSending] = useState(false)
   const [sentLogoId, setSentLogoId] = useState(null)
   const [timedOutLogoId, setTimedOutLogoId] = useState(null)
-  const isProcessing = sentLogoId !== null && !logoUrl?.includes(sentLogoId)
+  if (sentLogoId && logoUrl?.includes(sentLogoId)) setSentLogoId(null)
+  const isProcessing = sentLogoId !== null
   const hasTimedOut = isProcessing && timedOutLogoId === sentLogoId
 
   useEffect(() => {

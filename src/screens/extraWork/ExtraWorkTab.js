@@ -9,7 +9,7 @@ import StatusFilter from '../../components/lists/StatusFilter'
 import TabSplitView from '../../components/lists/TabSplitView'
 import { useApprovalFilter } from '../../components/lists/useApprovalFilter'
 import { ROUTES } from '../../navigation/routeNames'
-import { useExtraWorkItems, useExtraWorkSummary } from '../../queries/extraWork'
+import { useExtraWorkItems, useExtraWorkSummary, useHasUnsentExtraWorkChange } from '../../queries/extraWork'
 import ExtraWorkScreen from './ExtraWorkScreen'
 
 export default function ExtraWorkTab({ project }) {
@@ -17,8 +17,7 @@ export default function ExtraWorkTab({ project }) {
   const query = useExtraWorkItems(project.id)
   const summaryQuery = useExtraWorkSummary(project.id)
   const filter = useApprovalFilter(query.data)
-  // A new item is a draft, which counts in no total.
-  const isPending = query.data?.some(({ sync }) => sync && !sync.isNew)
+  const isPending = useHasUnsentExtraWorkChange(project.id)
   const refetch = () => Promise.all([query.refetch(), summaryQuery.refetch()])
 
   return (
