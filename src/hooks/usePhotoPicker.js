@@ -22,7 +22,7 @@ async function importPhotos(adapters, uris, { side, onPhoto, onError, onSettled 
 
 /**
  * Opens the camera or library, and calls `onPhoto` with each photo once it is resized and stored.
- * With a form's `draftTarget`, `usePhotoRecovery` completes a pick during which the process dies.
+ * With a form's `draftTarget`, `usePhotoRecovery` completes a pick during which the process is terminated.
  */
 export function usePhotoPicker({ side, onPhoto, draftTarget }) {
   const { t } = useTranslation()

@@ -31,7 +31,7 @@ const createDraftState = (set, get) => ({
   setRecordId: (key, id) => set(({ recordIdByKey }) => ({ recordIdByKey: { ...recordIdByKey, [key]: id } })),
 
   /**
-   * Removes the drafts whose record or files are among the outbox's `operations`. A process that dies just
+   * Removes the drafts whose record or files are among the outbox's `operations`. A process that is terminated just
    * after a save leaves one, and saving it again would duplicate the record.
    */
   removeSavedDrafts(operations) {

@@ -25,7 +25,7 @@ describe('the form', () => {
     expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen()
   })
 
-  it('restores a draft after the process dies', async () => {
+  it('restores a draft after the process is terminated', async () => {
     const phone = createPhone()
     await renderApp(phone, ROUTES.projectForm)
     fireEvent.changeText(screen.getByLabelText('Project name'), 'Hillside House')

@@ -28,7 +28,7 @@ it('keeps the assignee and clears the title after "Save and add another"', async
   expect(screen.getByLabelText('Assigned to')).toHaveDisplayValue('Patil Tiles')
 })
 
-describe('when the process dies during Save', () => {
+describe('when the process is terminated during Save', () => {
   async function fillSnagForm() {
     const phone = createPhone({ records: { projects: [project] } })
     await renderApp(phone, ROUTES.snagForm, { projectId })
@@ -74,7 +74,7 @@ it('leaves a snag open when the camera is cancelled', async () => {
   expect(phone.api.listRequests('POST /snags/{id}/close')).toEqual([])
 })
 
-it('attaches the "after" photo when the process dies while the camera is open', async () => {
+it('attaches the "after" photo when the process is terminated while the camera is open', async () => {
   const snag = buildRecord('Snag', { projectId, status: 'open', photos: [] })
   const phone = createPhone({ records: { projects: [project], snags: [snag] } })
   phone.adapters.photos.takePhoto.mockReturnValue(new Promise(() => {}))

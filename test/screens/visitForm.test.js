@@ -120,7 +120,7 @@ describe('project', () => {
 })
 
 describe('photos', () => {
-  it('returns the note and photo to their draft after the process dies behind the camera', async () => {
+  it('returns the note and photo to their draft after the process is terminated behind the camera', async () => {
     const phone = await openVisitForm()
     const { takePhoto, getInterruptedPhotos } = phone.adapters.photos
     takePhoto.mockReturnValue(new Promise(() => {}))

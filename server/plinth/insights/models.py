@@ -8,7 +8,7 @@ from plinth.studios.models import Studio
 
 
 class DailyTotal(models.Model):
-    """The sum of one figure on one day, over all of the studio's `ProjectTotals`."""
+    """The sum of one metric on one day, over all of the studio's `ProjectTotals`."""
 
     studio = models.ForeignKey(Studio, on_delete=models.CASCADE, related_name="daily_totals", db_index=False)
     day = models.DateField()
@@ -20,7 +20,7 @@ class DailyTotal(models.Model):
 
 
 class ProjectTotals(models.Model):
-    """The figures of one project. The row outlives the project until `daily_values` have been subtracted."""
+    """The metrics of one project. A deleted project's row is kept until `daily_values` are subtracted."""
 
     project = models.OneToOneField(
         Project, primary_key=True, on_delete=models.DO_NOTHING, db_constraint=False, related_name="totals"

@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 
 from django.db.models import TextChoices
 
-from plinth.insights.figures import DailyValue
+from plinth.insights.metrics import DailyValue
 
 
 class BucketSize(TextChoices):

@@ -1,4 +1,4 @@
-"""The figures of Insights. What happened in a period includes archived projects; today's state does not."""
+"""The metrics of Insights. What happened in a period includes archived projects; today's state does not."""
 
 from typing import Any
 
@@ -6,12 +6,12 @@ from django.db.models import Aggregate, Count, F, FloatField, Min, Sum
 from django.db.models.functions import Trunc
 
 from plinth.approvals.models import Decision
-from plinth.insights.figures import (
-    DECISION_FIGURES,
-    FEE_FIGURES,
-    PAYMENT_FIGURES,
-    STAGE_FIGURES,
-    VISIT_FIGURES,
+from plinth.insights.metrics import (
+    DECISION_METRICS,
+    FEE_METRICS,
+    PAYMENT_METRICS,
+    STAGE_METRICS,
+    VISIT_METRICS,
     DailyValue,
 )
 from plinth.insights.periods import Period, sum_into_series
@@ -41,10 +41,10 @@ def add_signed_off_share(counts: dict[str, Any]) -> dict[str, Any]:
 def summarize_progress(studio: Studio) -> dict[str, Any]:
     totals = studio.project_totals.filter(project__status=Project.Status.ACTIVE, stage_count__gt=0)
     sums = totals.aggregate(
-        project_count=Count("*"), **{name: Sum(name, default=0) for name in STAGE_FIGURES}
+        project_count=Count("*"), **{name: Sum(name, default=0) for name in STAGE_METRICS}
     )
     projects = totals.order_by("-project__updated_at", "project_id").values(
-        *STAGE_FIGURES, id=F("project_id"), name=F("project__name")
+        *STAGE_METRICS, id=F("project_id"), name=F("project__name")
     )
     return {
         **add_signed_off_share(sums),
@@ -53,9 +53,9 @@ def summarize_progress(studio: Studio) -> dict[str, Any]:
 
 
 def list_daily_values(studio: Studio, period: Period) -> list[Any]:
-    """Return a `DailyValue` per bucket and figure. A fee that is due after the period has not fallen due."""
+    """Return a `DailyValue` per bucket and metric. A fee that is due after the period has not fallen due."""
     totals = studio.daily_totals.filter(day__gte=period.start_date).exclude(
-        name__in=FEE_FIGURES, day__gt=period.end_date
+        name__in=FEE_METRICS, day__gt=period.end_date
     )
     sums = totals.values("name", bucket=Trunc("day", period.bucket_size)).annotate(
         first_day=Min("day"), sum=Sum("value")
@@ -68,19 +68,19 @@ def summarize_decisions(studio: Studio, period: Period, daily_values: list[Daily
     # A decision that the studio recorded on an unsent item has no `sent_at`, and so no response time.
     median = decisions.aggregate(median=MedianSeconds(F("created_at") - F("sent_at")))["median"]
     return {
-        **sum_into_series(period, daily_values, [*DECISION_FIGURES]),
+        **sum_into_series(period, daily_values, [*DECISION_METRICS]),
         "median_response_hours": None if median is None else median / 3600,
     }
 
 
 def summarize_visits(period: Period, daily_values: list[DailyValue]) -> dict[str, Any]:
-    counts = sum_into_series(period, daily_values, [*VISIT_FIGURES])
+    counts = sum_into_series(period, daily_values, [*VISIT_METRICS])
     return {**counts, "verified_share": calculate_share(counts["verified_count"], counts["visit_count"])}
 
 
 def summarize_fees(studio: Studio, period: Period, daily_values: list[DailyValue]) -> dict[str, Any]:
     return {
-        **sum_into_series(period, daily_values, [*PAYMENT_FIGURES, *FEE_FIGURES]),
+        **sum_into_series(period, daily_values, [*PAYMENT_METRICS, *FEE_METRICS]),
         **sum_unpaid_fees(studio),
     }
 

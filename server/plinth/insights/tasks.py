@@ -6,6 +6,6 @@ from plinth.studios.models import Studio
 
 @shared_task
 def update_all_totals() -> None:
-    """Leave a request for Insights only the projects that have changed since this task's last run."""
+    """Update every studio's totals, so that a request recounts only the projects changed since this run."""
     for studio in Studio.objects.only("id").iterator():
         update_totals(studio.id)

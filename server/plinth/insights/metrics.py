@@ -1,4 +1,4 @@
-"""The figures of Insights, counted from the records of some projects."""
+"""The metrics of Insights, counted from the records of some projects."""
 
 from collections import defaultdict
 from datetime import date
@@ -19,15 +19,15 @@ from plinth.visits.models import Visit
 
 IS_APPROVAL = Q(outcome=Decision.Outcome.APPROVE)
 
-VISIT_FIGURES = {"visit_count": Count("id"), "verified_count": Count("id", filter=Q(verified=True))}
-DECISION_FIGURES = {
+VISIT_METRICS = {"visit_count": Count("id"), "verified_count": Count("id", filter=Q(verified=True))}
+DECISION_METRICS = {
     "approved_count": Count("id", filter=IS_APPROVAL),
     "change_requested_count": Count("id", filter=Q(outcome=Decision.Outcome.CHANGE)),
     "signed_off_count": Count("id", filter=IS_APPROVAL & Q(item_type=ItemType.STAGE)),
 }
-PAYMENT_FIGURES = {"received_amount": Sum("amount")}
-FEE_FIGURES = {"due_amount": Sum("amount")}
-STAGE_FIGURES = {
+PAYMENT_METRICS = {"received_amount": Sum("amount")}
+FEE_METRICS = {"due_amount": Sum("amount")}
+STAGE_METRICS = {
     "stage_count": Count("id"),
     "signed_off_count": Count("id", filter=Q(approval_status=ApprovalStatus.APPROVED)),
     "awaiting_signoff_count": Count("id", filter=Q(approval_status=ApprovalStatus.SENT)),
@@ -41,22 +41,22 @@ class DailyValue(NamedTuple):
 
 
 # Django takes longer to build these queries than PostgreSQL takes to run them, so they are built once.
-STAGE_COUNTS = Stage.objects.values("project_id").annotate(**STAGE_FIGURES)
+STAGE_COUNTS = Stage.objects.values("project_id").annotate(**STAGE_METRICS)
 
 
 @cache
 def list_daily_queries(zone_info: ZoneInfo) -> list[QuerySet[Any]]:
-    """Each query returns `project_id`, `day` and the figures of one type of record."""
+    """Each query returns `project_id`, `day` and the metrics of one type of record."""
     decision_day = TruncDate("created_at", tzinfo=zone_info)
     return [
-        Visit.objects.values("project_id", day=F("date")).annotate(**VISIT_FIGURES),
-        Decision.objects.values("project_id", day=decision_day).annotate(**DECISION_FIGURES),
-        select_valid_payments().values("project_id", day=F("paid_on")).annotate(**PAYMENT_FIGURES),
-        FeeStage.objects.values("project_id", day=F("due_date")).annotate(**FEE_FIGURES),
+        Visit.objects.values("project_id", day=F("date")).annotate(**VISIT_METRICS),
+        Decision.objects.values("project_id", day=decision_day).annotate(**DECISION_METRICS),
+        select_valid_payments().values("project_id", day=F("paid_on")).annotate(**PAYMENT_METRICS),
+        FeeStage.objects.values("project_id", day=F("due_date")).annotate(**FEE_METRICS),
     ]
 
 
-def count_daily_values(project_ids: list[UUID], zone_info: ZoneInfo) -> dict[UUID, list[DailyValue]]:
+def aggregate_daily_values(project_ids: list[UUID], zone_info: ZoneInfo) -> dict[UUID, list[DailyValue]]:
     """Return the non-zero values of each project."""
     values_by_project_id: dict[UUID, list[DailyValue]] = defaultdict(list)
     for query in list_daily_queries(zone_info):
@@ -70,4 +70,4 @@ def count_daily_values(project_ids: list[UUID], zone_info: ZoneInfo) -> dict[UUI
 
 def count_stages(project_ids: list[UUID]) -> dict[UUID, dict[str, int]]:
     rows = STAGE_COUNTS.filter(project_id__in=project_ids)
-    return defaultdict(dict, {row["project_id"]: {name: row[name] for name in STAGE_FIGURES} for row in rows})
+    return defaultdict(dict, {row["project_id"]: {name: row[name] for name in STAGE_METRICS} for row in rows})
