@@ -12,7 +12,7 @@ def get_overview(client):
 def test_unchanged_studio_is_read_from_the_cache(owner_client, project, django_assert_num_queries):
     expected_overview = get_overview(owner_client)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         assert get_overview(owner_client) == expected_overview
 
 
