@@ -115,7 +115,7 @@ CACHES = {
         "OPTIONS": {"MAX_ENTRIES": 100_000},
     },
     # Each entry carries the version of its data, so a process's own copy is never stale.
-    "overview": {
+    "summaries": {
         "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
         "OPTIONS": {"MAX_ENTRIES": 1000},
     },

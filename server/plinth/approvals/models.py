@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from django.db import models
+from django.db.models.functions import Extract
 
 from plinth.core.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from plinth.core.models import Record
@@ -82,6 +83,12 @@ class Decision(Record):
     # The member who entered a decision that was given outside the client link.
     recorded_by_name = models.CharField(max_length=MAX_NAME_LENGTH, blank=True)
     sent_at = models.DateTimeField(null=True)
+    # Null for a decision that the studio recorded on an unsent item.
+    response_seconds = models.GeneratedField(
+        expression=Extract(models.F("created_at") - models.F("sent_at"), "epoch"),
+        output_field=models.BigIntegerField(),
+        db_persist=True,
+    )
     snapshot = models.JSONField()
 
     class Meta:
@@ -90,4 +97,8 @@ class Decision(Record):
                 fields=["item_id", "item_type", "item_version"], name="one_decision_per_version"
             )
         ]
-        indexes = [models.Index(fields=["project", "created_at"], include=["sent_at"], name="decision_times")]
+        indexes = [
+            models.Index(
+                fields=["project", "created_at"], include=["response_seconds"], name="decision_times"
+            )
+        ]

@@ -24,6 +24,7 @@ DECISION_METRICS = {
     "approved_count": Count("id", filter=IS_APPROVAL),
     "change_requested_count": Count("id", filter=Q(outcome=Decision.Outcome.CHANGE)),
     "signed_off_count": Count("id", filter=IS_APPROVAL & Q(item_type=ItemType.STAGE)),
+    "response_seconds_sum": Sum("response_seconds"),
 }
 PAYMENT_METRICS = {"received_amount": Sum("amount")}
 FEE_METRICS = {"due_amount": Sum("amount")}

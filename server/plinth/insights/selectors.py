@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from django.core.cache import caches
 from django.db.models import Aggregate, Count, F, FloatField, Min, Sum
 from django.db.models.functions import Trunc
 
@@ -23,10 +24,8 @@ from plinth.studios.models import Member, Studio
 CHARTED_PROJECT_COUNT = 20
 
 
-class MedianSeconds(Aggregate):
-    """The median of durations. PostgreSQL sorts seconds faster than intervals."""
-
-    template = "percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', %(expressions)s))"
+class Median(Aggregate):
+    template = "percentile_cont(0.5) WITHIN GROUP (ORDER BY %(expressions)s)"
     output_field = FloatField()
 
 
@@ -63,14 +62,25 @@ def list_daily_values(studio: Studio, period: Period) -> list[Any]:
     return list(sums.values_list("first_day", "name", "sum"))
 
 
-def summarize_decisions(studio: Studio, period: Period, daily_values: list[DailyValue]) -> dict[str, Any]:
+def calculate_median_response_hours(studio: Studio, period: Period) -> float | None:
     decisions = Decision.objects.filter(project__studio=studio, created_at__gte=period.start_time)
-    # A decision that the studio recorded on an unsent item has no `sent_at`, and so no response time.
-    median = decisions.aggregate(median=MedianSeconds(F("created_at") - F("sent_at")))["median"]
-    return {
-        **sum_into_series(period, daily_values, [*DECISION_METRICS]),
-        "median_response_hours": None if median is None else median / 3600,
-    }
+    median = decisions.aggregate(median=Median("response_seconds"))["median"]
+    return None if median is None else median / 3600
+
+
+def summarize_decisions(studio: Studio, period: Period, daily_values: list[DailyValue]) -> dict[str, Any]:
+    sums = sum_into_series(period, daily_values, [*DECISION_METRICS])
+    # A median cannot be summed from totals. It is cached under the sums, which change with the decisions.
+    key_parts = [
+        "median",
+        studio.id,
+        period.start_time.isoformat(),
+        *(sums[name] for name in DECISION_METRICS),
+    ]
+    median = caches["summaries"].get_or_set(
+        ".".join(map(str, key_parts)), lambda: calculate_median_response_hours(studio, period), timeout=None
+    )
+    return {**sums, "median_response_hours": median}
 
 
 def summarize_visits(period: Period, daily_values: list[DailyValue]) -> dict[str, Any]:

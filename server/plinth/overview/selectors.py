@@ -1,14 +1,15 @@
 """The records of each Overview section. Archived projects appear in none."""
 
 from datetime import timedelta
+from functools import cache
 from typing import Any
+from zoneinfo import ZoneInfo
 
 from django.db.models import Count, Exists, F, OuterRef, QuerySet, Sum
 from django.db.models.functions import Coalesce, TruncDate
 
 from plinth.approvals.item_types import MODEL_BY_ITEM_TYPE
 from plinth.approvals.models import ApprovalStatus
-from plinth.billing.entitlements import select_active_projects
 from plinth.drawings.models import Revision
 from plinth.fees.models import FeeStage
 from plinth.fees.selectors import build_overdue_filter
@@ -36,8 +37,12 @@ def select_sent_items(model: Any) -> QuerySet[Any]:
 
 # Django takes longer to build these queries than PostgreSQL takes to run them, so they are built once.
 WAITING_ITEMS = MergedQuerySets([select_sent_items(model) for model in MODEL_BY_ITEM_TYPE.values()])
-VISITS = restrict_to_active_projects(Visit.objects.only("project_id", "date", "note", "verified"))
-UNPAID_FEES = restrict_to_active_projects(FeeStage.objects.filter(balance__gt=0))
+VISITS = restrict_to_active_projects(
+    Visit.objects.only("project_id", "date", "created_at", "note", "verified")
+)
+UNPAID_FEES = restrict_to_active_projects(
+    FeeStage.objects.filter(balance__gt=0).only("project_id", "title", "due_date", "balance")
+)
 
 
 def select_waiting_items(studio: Studio) -> MergedQuerySets:
@@ -48,19 +53,24 @@ def select_recent_visits(studio: Studio) -> QuerySet[Visit]:
     return VISITS.filter(project__studio_id=studio.id, date__gt=studio.get_today() - RECENT_VISIT_PERIOD)
 
 
-def select_unvisited_projects(studio: Studio) -> QuerySet[Any]:
+@cache
+def select_project_ages(zone_info: ZoneInfo) -> QuerySet[Any]:
     """`unvisited_since` is the date of the last visit, or of the project's creation if it has none."""
+    return (
+        Project.objects.filter(status=Project.Status.ACTIVE)
+        .only("name")
+        .annotate(
+            last_visit_date=select_last_visit_date(),
+            unvisited_since=Coalesce("last_visit_date", TruncDate("created_at", tzinfo=zone_info)),
+        )
+    )
+
+
+def select_unvisited_projects(studio: Studio) -> QuerySet[Any]:
     later_visits = Visit.objects.filter(
         project=OuterRef("id"), date__gt=studio.get_today() - UNVISITED_PERIOD
     )
-    return (
-        select_active_projects(studio)
-        .filter(~Exists(later_visits))
-        .annotate(
-            last_visit_date=select_last_visit_date(),
-            unvisited_since=Coalesce("last_visit_date", TruncDate("created_at", tzinfo=studio.zone_info)),
-        )
-    )
+    return select_project_ages(studio.zone_info).filter(~Exists(later_visits), studio_id=studio.id)
 
 
 def select_unpaid_fees(studio: Studio) -> QuerySet[Any]:

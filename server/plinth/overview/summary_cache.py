@@ -25,8 +25,8 @@ def get_data_version(studio: Studio) -> tuple[Any, ...]:
 
 def get_or_build_summary(member: Member, build: Callable[[], dict[str, Any]]) -> dict[str, Any]:
     """Return the result of `build`, which members of the same studio and role share."""
-    cache = caches["overview"]
-    key = f"{member.studio_id}.{member.role}"
+    cache = caches["summaries"]
+    key = f"overview.{member.studio_id}.{member.role}"
     # The version is read before the data, so a concurrent write can only cause an extra rebuild.
     version = get_data_version(member.studio)
     cached_version, summary = cache.get(key, (None, None))

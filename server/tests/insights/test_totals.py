@@ -60,6 +60,16 @@ def test_changed_time_zone_moves_a_decision_to_its_new_day(owner_client, project
     assert get_nonzero_values(get_insights(owner_client)["decisions"], "approvedCount") == {"2027-01-08": 1}
 
 
+def test_median_response_time_follows_a_decision_that_replaces_a_deleted_one(owner_client, project, studio):
+    DecisionFactory(project=project, created_at=MIDNIGHT, sent_at=MIDNIGHT - timedelta(hours=2))
+    get_insights(owner_client)
+
+    project.delete()
+    DecisionFactory(project__studio=studio, created_at=MIDNIGHT, sent_at=MIDNIGHT - timedelta(hours=7))
+
+    assert get_insights(owner_client)["decisions"]["medianResponseHours"] == 7
+
+
 def test_projects_beyond_the_first_batch_are_counted(owner_client, studio):
     for project in ProjectFactory.create_batch(PROJECT_BATCH_SIZE + 1, studio=studio):
         VisitFactory(project=project)

@@ -3,6 +3,7 @@ import pytest
 from tests.drawings.factories import RevisionFactory
 from tests.factories import ProjectFactory, VisitFactory
 from tests.fees.factories import FeeStageFactory
+from tests.insights.factories import DecisionFactory
 from tests.overview.clock import get_past_date, get_past_time
 from tests.projects.test_query_counts import count_queries
 from tests.specs.factories import SpecFactory
@@ -25,6 +26,7 @@ def create_projects(studio, ages_in_days):
         RevisionFactory(drawing__project=project, **sent_fields)
         VisitFactory(project=project, date=get_past_date(days))
         FeeStageFactory(project=project, due_date=get_past_date(days))
+        DecisionFactory(project=project)
 
 
 @pytest.mark.parametrize(("section", "path"), PATH_BY_SECTION.items())
