@@ -9,11 +9,19 @@ const getUris = (result) => result?.assets?.map((asset) => asset.uri) ?? []
 const getSaveFormat = (uri) =>
   Platform.OS === 'android' && uri.endsWith('.png') ? SaveFormat.WEBP : SaveFormat.JPEG
 
+// Android 7 to 9 also ask for the storage permission when the camera opens.
+function rethrowCameraError(error) {
+  if (error.code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error
+  throw Object.assign(new Error('WRITE_EXTERNAL_STORAGE was denied.', { cause: error }), {
+    code: 'storage_denied',
+  })
+}
+
 /** The pickers resolve with the URIs of the chosen photos, which is an empty array after a cancel. */
 export const photos = {
   requestCameraPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
 
-  takePhoto: async () => getUris(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })),
+  takePhoto: () => ImagePicker.launchCameraAsync({ mediaTypes: 'images' }).then(getUris, rethrowCameraError),
 
   /** `limit` must be at least 1: the picker reads 0 as unlimited. */
   pickPhotos: async (limit) =>
