@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native'
+import { act, render, screen, waitFor } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
 import { Dimensions, Linking } from 'react-native'
 import App from '../App'
@@ -7,6 +7,7 @@ import { createFakeApi } from './fakes/api'
 import { buildRecord } from './fakes/openapi'
 
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 }
+const TABLET_SIZE = { width: 1180, height: 820, scale: 2, fontScale: 1 }
 const ALL_FEATURES = ['fees', 'client_link', 'branding', 'teammates', 'voice_notes']
 
 /** Returns the body of `GET /me` for an owner on the Firm plan, with `values` over it. */
@@ -50,6 +51,8 @@ export async function renderApp({ adapters }, routeName, params) {
   render(<App adapters={adapters} />)
   await waitFor(() => expect(adapters.device.hideSplashScreen).toHaveBeenCalled())
 }
+
+export const resizeToTablet = () => act(() => Dimensions.set({ window: TABLET_SIZE }))
 
 /** Lets no draft change reach `phone`'s storage after its next outbox write, as if the process died then. */
 export function dropDraftWritesAfterSave({ adapters: { storage } }) {

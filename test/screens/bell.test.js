@@ -1,8 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { Dimensions } from 'react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
-import { createPhone, renderApp } from '../renderApp'
+import { createPhone, renderApp, resizeToTablet } from '../renderApp'
 
 const buildEvent = (values) =>
   buildRecord('Event', { type: 'approved', refType: 'spec', actor: 'Asha', read: true, ...values })
@@ -93,7 +92,7 @@ it('opens an event’s item beside the list on a tablet', async () => {
     createPhone({ records: { projects: [project], stages: [stage], events: [event] } }),
     ROUTES.bell,
   )
-  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }))
+  resizeToTablet()
   await screen.findByText('Choose an item')
 
   fireEvent.press(await screen.findByRole('button', { name: /^Asha signed off/ }))

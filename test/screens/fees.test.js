@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
-import { Dimensions } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRefusal } from '../fakes/api'
 import { buildRecord } from '../fakes/openapi'
-import { buildMe, createPhone, renderApp, restartApp } from '../renderApp'
+import { buildMe, createPhone, renderApp, resizeToTablet, restartApp } from '../renderApp'
 
 async function pressButton(name) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1))
@@ -73,7 +72,7 @@ it('opens the first unpaid fee stage beside the list on a tablet', async () => {
   phone.api.records.fees.push(buildRecord('FeeStage', paidValues))
   await renderApp(phone, ROUTES.project, { projectId, tab: 'fees' })
 
-  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }))
+  resizeToTablet()
 
   expect(await screen.findByRole('heading', { name: 'Site supervision' })).toBeOnTheScreen()
 })

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { BackHandler, Dimensions } from 'react-native'
+import { BackHandler } from 'react-native'
 import { ROUTES } from '../../src/navigation/routeNames'
 import { buildRecord } from '../fakes/openapi'
-import { createPhone, renderApp } from '../renderApp'
+import { createPhone, renderApp, resizeToTablet } from '../renderApp'
 
 const project = buildRecord('Project', {
   name: 'Loft',
@@ -105,7 +105,7 @@ it('opens newly added extra work beside the list on a tablet', async () => {
   const item = buildRecord('ExtraWork', { projectId, description: 'Shelving', approvalStatus: 'draft' })
   const phone = createPhone({ records: { projects: [project], 'extra-work': [item] } })
   await renderApp(phone, ROUTES.project, { projectId, tab: 'extraWork' })
-  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }))
+  resizeToTablet()
   await waitFor(() => expect(screen.getAllByText('Shelving')).toHaveLength(2))
   await pressButton('Add extra work')
   fireEvent.changeText(await screen.findByLabelText('What is the work'), 'Wardrobe')

@@ -25,6 +25,7 @@ export default function ExtraWorkTab({ project }) {
       DetailScreen={ExtraWorkScreen}
       routeName={ROUTES.extraWork}
       records={query.data}
+      filter={filter}
       placeholder={{ icon: Hammer, title: t('extraWork.chooseTitle'), message: t('extraWork.choose') }}
     >
       <RecordList

@@ -21,6 +21,7 @@ export default function QueriesTab({ project }) {
       DetailScreen={QueryScreen}
       routeName={ROUTES.query}
       records={query.data}
+      filter={filter}
       placeholder={{
         icon: MessageCircleQuestionMark,
         title: t('queries.chooseTitle'),

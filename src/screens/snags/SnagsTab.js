@@ -21,6 +21,7 @@ export default function SnagsTab({ project }) {
       DetailScreen={SnagScreen}
       routeName={ROUTES.snag}
       records={query.data}
+      filter={filter}
       placeholder={{ icon: Wrench, title: t('snags.chooseTitle'), message: t('snags.choose') }}
     >
       <RecordList

@@ -54,6 +54,7 @@ export default function SpecsTab({ project }) {
       DetailScreen={SpecScreen}
       routeName={ROUTES.spec}
       records={query.data}
+      filter={filter}
       placeholder={{ icon: SwatchBook, title: t('specs.chooseTitle'), message: t('specs.choose') }}
     >
       <RecordList
