@@ -57,7 +57,7 @@ export default function TabSplitView({
       // SplitView reads `initialSelection` when it mounts, so a tablet remounts it once the records have loaded.
       key={isTablet && records ? 'loaded' : 'initial'}
       initialSelection={initialSelection}
-      isEmpty={records?.length === 0}
+      isEmpty={!records?.length}
       placeholder={<EmptyState tone="textMuted" {...placeholder} />}
       {...props}
     >

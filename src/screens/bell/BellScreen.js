@@ -54,7 +54,7 @@ export default function BellScreen({ navigation }) {
         subtitle={unreadCount > 0 && t('bell.unreadCount', { count: unreadCount })}
       />
       <SyncBanner style={styles.banner} />
-      <ItemSplitView isEmpty={query.data?.length === 0}>
+      <ItemSplitView isEmpty={!query.data?.length}>
         <RecordList
           query={query}
           renderRecord={renderEvent}

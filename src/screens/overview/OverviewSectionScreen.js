@@ -53,7 +53,7 @@ export default function OverviewSectionScreen({ route }) {
     <Screen>
       <ScreenHeader title={t(`overview.sections.${section}`)} />
       <SyncBanner style={styles.banner} />
-      {listsProjects ? list : <ItemSplitView isEmpty={query.data?.length === 0}>{list}</ItemSplitView>}
+      {listsProjects ? list : <ItemSplitView isEmpty={!query.data?.length}>{list}</ItemSplitView>}
     </Screen>
   )
 }
