@@ -35,6 +35,16 @@ test('logo', async ({ app, page, t, capture }) => {
   await capture('settings-logo')
 })
 
+test('logo that is not processed in time', async ({ app, page, t, capture }) => {
+  await app.open(await createOwner(), 'settings')
+  await pressButton(page, t('settings.logoUse'))
+  // The app learns of a processed logo from `/me`, so it times out while that route is blocked.
+  await page.route(`${process.env.PLINTH_API_URL}/me`, (route) => route.abort())
+  await app.chooseFiles(t('settings.chooseLogo'), readArtwork('logo.png'))
+  await expect(page.getByText(t('settings.logoNotReady'))).toBeVisible({ timeout: 45_000 })
+  await capture('settings-logo-timeout')
+})
+
 test('team', async ({ app, page, t, capture, demo }) => {
   await app.open(demo, 'studio')
   await pressButton(page, t('studio.teamUse'))
