@@ -8025,7 +8025,6 @@ components:
         savedAt:
           type: string
           format: date-time
-          writeOnly: true
           nullable: true
         isMocked:
           type: boolean
@@ -9945,6 +9944,10 @@ components:
         updatedByName:
           type: string
           readOnly: true
+        savedAt:
+          type: string
+          format: date-time
+          nullable: true
         authorId:
           type: string
           format: uuid
@@ -9997,6 +10000,7 @@ components:
       - note
       - photos
       - projectId
+      - savedAt
       - showToClient
       - unverifiedReason
       - updatedAt
@@ -10089,7 +10093,6 @@ components:
         savedAt:
           type: string
           format: date-time
-          writeOnly: true
           nullable: true
         isMocked:
           type: boolean

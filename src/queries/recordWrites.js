@@ -11,7 +11,7 @@ const describeTarget = (resource, record) => ({
   resource: resource.name,
   projectId: record.projectId ?? record.id,
   recordId: record.id,
-  title: truncateText(resource.getTitle(record), MAX_TITLE_LENGTH),
+  title: truncateText(resource.getTitle(record).trim().replace(/\s+/g, ' '), MAX_TITLE_LENGTH),
   photoParentType: resource.photoParentType,
 })
 
@@ -48,7 +48,8 @@ export function useRecordWrites(resource) {
     /** `changes` holds only the changed fields. `options` is `{ addedPhotos, removedPhotoIds, childOperations }`. */
     updateRecord(record, changes, options) {
       const target = describeTarget(resource, { ...record, ...changes })
-      return outbox.commit((operations) => planUpdate(operations, target, { changes, ...options }))
+      const planChanges = resource.planUpdate ?? planUpdate
+      return outbox.commit((operations) => planChanges(operations, target, { changes, ...options }))
     },
 
     /** Queues `POST /<resource>/<id>/<action>`. `options` may hold its `body` and `localValues`. */

@@ -17,6 +17,7 @@ import { CURSOR_PAGING, buildListQuery, flattenPages } from './paging'
  * @property {string} [photoParentType] The `parentType` of its photos.
  * @property {(first: object, second: object) => number} [compare] The order of its lists.
  * @property {string[]} [unlockedFields] The fields that can still change once a record is approved.
+ * @property {Function} [planUpdate] Replaces the outbox's `planUpdate`.
  * @property {boolean} [isPaged] Fetched page by page instead of whole.
  */
 

@@ -1,4 +1,6 @@
+import { useStore } from 'zustand'
 import { useAdapters, useMemberServices } from '../services/contexts'
+import { planVisitUpdate } from '../services/outbox/visitChanges'
 import { releaseWithFix } from '../services/visitLocation'
 import { compareDates } from '../utils/dates'
 import { useRecord, useRecords } from './records'
@@ -11,6 +13,7 @@ export const visitResource = {
   name: 'visits',
   photoParentType: 'visit',
   isPaged: true,
+  planUpdate: planVisitUpdate,
   getTitle: (visit) => visit.note,
   defaults: { verified: false, unverifiedReason: '', distanceM: null, voiceNotes: [] },
   compare: (first, second) =>
@@ -45,6 +48,14 @@ export function useCreateVisit() {
 export function useIsVisitEditor(visit) {
   const { role, memberId } = useMe()
   return role === 'owner' || visit.authorId === memberId
+}
+
+/** Returns whether `visit` is hidden on this phone, while the server still shows it to the client. */
+export function useIsHidingUnsent(visit) {
+  const hasUnsentHide = useStore(useMemberServices().outbox.store, ({ operations }) =>
+    operations.some(({ recordId, body }) => recordId === visit.id && body?.showToClient === false),
+  )
+  return hasUnsentHide && !visit.showToClient && !visit.sync?.isNew
 }
 
 /** Returns the note, or else the first transcript. */

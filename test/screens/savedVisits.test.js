@@ -68,6 +68,40 @@ describe('a visit that the server has', () => {
     expect(await waitForBody(phone, 'PATCH /visits/{id}')).toEqual({ showToClient: false })
   })
 
+  it('says that the client still sees a visit that was hidden offline', async () => {
+    const visit = buildVisit()
+    const phone = createPhone({ records: { projects: [project], visits: [visit] } })
+    await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
+    const visibilitySwitch = await screen.findByLabelText('Show to client')
+    phone.api.isOnline = false
+
+    fireEvent(visibilitySwitch, 'valueChange', false)
+
+    expect(await screen.findByText('Your client can see it until this change uploads')).toBeOnTheScreen()
+  })
+
+  it('shows the time of the save, not of the upload', async () => {
+    const visit = buildVisit({ savedAt: '2027-01-09T10:45:00Z', createdAt: '2027-01-10T16:45:00Z' })
+    const phone = createPhone({ records: { projects: [project], visits: [visit] } })
+
+    await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
+
+    expect(await screen.findByText(/^Logged 9 January.*4:15/)).toBeOnTheScreen()
+  })
+
+  it('is deleted after a confirmation', async () => {
+    const visit = buildVisit()
+    const phone = createPhone({ records: { projects: [project], visits: [visit] } })
+    await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
+    await pressButton('More options')
+    await pressButton('Delete')
+    await screen.findByText('Delete this visit?')
+
+    await pressButton('Delete')
+
+    await waitFor(() => expect(phone.api.records.visits).toEqual([]))
+  })
+
   it("offers a teammate no changes to another author's visit", async () => {
     const visit = buildVisit()
     const phone = createPhone({
@@ -100,4 +134,15 @@ it('shows a visit that was saved offline on the Overview', async () => {
   await saveVisit()
 
   expect(await screen.findByRole('button', { name: 'Lintel cast.' })).toHaveTextContent(/Pending/)
+})
+
+it('names an unsent visit in one line on the Sync screen', async () => {
+  const phone = await openVisitForm()
+  await typeNote('Slab cast.\n\nCure for a week.')
+  phone.api.isOnline = false
+  await saveVisit()
+
+  await restartApp(phone, ROUTES.sync)
+
+  expect(await screen.findByText(/Slab cast\. Cure/, { normalizer: (text) => text })).toBeOnTheScreen()
 })

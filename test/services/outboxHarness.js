@@ -3,10 +3,11 @@ import { createApiClient } from '../../src/services/api/client'
 import { importPhoto } from '../../src/services/localFiles'
 import { planCreate, planDelete, planUpdate } from '../../src/services/outbox/changes'
 import { createOutbox } from '../../src/services/outbox/outbox'
+import { planVisitUpdate } from '../../src/services/outbox/visitChanges'
 import { createFakeAdapters } from '../fakes/adapters'
 import { createSimulatedServer } from './simulatedServer'
 
-const PROJECT_ID = 'project'
+export const PROJECT_ID = 'project'
 
 const describeVisit = (recordId) => ({
   resource: 'visits',
@@ -50,17 +51,21 @@ export async function createOutboxHarness() {
       }
     },
 
-    async createVisit({ note = 'Note', photoCount = 0, ...options } = {}) {
+    async createVisit({ note = 'Note', fields, photoCount = 0, ...options } = {}) {
       const id = randomUUID()
       const photos = await Promise.all(Array.from({ length: photoCount }, harness.takePhoto))
       await harness.outbox.commit(() =>
-        planCreate(describeVisit(id), { body: { id, note }, photos, ...options }),
+        planCreate(describeVisit(id), { body: { id, note, ...fields }, photos, ...options }),
       )
       return { id, photos }
     },
 
     updateVisit: (id, update) =>
-      harness.outbox.commit((operations) => planUpdate(operations, describeVisit(id), update)),
+      harness.outbox.commit((operations) => planVisitUpdate(operations, describeVisit(id), update)),
+    updateProject: (changes) =>
+      harness.outbox.commit((operations) =>
+        planUpdate(operations, { ...describeVisit(PROJECT_ID), resource: 'projects' }, { changes }),
+      ),
     deleteVisit: (id) => harness.outbox.commit((operations) => planDelete(operations, describeVisit(id))),
 
     setOnline(isOnline) {

@@ -25,6 +25,8 @@ const steps = fc.array(
       'create',
       'edit',
       'edit',
+      'toggleVisibility',
+      'toggleVisibility',
       'addPhoto',
       'removePhoto',
       'delete',
@@ -46,12 +48,25 @@ async function applyStep(harness, expectedVisits, { action, number }) {
   if (action === 'retry') return harness.outbox.retry(harness.listOperations())
   if (action === 'wait') return harness.advanceTime(number * 10)
   if (action === 'create' || !visit) {
-    const { id, photos } = await harness.createVisit({ note: 'New', photoCount: number % 3 })
-    return expectedVisits.push({ id, note: 'New', photoIds: photos.map((photo) => photo.id) })
+    const { id, photos } = await harness.createVisit({
+      note: 'New',
+      fields: { showToClient: true },
+      photoCount: number % 3,
+    })
+    return expectedVisits.push({
+      id,
+      note: 'New',
+      showToClient: true,
+      photoIds: photos.map((photo) => photo.id),
+    })
   }
   if (action === 'edit') {
     visit.note = `Edit ${number}`
     return harness.updateVisit(visit.id, { changes: { note: visit.note } })
+  }
+  if (action === 'toggleVisibility') {
+    visit.showToClient = !visit.showToClient
+    return harness.updateVisit(visit.id, { changes: { showToClient: visit.showToClient } })
   }
   if (action === 'addPhoto') {
     const photo = await harness.takePhoto()
@@ -67,7 +82,12 @@ async function applyStep(harness, expectedVisits, { action, number }) {
 function listServerVisits({ recordById, photoById }) {
   const listPhotoIds = (id) =>
     [...photoById.values()].filter(({ parentId }) => parentId === id).map((photo) => photo.id)
-  return [...recordById.values()].map(({ id, note }) => ({ id, note, photoIds: listPhotoIds(id) }))
+  return [...recordById.values()].map(({ id, note, showToClient }) => ({
+    id,
+    note,
+    showToClient,
+    photoIds: listPhotoIds(id),
+  }))
 }
 
 const sortVisits = (visits) =>

@@ -1,11 +1,12 @@
 const respond = (body, status = 200) => new Response(JSON.stringify(body), { status })
-const refuse = (status, code) => respond({ code, message: code, fieldErrors: {} }, status)
+const refuse = (status, code, fieldErrors = {}) => respond({ code, message: code, fieldErrors }, status)
 
 const RESPONSE_BY_FAULT = {
   serverError: () => refuse(500, 'server_error'),
   captivePortal: () => new Response('<html>Sign in to Wi-Fi</html>'),
   unauthorized: () => refuse(401, 'authentication_failed'),
   refusal: () => refuse(409, 'project_archived'),
+  dateRefusal: () => refuse(400, 'invalid', { date: ['verified_date_fixed'] }),
 }
 
 /**

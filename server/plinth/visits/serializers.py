@@ -38,6 +38,5 @@ class VisitSerializer(ProjectRecordSerializer):
             "lng": {"write_only": True, "min_value": -180, "max_value": 180},
             "accuracy_m": {"write_only": True},
             "located_at": {"write_only": True},
-            "saved_at": {"write_only": True},
             "is_mocked": {"write_only": True},
         }

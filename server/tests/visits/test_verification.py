@@ -131,5 +131,9 @@ def test_date_of_a_verified_visit_is_fixed(owner_client, log_visit):
     assert response.json()["fieldErrors"] == {"date": ["verified_date_fixed"]}
 
 
+def test_response_holds_the_time_of_the_save(log_visit):
+    assert log_visit(savedAt="2025-01-10T06:00:30Z")["savedAt"] == "2025-01-10T06:00:30Z"
+
+
 def test_response_holds_no_coordinates(log_visit):
     assert log_visit().keys().isdisjoint({"lat", "lng"})

@@ -8,7 +8,7 @@ import { useFeedback } from '../../hooks/useFeedback'
 import { useFormat } from '../../hooks/useFormat'
 import { ROUTES } from '../../navigation/routeNames'
 import { useIsOwner } from '../../queries/session'
-import { useIsVisitEditor, useVisitWrites } from '../../queries/visits'
+import { useIsHidingUnsent, useIsVisitEditor, useVisitWrites } from '../../queries/visits'
 import IconTile from '../common/IconTile'
 import Row from '../common/Row'
 import RowGroup from '../common/RowGroup'
@@ -25,9 +25,10 @@ export default function VisitFacts({ visit, project }) {
   const isOwner = useIsOwner()
   // A read-only project still allows hiding.
   const canChangeVisibility = useIsVisitEditor(visit) && (visit.showToClient || !project.readOnlyReason)
+  const hiddenHint = t(useIsHidingUnsent(visit) ? 'visits.hidingHint' : 'visits.hiddenHint')
   const visibility = {
     leading: <IconTile icon={visit.showToClient ? Eye : EyeOff} />,
-    subtitle: t(visit.showToClient ? 'visits.shownHint' : 'visits.hiddenHint'),
+    subtitle: visit.showToClient ? t('visits.shownHint') : hiddenHint,
   }
 
   return (
@@ -44,7 +45,7 @@ export default function VisitFacts({ visit, project }) {
       <Row
         leading={<IconTile icon={User} />}
         title={visit.createdByName}
-        subtitle={t('visits.loggedAt', { time: formatTimestamp(visit.createdAt) })}
+        subtitle={t('visits.loggedAt', { time: formatTimestamp(visit.savedAt ?? visit.createdAt) })}
       />
       {canChangeVisibility ? (
         <SwitchRow

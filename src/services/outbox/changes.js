@@ -4,10 +4,14 @@
 
 import { collectDiscardedOperations } from './operation'
 
-const createOperation = ({ photoParentType, ...target }, type, values) => ({ ...target, type, ...values })
-const selectOperationsOf = (operations, { recordId }) =>
+export const createOperation = ({ photoParentType, ...target }, type, values) => ({
+  ...target,
+  type,
+  ...values,
+})
+export const selectOperationsOf = (operations, { recordId }) =>
   operations.filter((each) => each.recordId === recordId)
-const omitKeys = (object, keys) =>
+export const omitKeys = (object, keys) =>
   Object.fromEntries(Object.entries(object).filter(([key]) => !keys.includes(key)))
 
 function createPhotoAddition(target, { id, side, localName }) {
@@ -23,7 +27,7 @@ export function planCreate(target, { photos = [], childOperations = [], ...value
   return { added: [createOperation(target, 'create', values), ...photoAdditions, ...childOperations] }
 }
 
-const hasFieldValues = ({ type, body }) => body && (type === 'create' || type === 'update')
+export const hasFieldValues = ({ type, body }) => body && (type === 'create' || type === 'update')
 
 /** Returns `refusedOperation` ready to be sent again. Edits that wait behind it may correct its values. */
 function prepareRetry(operations, refusedOperation) {
@@ -55,7 +59,13 @@ function planFieldChanges(recordOperations, target, changes) {
   const retriedWrite = prepareRetry(writes, refusedWrite)
   return {
     updated: [
-      { ...retriedWrite, title: target.title, body: { ...retriedWrite.body, ...changes } },
+      // With other fields in its body, an independent write must not pass earlier writes of those fields.
+      {
+        ...retriedWrite,
+        title: target.title,
+        body: { ...retriedWrite.body, ...changes },
+        isIndependent: false,
+      },
       ...laterWrites.map((write) => ({ ...write, body: omitKeys(write.body, changedNames) })),
     ],
   }

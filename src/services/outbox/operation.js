@@ -1,6 +1,6 @@
 /**
- * One unsent write, stored as it is described here. A change to this shape needs a new FORMAT_VERSION
- * and a migration in `storage.js`.
+ * One unsent write, stored as it is described here. Any change to this shape but a new optional property
+ * needs a new FORMAT_VERSION and a migration in `storage.js`.
  *
  * @typedef {object} Operation
  * @property {string} id Also the request's `Idempotency-Key`.
@@ -19,6 +19,7 @@
  * @property {{path: string, fields: object, localName: string}} [upload] A file that is sent first.
  * @property {boolean} [isUploaded] The file has arrived, and only `body` remains to be sent.
  * @property {boolean} [isHeld] Not sent until `release`, or until the app restarts.
+ * @property {boolean} [isIndependent] Waits for no operation on its record except the create.
  * @property {{code: string, fieldErrors: object}} [failure] Why the server refused it.
  */
 export const FORMAT_VERSION = 1
@@ -28,6 +29,7 @@ export const isPhotoOperation = ({ type }) => type === 'addPhoto' || type === 'r
 /** Returns whether `operation` must wait for `earlierOperation`. */
 export function dependsOn(operation, earlierOperation) {
   if (operation.recordId === earlierOperation.recordId) {
+    if (operation.isIndependent) return earlierOperation.type === 'create'
     const areBothPhotos = isPhotoOperation(operation) && isPhotoOperation(earlierOperation)
     return !areBothPhotos || operation.photo.id === earlierOperation.photo.id
   }
