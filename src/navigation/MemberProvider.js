@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import Screen from '../components/common/Screen'
+import { useRestoration } from '../hooks/useRestoration'
 import { MemberServicesContext, useAppServices } from '../services/contexts'
 import { createMemberServices } from '../services/memberServices'
 
@@ -8,11 +9,7 @@ import { createMemberServices } from '../services/memberServices'
 export default function MemberProvider({ children }) {
   const appServices = useAppServices()
   const [services] = useState(() => createMemberServices(appServices))
-  const [isRestored, setIsRestored] = useState(false)
-
-  useEffect(() => {
-    services.restore().then(() => setIsRestored(true))
-  }, [services])
+  const isRestored = useRestoration(services)
 
   useEffect(() => (isRestored ? services.start() : undefined), [services, isRestored])
 

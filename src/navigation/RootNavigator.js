@@ -4,6 +4,7 @@ import { useStore } from 'zustand'
 import AppLock from '../components/appLock/AppLock'
 import Screen from '../components/common/Screen'
 import { useHasRoleChanged } from '../components/team/useRoleChange'
+import { useRestoration } from '../hooks/useRestoration'
 import { MeContext, usePreference } from '../queries/session'
 import { authRoutes, onboardingRoutes, tourRoutes } from '../screens/auth/routes'
 import { useAppServices } from '../services/contexts'
@@ -23,7 +24,9 @@ function GuestNavigator({ routes }) {
 }
 
 export default function RootNavigator() {
-  const { isRestored, token, me } = useStore(useAppServices().session.store)
+  const services = useAppServices()
+  const isRestored = useRestoration(services)
+  const { token, me } = useStore(services.session.store)
   const [isTourPending] = usePreference('isTourPending')
   const hasRoleChanged = useHasRoleChanged(me)
   if (!isRestored) return <Screen />

@@ -25,7 +25,8 @@ export function createAppServices(adapters) {
     adapters.push.clearAlerts().catch((error) => console.warn('push.clearAlerts failed.', error))
   }
 
-  async function restoreState() {
+  async function restore() {
+    if (session.store.getState().isRestored) return
     await preferences.persist.rehydrate()
     await deleteOrphanedFiles(adapters).catch((error) => console.warn('deleteOrphanedFiles failed.', error))
     await session.restore()
@@ -39,9 +40,8 @@ export function createAppServices(adapters) {
       session.store.subscribe(applyLanguage),
       session.store.subscribe(clearAlertsOnSessionChange),
     ]
-    restoreState()
     return () => stopFunctions.forEach((stop) => stop())
   }
 
-  return { adapters, publicApi, connection, session, preferences, i18n, start }
+  return { adapters, publicApi, connection, session, preferences, i18n, restore, start }
 }

@@ -35,8 +35,15 @@ export function createSession({ adapters, connection }) {
     await clearCaches(adapters)
   }
 
+  /** Returns null if the Android keystore cannot decrypt the value. Signing in again then replaces the token. */
+  const readSecret = (key) =>
+    secrets.getItem(key).catch((error) => {
+      console.warn(`Could not read the secret ${key}.`, error)
+      return null
+    })
+
   async function restore() {
-    const [token, storedMe] = await Promise.all([secrets.getItem(TOKEN_KEY), storage.getItem(ME_KEY)])
+    const [token, storedMe] = await Promise.all([readSecret(TOKEN_KEY), storage.getItem(ME_KEY)])
     // The iOS keychain outlives an uninstall and `storedMe` does not, so a new install starts signed out.
     if (token && storedMe) store.setState({ token, api: createSessionApi(token), me: JSON.parse(storedMe) })
     store.setState({ isRestored: true })
@@ -62,7 +69,7 @@ export function createSession({ adapters, connection }) {
 
   const updateEndedTokens = (update) =>
     runInOrder(async () => {
-      const tokens = update(JSON.parse((await secrets.getItem(ENDED_TOKENS_KEY)) ?? '[]'))
+      const tokens = update(JSON.parse((await readSecret(ENDED_TOKENS_KEY)) ?? '[]'))
       await secrets.setItem(ENDED_TOKENS_KEY, JSON.stringify(tokens))
       return tokens
     })

@@ -111,6 +111,38 @@ it('stays signed in when the server is unreachable', async () => {
   expect(phone.adapters.secrets.rows.get('session.token')).toBe('test-token')
 })
 
+describe('at launch', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
+    jest.spyOn(console, 'error').mockImplementation(() => {})
+  })
+  afterEach(() => [console.warn, console.error].forEach((spy) => spy.mockRestore()))
+
+  it('offers sign-in when the token cannot be decrypted', async () => {
+    const phone = createPhone()
+    jest.spyOn(phone.adapters.secrets, 'getItem').mockRejectedValue(new Error('DecryptException'))
+
+    await renderApp(phone)
+
+    expect(await screen.findByRole('button', { name: 'I already have an account' })).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['session', 'getItem'],
+    ['outbox', 'getAllKeys'],
+  ])('opens on Retry after the %s could not be read', async (_, methodName) => {
+    const phone = createPhone()
+    const read = jest.spyOn(phone.adapters.storage, methodName).mockRejectedValue(new Error('SQLITE_BUSY'))
+    await renderApp(phone)
+    await screen.findByText('Your work is safe on this phone.')
+    read.mockRestore()
+
+    await pressButton('Retry')
+
+    expect(await findOverview()).toBeOnTheScreen()
+  })
+})
+
 it('warns about unsent work before signing out', async () => {
   await restartApp(await createPhoneWithUnsentWork(), ROUTES.account)
 

@@ -1,4 +1,4 @@
-import { createOutboxHarness, installFakeTimers } from './outboxHarness'
+import { PROJECT_ID, createOutboxHarness, installFakeTimers } from './outboxHarness'
 
 let harness
 let server
@@ -151,6 +151,19 @@ describe('a held create', () => {
     expect(server.recordById.get(id).lat).toBe(18.5)
   })
 
+  it("is sent before a later change to its project's pin", async () => {
+    server.recordById.set(PROJECT_ID, { id: PROJECT_ID, pinLat: null })
+    const { id } = await harness.createVisit({ isHeld: true })
+    await harness.updateProject({ pinLat: 18.5 })
+    await harness.advanceTime()
+    expect(server.recordById.get(PROJECT_ID).pinLat).toBeNull()
+
+    await harness.outbox.release(id, null)
+    await harness.advanceTime()
+
+    expect(server.recordById.get(PROJECT_ID).pinLat).toBe(18.5)
+  })
+
   it('is sent after a restart', async () => {
     await harness.createVisit({ isHeld: true })
 
@@ -235,4 +248,18 @@ it('shows nothing that could not be stored', async () => {
   await expect(harness.createVisit()).rejects.toThrow('Disk full')
 
   expect(harness.listOperations()).toEqual([])
+})
+
+it('sends the other operations when a stored row is invalid, and keeps that row', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
+  harness.setOnline(false)
+  await harness.createVisit({ note: 'Slab' })
+  harness.phone.storage.rows.set('outbox:member:truncated', '{"formatVersion":1,')
+
+  harness.setOnline(true)
+  await harness.restart()
+  await harness.advanceTime()
+
+  expect(listNotes()).toEqual(['Slab'])
+  expect([...harness.phone.storage.rows.keys()]).toEqual(['outbox:member:truncated'])
 })

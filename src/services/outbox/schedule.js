@@ -16,6 +16,11 @@ export function scheduleRetry({ attemptCount = 0, serverFailureCount = 0 } = {},
   }
 }
 
+// A held visit must be verified against the pin that its project had at the save, so a change to the project waits.
+const isBlockedBy = (operation, earlierOperation) =>
+  dependsOn(operation, earlierOperation) ||
+  (earlierOperation.isHeld && earlierOperation.projectId === operation.recordId)
+
 /** Returns `{ operation }` to send now, or `{ retryAt }`, which is Infinity when no retry is scheduled. */
 export function selectNextOperation(operations, retryById, now) {
   const blockedOperations = []
@@ -24,7 +29,7 @@ export function selectNextOperation(operations, retryById, now) {
     const isBlocked =
       operation.failure ||
       operation.isHeld ||
-      blockedOperations.some((earlier) => dependsOn(operation, earlier))
+      blockedOperations.some((earlier) => isBlockedBy(operation, earlier))
     if (!isBlocked) {
       const retry = retryById[operation.id]
       if (!retry || retry.retryAt <= now) return { operation }

@@ -2,6 +2,16 @@ import { FORMAT_VERSION } from './operation'
 
 export const OUTBOX_KEY_PREFIX = 'outbox:'
 
+/** Returns the row's operation in an array, which is empty for invalid JSON. That row stays stored. */
+function parseRow([key, json]) {
+  try {
+    return [JSON.parse(json).operation]
+  } catch (error) {
+    console.warn(`Skipped the outbox row ${key}.`, error)
+    return []
+  }
+}
+
 /** Stores one row per operation, so that no row grows with the outbox. */
 export function createOutboxStorage(storage, memberId) {
   const keyPrefix = `${OUTBOX_KEY_PREFIX}${memberId}:`
@@ -11,7 +21,7 @@ export function createOutboxStorage(storage, memberId) {
     async readAll() {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix))
       const rows = keys.length > 0 ? await storage.multiGet(keys) : []
-      return rows.map(([, value]) => JSON.parse(value).operation)
+      return rows.flatMap(parseRow)
     },
 
     async write(operations) {
