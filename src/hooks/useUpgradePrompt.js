@@ -10,20 +10,20 @@ export function useUpgradePrompt() {
   const { confirm } = useFeedback()
   const { plan } = useMe()
 
-  /** Explains the plan limit that has the error `code`, and offers the plans. */
-  async function showUpgradePrompt(code) {
+  /** Explains the plan limit that has the error `code`, and offers the plans, or the lowest with `feature`. */
+  async function showUpgradePrompt(code, feature) {
     const prompt = {
       title: t('common.upgradeTitle'),
       message: t(`errors.${code}`),
       confirmLabel: t('common.seePlans'),
     }
-    if (await confirm(prompt)) navigation.navigate(ROUTES.plans)
+    if (await confirm(prompt)) navigation.navigate(ROUTES.plans, { feature })
   }
 
   /** Returns whether the plan has `feature`, and shows the prompt if it does not. */
   function checkFeature(feature) {
     const hasFeature = plan.features.includes(feature)
-    if (!hasFeature) showUpgradePrompt(`plan_lacks_${feature}`)
+    if (!hasFeature) showUpgradePrompt(`plan_lacks_${feature}`, feature)
     return hasFeature
   }
 

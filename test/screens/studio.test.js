@@ -45,6 +45,16 @@ describe('plans', () => {
     expect(screen.getByRole('button', { name: 'Upgrade to Solo' })).toBeDisabled()
   })
 
+  it('preselects the lowest plan that has the requested feature', async () => {
+    const phone = createPlanPhone()
+    phone.api.handle('GET /me', () => buildMe({ ...phone.me, plan: buildRecord('Plan', { name: 'free' }) }))
+    await renderApp(phone, ROUTES.team)
+
+    await pressButton('See plans')
+
+    expect(await screen.findByRole('button', { name: 'Upgrade to Firm' })).toBeOnTheScreen()
+  })
+
   it('names the plan that the fee chart needs', async () => {
     const phone = createPhone({ me: buildMe({ plan: buildRecord('Plan', { name: 'free', features: [] }) }) })
     phone.api.handle('GET /insights', () => buildRecord('Insights', { fees: buildRecord('FeeInsights') }))

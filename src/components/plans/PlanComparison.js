@@ -16,8 +16,11 @@ import PlanCard from './PlanCard'
 import PlanFooter from './PlanFooter'
 import { usePlanActions } from './usePlanActions'
 
-/** The current plan and its usage, every plan of `table`, and the button that changes to the selected one. */
-export default function PlanComparison({ table, onRefresh }) {
+/**
+ * The current plan and its usage, every plan of `table`, and the button that changes to the selected one.
+ * The next higher plan is preselected, or the next that has `feature`.
+ */
+export default function PlanComparison({ table, feature, onRefresh }) {
   const { t } = useTranslation()
   const { plans, currentPlan, subscription, availableStores } = table
   const { isPending, changePlan, restorePlan } = usePlanActions()
@@ -25,7 +28,8 @@ export default function PlanComparison({ table, onRefresh }) {
   const canPurchase = availableStores.includes(useAdapters().billing.store)
   const storePlan = useStorePlan()
   const currentRank = getPlanRank(plans, currentPlan)
-  const [selectedPlan, setSelectedPlan] = useState(plans[currentRank + 1] ?? plans[currentRank])
+  const nextPlan = plans.slice(currentRank + 1).find(({ features }) => !feature || features.includes(feature))
+  const [selectedPlan, setSelectedPlan] = useState(nextPlan ?? plans[currentRank])
 
   const summaryColumn = (
     <>

@@ -30,7 +30,7 @@ export default function ClientLinkSheet({ project, onClose }) {
 
   function openPlans() {
     onClose()
-    navigation.navigate(ROUTES.plans)
+    navigation.navigate(ROUTES.plans, { feature: 'client_link' })
   }
 
   async function regenerateLink() {

@@ -8,7 +8,7 @@ import OwnerOnly from '../../components/studio/OwnerOnly'
 import { usePlanTable } from '../../queries/billing'
 import { useMe } from '../../queries/session'
 
-function PlansContent() {
+function PlansContent({ feature }) {
   const { t } = useTranslation()
   const query = usePlanTable()
 
@@ -16,7 +16,7 @@ function PlansContent() {
     <Screen>
       <ScreenHeader title={t('plans.title')} />
       {query.data ? (
-        <PlanComparison table={query.data} onRefresh={query.refetch} />
+        <PlanComparison table={query.data} feature={feature} onRefresh={query.refetch} />
       ) : (
         <ScrollContent>
           <QueryFallback query={query} />
@@ -26,12 +26,12 @@ function PlansContent() {
   )
 }
 
-export default function PlansScreen() {
+export default function PlansScreen({ route }) {
   const { t } = useTranslation()
   const plan = t(`plans.names.${useMe().plan.name}`)
   return (
     <OwnerOnly title={t('plans.title')} message={t('plans.askOwner', { plan })}>
-      <PlansContent />
+      <PlansContent feature={route.params?.feature} />
     </OwnerOnly>
   )
 }

@@ -59,7 +59,10 @@ function TeamContent() {
         {hasTeammates ? (
           <Button icon={UserPlus} label={t('team.invite')} onPress={startInvite} />
         ) : (
-          <Button label={t('common.seePlans')} onPress={() => navigation.navigate(ROUTES.plans)} />
+          <Button
+            label={t('common.seePlans')}
+            onPress={() => navigation.navigate(ROUTES.plans, { feature: 'teammates' })}
+          />
         )}
       </Footer>
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
