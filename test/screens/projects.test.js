@@ -139,6 +139,39 @@ it('shows Visits to a teammate who follows a link to Fees', async () => {
   expect(screen.queryByRole('tab', { name: 'Fees' })).toBeNull()
 })
 
+describe('sending the client link', () => {
+  const url = 'http://localhost/c/token'
+
+  async function pressLinkButton(name) {
+    const projects = [{ ...project, clientLinkUrl: url, clientWhatsapp: '+919876543210' }]
+    const phone = createPhone({ records: { projects } })
+    await renderApp(phone, ROUTES.project, params)
+    fireEvent.press(await screen.findByRole('button', { name: 'Share client link' }))
+    fireEvent.press(await screen.findByRole('button', { name }))
+    return phone.adapters.sharing
+  }
+
+  it('copies the URL alone', async () => {
+    const { copyText } = await pressLinkButton('Copy link')
+
+    expect(copyText).toHaveBeenCalledWith(url)
+  })
+
+  it('shares a message with the URL', async () => {
+    const { shareText } = await pressLinkButton('Share')
+
+    expect(shareText).toHaveBeenCalledWith(expect.stringContaining(url))
+  })
+
+  it("opens the client's WhatsApp chat with the URL", async () => {
+    const { openUrl } = await pressLinkButton('Send on WhatsApp')
+
+    const { origin, pathname, searchParams } = new URL(openUrl.mock.calls[0][0])
+    expect(origin + pathname).toBe('https://wa.me/919876543210')
+    expect(searchParams.get('text')).toContain(url)
+  })
+})
+
 it('disables the client link only after a confirmation', async () => {
   const phone = createPhone({
     records: { projects: [{ ...project, clientLinkUrl: 'http://localhost/c/token' }] },

@@ -151,6 +151,18 @@ describe('photos', () => {
     expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen()
   })
 
+  it('resizes a photo to 2,048 pixels at quality 0.75', async () => {
+    const phone = await openVisitForm()
+
+    await pressButton('Camera')
+
+    await screen.findByRole('button', { name: 'Remove photo 1' })
+    expect(phone.adapters.photos.resizePhoto).toHaveBeenCalledWith('file:///cache/camera.jpg', {
+      longEdge: 2048,
+      quality: 0.75,
+    })
+  })
+
   it('includes a photo that is still being resized when Save is pressed', async () => {
     const phone = await openVisitForm()
     let finishResize
