@@ -2,6 +2,7 @@ import { createStore } from 'zustand'
 import { createTaskQueue } from '../utils/async'
 import { createApiClient } from './api/client'
 import { TransientError } from './api/errors'
+import { parseJson } from './api/responses'
 import { clearCaches } from './cache/clearCaches'
 
 const TOKEN_KEY = 'session.token'
@@ -45,7 +46,8 @@ export function createSession({ adapters, connection }) {
   async function restore() {
     const [token, storedMe] = await Promise.all([readSecret(TOKEN_KEY), storage.getItem(ME_KEY)])
     // The iOS keychain outlives an uninstall and `storedMe` does not, so a new install starts signed out.
-    if (token && storedMe) store.setState({ token, api: createSessionApi(token), me: JSON.parse(storedMe) })
+    const me = parseJson(storedMe)
+    if (token && me) store.setState({ token, api: createSessionApi(token), me })
     store.setState({ isRestored: true })
     revokeEndedSessions()
   }

@@ -127,6 +127,15 @@ describe('at launch', () => {
     expect(await screen.findByRole('button', { name: 'I already have an account' })).toBeOnTheScreen()
   })
 
+  it('offers sign-in when the stored account is invalid JSON', async () => {
+    const phone = createPhone()
+    phone.adapters.storage.rows.set('session.me', '{"user":')
+
+    await renderApp(phone)
+
+    expect(await screen.findByRole('button', { name: 'I already have an account' })).toBeOnTheScreen()
+  })
+
   it.each([
     ['session', 'getItem'],
     ['outbox', 'getAllKeys'],
