@@ -28,7 +28,7 @@ export default function Toast({ message, icon: Icon, tone, action }) {
         role="alert"
         style={[styles.toast, { backgroundColor: colors.cardRaised, borderColor: colors.border }]}
       >
-        <Icon size={18} color={colors[tone]} />
+        <Icon size={18} color={colors[tone]} style={styles.icon} />
         <AppText style={styles.message}>{message}</AppText>
         {action && <Button variant="link" isCompact {...action} />}
       </View>
@@ -37,6 +37,7 @@ export default function Toast({ message, icon: Icon, tone, action }) {
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   layer: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, alignItems: 'center' },
   withAction: { pointerEvents: 'box-none' },
   withoutAction: { pointerEvents: 'none' },
