@@ -1,9 +1,8 @@
-import { useStore } from 'zustand'
 import { useAdapters, useMemberServices } from '../services/contexts'
-import { planVisitUpdate } from '../services/outbox/visitChanges'
+import { isVisitHide, planVisitUpdate } from '../services/outbox/visitChanges'
 import { releaseWithFix } from '../services/visitLocation'
 import { compareDates } from '../utils/dates'
-import { useRecord, useRecords } from './records'
+import { useOutboxState, useRecord, useRecords } from './records'
 import { useRecordWrites } from './recordWrites'
 import { useMe } from './session'
 import { useVoiceNoteWrites } from './voiceNotes'
@@ -50,13 +49,12 @@ export function useIsVisitEditor(visit) {
   return role === 'owner' || visit.authorId === memberId
 }
 
-/** Returns whether `visit` is hidden on this phone, while the server still shows it to the client. */
-export function useIsHidingUnsent(visit) {
-  const hasUnsentHide = useStore(useMemberServices().outbox.store, ({ operations }) =>
-    operations.some(({ recordId, body }) => recordId === visit.id && body?.showToClient === false),
+/** Returns whether `visit` is hidden on this phone, while the server may still show it to the client. */
+export const useIsHidingUnsent = (visit) =>
+  useOutboxState(
+    ({ operations }) =>
+      !visit.showToClient && operations.some((each) => each.recordId === visit.id && isVisitHide(each)),
   )
-  return hasUnsentHide && !visit.showToClient && !visit.sync?.isNew
-}
 
 /** Returns the note, or else the first transcript. */
 export const getVisitSummary = (visit) =>

@@ -68,7 +68,7 @@ describe('a visit that the server has', () => {
     expect(await waitForBody(phone, 'PATCH /visits/{id}')).toEqual({ showToClient: false })
   })
 
-  it('says that the client still sees a visit that was hidden offline', async () => {
+  it('says that the client may still see a visit that was hidden offline', async () => {
     const visit = buildVisit()
     const phone = createPhone({ records: { projects: [project], visits: [visit] } })
     await renderApp(phone, ROUTES.visit, { projectId: project.id, id: visit.id })
@@ -77,7 +77,7 @@ describe('a visit that the server has', () => {
 
     fireEvent(visibilitySwitch, 'valueChange', false)
 
-    expect(await screen.findByText('Your client can see it until this change uploads')).toBeOnTheScreen()
+    expect(await screen.findByText('Your client may see it until this change uploads')).toBeOnTheScreen()
   })
 
   it('shows the time of the save, not of the upload', async () => {

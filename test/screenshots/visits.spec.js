@@ -27,6 +27,14 @@ test('visit', async ({ app, page, t, demo, capture }) => {
   await app.goTo('visit-form', { projectId, id })
   await expect(page.getByText(t('errors.verified_date_fixed'))).toBeVisible()
   await capture('visit-edit')
+
+  // Offline from here, so that the demo studio stays as it is.
+  await app.goTo('visit', { projectId, id })
+  await expect(page.getByText(t('visits.shownHint'))).toBeVisible()
+  await app.setOffline(true)
+  await page.getByRole('switch', { name: t('visits.showToClient') }).click()
+  await page.getByText(t('visits.hidingHint')).scrollIntoViewIfNeeded()
+  await capture('visit-hiding')
 })
 
 test('new visit', async ({ app, page, t, demo, capture }) => {

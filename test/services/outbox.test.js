@@ -164,6 +164,16 @@ describe('a held create', () => {
     expect(server.recordById.get(PROJECT_ID).pinLat).toBe(18.5)
   })
 
+  it('keeps a later visit behind a pin change that waits for it', async () => {
+    await harness.createVisit({ isHeld: true })
+    await harness.updateProject({ pinLat: 18.5 })
+    await harness.createVisit()
+
+    await harness.advanceTime()
+
+    expect(server.requestCount).toBe(0)
+  })
+
   it('is sent after a restart', async () => {
     await harness.createVisit({ isHeld: true })
 

@@ -58,6 +58,56 @@ describe('hiding a visit', () => {
     expect(server.recordById.get(id).showToClient).toBe(false)
   })
 
+  it('is sent before earlier photos and edits', async () => {
+    const { id } = await createVisit()
+    await harness.advanceTime()
+    harness.setOnline(false)
+    await harness.updateVisit(id, { changes: { note: 'Private' }, addedPhotos: [await harness.takePhoto()] })
+    await harness.updateVisit(id, HIDE)
+
+    await sendOneRequest()
+
+    expect(server.recordById.get(id)).toMatchObject({ note: 'Note', showToClient: false })
+  })
+
+  it('takes effect when a later delete is refused', async () => {
+    const { id } = await createVisit()
+    await harness.advanceTime()
+    harness.setOnline(false)
+    await harness.updateVisit(id, HIDE)
+    await harness.deleteVisit(id)
+
+    server.selectFault = ({ method }) => (method === 'DELETE' ? 'refusal' : null)
+    await harness.advanceTime()
+
+    expect(server.recordById.get(id).showToClient).toBe(false)
+  })
+
+  it('replaces the earlier changes of visibility', async () => {
+    harness.setOnline(false)
+    const { id } = await createVisit()
+
+    for (const edit of [HIDE, SHOW, HIDE]) await harness.updateVisit(id, edit)
+
+    expect(harness.listOperations().map(({ type }) => type)).toEqual(['create', 'update'])
+  })
+
+  it('is not reverted when the process is terminated before an earlier update is removed', async () => {
+    const { id } = await createVisit()
+    await harness.advanceTime()
+    harness.setOnline(false)
+    await harness.updateVisit(id, SHOW)
+    jest.spyOn(harness.phone.storage, 'multiRemove').mockReturnValueOnce(new Promise(() => {}))
+    harness.updateVisit(id, HIDE)
+    await harness.advanceTime()
+
+    harness.setOnline(true)
+    await harness.restart()
+    await harness.advanceTime()
+
+    expect(server.recordById.get(id).showToClient).toBe(false)
+  })
+
   it('is not reverted by an earlier update that it has passed', async () => {
     server.faults.push(null, 'refusal')
     const { id } = await createVisit({ photoCount: 1 })
@@ -81,6 +131,29 @@ describe('changing the date', () => {
     await sendOneRequest()
 
     expect(server.recordById.get(id).date).toBe('2027-01-09')
+  })
+
+  it('sends no date that a later edit has replaced', async () => {
+    harness.setOnline(false)
+    const { id } = await createVisit()
+    await harness.updateVisit(id, { changes: { date: '2027-01-09' } })
+    await harness.updateVisit(id, { changes: { date: '2027-01-10' } })
+
+    server.selectFault = ({ body }) => (body.date === '2027-01-09' ? 'dateRefusal' : null)
+    await harness.advanceTime()
+
+    expect(harness.listOperations()).toEqual([])
+  })
+
+  it('creates an unsent visit with its first date once the edit is discarded', async () => {
+    harness.setOnline(false)
+    const { id } = await createVisit()
+    await harness.updateVisit(id, { changes: { date: '2027-01-09' } })
+    await harness.outbox.discard(harness.listOperations().at(-1))
+
+    await sendOneRequest()
+
+    expect(server.recordById.get(id).date).toBe('2027-01-10')
   })
 
   it('sends the rest of an edit whose date was refused, once its form is saved', async () => {

@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat'
 import { useProject } from '../../queries/projects'
 import { useOutboxState } from '../../queries/records'
 import { dependsOn } from '../../services/outbox/operation'
+import { isVisitHide } from '../../services/outbox/visitChanges'
 import { joinWithDots } from '../../utils/text'
 import AppText from '../common/AppText'
 import Badge from '../common/Badge'
@@ -43,6 +44,7 @@ export default function OperationCard({ operation }) {
   const isProject = resource === 'projects'
   const title = (isProject && project?.name) || operation.title
   const projectName = isProject ? null : project?.name
+  const typeLabel = t(isVisitHide(operation) ? 'visits.hiding' : `sync.types.${type}`)
 
   function describeReason() {
     if (failure && project === null) return t('sync.projectDeleted')
@@ -63,7 +65,7 @@ export default function OperationCard({ operation }) {
           />
         }
         title={joinWithDots(t(`sync.resources.${resource}`), title)}
-        subtitle={joinWithDots(t(`sync.types.${type}`), projectName, formatTimestamp(operation.createdAt))}
+        subtitle={joinWithDots(typeLabel, projectName, formatTimestamp(operation.createdAt))}
         // The key closes an open menu when the list recycles this card for another operation.
         trailing={!failure && <MenuButton key={operation.id} variant="raised" items={actions} />}
       />

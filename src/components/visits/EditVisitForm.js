@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useDraftForm } from '../../hooks/useDraftForm'
-import { useVisitWrites } from '../../queries/visits'
+import { useIsHidingUnsent, useVisitWrites } from '../../queries/visits'
 import { useVoiceNoteWrites } from '../../queries/voiceNotes'
 import ReadOnlyNotice from '../records/ReadOnlyNotice'
 import VisitForm from './VisitForm'
@@ -9,6 +9,7 @@ export default function EditVisitForm({ visit, project }) {
   const { t } = useTranslation()
   const { updateRecord } = useVisitWrites()
   const { planVoiceNotes } = useVoiceNoteWrites()
+  const isHidingUnsent = useIsHidingUnsent(visit)
   const { projectId, date, note, showToClient, photos } = visit
   const form = useDraftForm(`visit:${visit.id}`, {
     projectId,
@@ -34,6 +35,7 @@ export default function EditVisitForm({ visit, project }) {
       title={t('visits.edit')}
       subtitle={project.name}
       isDateFixed={visit.verified}
+      isHidingUnsent={isHidingUnsent}
       dateHint={visit.verified && t('errors.verified_date_fixed')}
       onSave={saveChanges}
     >

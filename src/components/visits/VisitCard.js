@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useFormat } from '../../hooks/useFormat'
 import { useLineLimit } from '../../hooks/useLineLimit'
-import { getVisitSummary } from '../../queries/visits'
+import { getVisitSummary, useIsHidingUnsent } from '../../queries/visits'
 import { useVoiceNotes } from '../../queries/voiceNotes'
 import AppText from '../common/AppText'
 import Badge from '../common/Badge'
@@ -21,6 +21,7 @@ export default function VisitCard({ visit, onPress, isSelected }) {
   const lineLimit = useLineLimit(3)
   const summary = getVisitSummary(visit)
   const voiceNoteCount = useVoiceNotes(visit).length
+  const hiddenLabel = t(useIsHidingUnsent(visit) ? 'visits.hiding' : 'visits.hidden')
 
   return (
     <Card onPress={onPress} isSelected={isSelected}>
@@ -39,7 +40,7 @@ export default function VisitCard({ visit, onPress, isSelected }) {
           {visit.createdByName}
         </AppText>
         {voiceNoteCount > 0 && <Badge icon={Mic} label={t('voiceNotes.count', { count: voiceNoteCount })} />}
-        {!visit.showToClient && <Badge icon={EyeOff} label={t('visits.hidden')} />}
+        {!visit.showToClient && <Badge icon={EyeOff} label={hiddenLabel} />}
       </BadgeRow>
     </Card>
   )

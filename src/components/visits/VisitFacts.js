@@ -13,6 +13,7 @@ import IconTile from '../common/IconTile'
 import Row from '../common/Row'
 import RowGroup from '../common/RowGroup'
 import SwitchRow from '../common/SwitchRow'
+import { describeVisibility } from './describeVisibility'
 import VerificationRow from './VerificationRow'
 
 /** Where `visit` was logged, by whom, and whether the client sees it. */
@@ -25,10 +26,10 @@ export default function VisitFacts({ visit, project }) {
   const isOwner = useIsOwner()
   // A read-only project still allows hiding.
   const canChangeVisibility = useIsVisitEditor(visit) && (visit.showToClient || !project.readOnlyReason)
-  const hiddenHint = t(useIsHidingUnsent(visit) ? 'visits.hidingHint' : 'visits.hiddenHint')
+  const isHidingUnsent = useIsHidingUnsent(visit)
   const visibility = {
     leading: <IconTile icon={visit.showToClient ? Eye : EyeOff} />,
-    subtitle: visit.showToClient ? t('visits.shownHint') : hiddenHint,
+    subtitle: describeVisibility(t, visit.showToClient, isHidingUnsent),
   }
 
   return (

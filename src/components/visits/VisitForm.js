@@ -14,6 +14,7 @@ import SubmitButton from '../forms/SubmitButton'
 import PhotoField from '../photos/PhotoField'
 import RecordingMeter from '../voiceNotes/RecordingMeter'
 import { useRecorder } from '../voiceNotes/useRecorder'
+import { describeVisibility } from './describeVisibility'
 import NoteField from './NoteField'
 
 /**
@@ -26,6 +27,7 @@ export default function VisitForm({
   subtitle,
   dateHint,
   isDateFixed,
+  isHidingUnsent,
   footerHint,
   onSave,
   children,
@@ -74,7 +76,7 @@ export default function VisitForm({
           <Card isFlush>
             <SwitchRow
               title={t('visits.showToClient')}
-              subtitle={t(showToClient ? 'visits.shownHint' : 'visits.hiddenHint')}
+              subtitle={describeVisibility(t, showToClient, isHidingUnsent)}
               value={showToClient}
               onChange={(value) => form.setValue('showToClient', value)}
             />

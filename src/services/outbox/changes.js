@@ -27,7 +27,7 @@ export function planCreate(target, { photos = [], childOperations = [], ...value
   return { added: [createOperation(target, 'create', values), ...photoAdditions, ...childOperations] }
 }
 
-export const hasFieldValues = ({ type, body }) => body && (type === 'create' || type === 'update')
+const hasFieldValues = ({ type, body }) => body && (type === 'create' || type === 'update')
 
 /** Returns `refusedOperation` ready to be sent again. Edits that wait behind it may correct its values. */
 function prepareRetry(operations, refusedOperation) {
@@ -47,24 +47,26 @@ export const planRetry = (operations, operationIds) => ({
 })
 
 /** An edit of a refused write corrects that write, because a new one would wait behind it for ever. */
-function planFieldChanges(recordOperations, target, changes) {
+function planFieldChanges(recordOperations, target, { changes = {}, createFields }) {
   const changedNames = Object.keys(changes)
   const writes = recordOperations.filter(hasFieldValues)
   const refusedIndex = writes.findIndex(({ failure }) => failure)
   if (refusedIndex === -1) {
-    return changedNames.length > 0 ? { added: [createOperation(target, 'update', { body: changes })] } : {}
+    return changedNames.length > 0
+      ? { added: [createOperation(target, 'update', { body: changes, createFields })] }
+      : {}
   }
 
   const [refusedWrite, ...laterWrites] = writes.slice(refusedIndex)
   const retriedWrite = prepareRetry(writes, refusedWrite)
   return {
     updated: [
-      // With other fields in its body, an independent write must not pass earlier writes of those fields.
+      // With other fields in its body, a priority write must not pass earlier writes of those fields.
       {
         ...retriedWrite,
         title: target.title,
         body: { ...retriedWrite.body, ...changes },
-        isIndependent: false,
+        isPriority: false,
       },
       ...laterWrites.map((write) => ({ ...write, body: omitKeys(write.body, changedNames) })),
     ],
@@ -72,9 +74,9 @@ function planFieldChanges(recordOperations, target, changes) {
 }
 
 export function planUpdate(operations, target, edit) {
-  const { changes = {}, addedPhotos = [], removedPhotoIds = [], childOperations = [] } = edit
+  const { addedPhotos = [], removedPhotoIds = [], childOperations = [] } = edit
   const recordOperations = selectOperationsOf(operations, target)
-  const { added = [], updated } = planFieldChanges(recordOperations, target, changes)
+  const { added = [], updated } = planFieldChanges(recordOperations, target, edit)
   // An upload whose response was lost may have been stored, so its removal is sent in any case.
   const photoRemovals = removedPhotoIds.map((id) => createOperation(target, 'removePhoto', { photo: { id } }))
   const photoAdditions = addedPhotos.map((photo) => createPhotoAddition(target, photo))
@@ -104,8 +106,10 @@ export function planDelete(operations, target) {
   const recordOperations = selectOperationsOf(operations, target)
   const refusedCreate = recordOperations.find(({ type, failure }) => type === 'create' && failure)
   if (refusedCreate) return { removed: collectDiscardedOperations(operations, refusedCreate) }
+  // A priority write must still take effect if the server refuses the delete.
+  const isKept = ({ type, isPriority, failure }) => type === 'create' || (isPriority && !failure)
   return {
     added: [createOperation(target, 'delete')],
-    removed: recordOperations.filter(({ type }) => type !== 'create'),
+    removed: recordOperations.filter((operation) => !isKept(operation)),
   }
 }

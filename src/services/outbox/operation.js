@@ -19,7 +19,8 @@
  * @property {{path: string, fields: object, localName: string}} [upload] A file that is sent first.
  * @property {boolean} [isUploaded] The file has arrived, and only `body` remains to be sent.
  * @property {boolean} [isHeld] Not sent until `release`, or until the app restarts.
- * @property {boolean} [isIndependent] Waits for no operation on its record except the create.
+ * @property {boolean} [isPriority] Sent ahead of all other operations, once its record and parents are created.
+ * @property {string[]} [createFields] Fields of an `update` that its record's unsent create also sends.
  * @property {{code: string, fieldErrors: object}} [failure] Why the server refused it.
  */
 export const FORMAT_VERSION = 1
@@ -29,12 +30,22 @@ export const isPhotoOperation = ({ type }) => type === 'addPhoto' || type === 'r
 /** Returns whether `operation` must wait for `earlierOperation`. */
 export function dependsOn(operation, earlierOperation) {
   if (operation.recordId === earlierOperation.recordId) {
-    if (operation.isIndependent) return earlierOperation.type === 'create'
+    if (operation.isPriority) return earlierOperation.type === 'create'
     const areBothPhotos = isPhotoOperation(operation) && isPhotoOperation(earlierOperation)
     return !areBothPhotos || operation.photo.id === earlierOperation.photo.id
   }
   const parentIds = [operation.projectId, ...(operation.parentIds ?? [])]
   return earlierOperation.type === 'create' && parentIds.includes(earlierOperation.recordId)
+}
+
+/** Returns `operation` as it is sent. The updates are still sent, because the create may be a replay. */
+export function applyCreateFields(operations, operation) {
+  if (operation.type !== 'create') return operation
+  const entries = operations
+    .filter(({ recordId, createFields }) => recordId === operation.recordId && createFields)
+    .flatMap(({ body, createFields }) => Object.entries(body).filter(([name]) => createFields.includes(name)))
+  if (entries.length === 0) return operation
+  return { ...operation, body: { ...operation.body, ...Object.fromEntries(entries) } }
 }
 
 /** Returns `operation` and, if it is a create, everything that cannot succeed without its record. */

@@ -44,9 +44,9 @@ export function createOutbox({ adapters, api, memberId, onSuccess }) {
       await storage.write(writtenOperations)
       await storage.remove(removed)
 
-      const replacedIds = new Set([...updated, ...removed].map(({ id }) => id))
-      const keptOperations = operations.filter(({ id }) => !replacedIds.has(id))
-      store.setState({ operations: [...keptOperations, ...writtenOperations].sort(compareBySequence) })
+      const operationById = new Map([...operations, ...writtenOperations].map((each) => [each.id, each]))
+      removed.forEach(({ id }) => operationById.delete(id))
+      store.setState({ operations: [...operationById.values()].sort(compareBySequence) })
       sender.wake()
       await Promise.all(removed.map(({ upload }) => upload && deleteLocalFile(files, upload.localName)))
     })

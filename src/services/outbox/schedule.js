@@ -16,20 +16,25 @@ export function scheduleRetry({ attemptCount = 0, serverFailureCount = 0 } = {},
   }
 }
 
-// A held visit must be verified against the pin that its project had at the save, so a change to the project waits.
-const isBlockedBy = (operation, earlierOperation) =>
-  dependsOn(operation, earlierOperation) ||
-  (earlierOperation.isHeld && earlierOperation.projectId === operation.recordId)
+/** Returns `operations` with those first that have priority and wait for nothing. */
+function orderByPriority(operations) {
+  const isWaiting = (operation) =>
+    operations.some((each) => each.sequence < operation.sequence && dependsOn(operation, each))
+  const goesFirst = (operation) => operation.isPriority && !operation.failure && !isWaiting(operation)
+  return [...operations.filter(goesFirst), ...operations.filter((operation) => !goesFirst(operation))]
+}
 
 /** Returns `{ operation }` to send now, or `{ retryAt }`, which is Infinity when no retry is scheduled. */
 export function selectNextOperation(operations, retryById, now) {
   const blockedOperations = []
   let retryAt = Infinity
-  for (const operation of operations) {
+  for (const operation of orderByPriority(operations)) {
+    // A visit is verified against the pin as it was at the save, so no change to its project passes a held one.
+    if (blockedOperations.some(({ isHeld, projectId }) => isHeld && projectId === operation.recordId)) break
     const isBlocked =
       operation.failure ||
       operation.isHeld ||
-      blockedOperations.some((earlier) => isBlockedBy(operation, earlier))
+      blockedOperations.some((earlier) => dependsOn(operation, earlier))
     if (!isBlocked) {
       const retry = retryById[operation.id]
       if (!retry || retry.retryAt <= now) return { operation }

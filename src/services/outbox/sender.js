@@ -1,4 +1,5 @@
 import { ApiError } from '../api/errors'
+import { applyCreateFields } from './operation'
 import { sendOperation } from './requests'
 import { scheduleRetry, selectNextOperation } from './schedule'
 
@@ -48,7 +49,7 @@ export function createSender({ api, files, store, updateOperation, removeOperati
         break
       }
       // A storage failure is retried like a network failure: the idempotency key makes that safe.
-      await send(operation).catch((error) =>
+      await send(applyCreateFields(operations, operation)).catch((error) =>
         setRetry(operation, scheduleRetry(retryById[operation.id], error.code, Date.now())),
       )
     }

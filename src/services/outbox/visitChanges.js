@@ -1,38 +1,50 @@
-import { createOperation, hasFieldValues, omitKeys, planUpdate, selectOperationsOf } from './changes'
+import { createOperation, omitKeys, planUpdate, selectOperationsOf } from './changes'
+
+export const isVisitHide = ({ isPriority, body }) => isPriority && body.showToClient === false
 
 const isDateRefusal = ({ failure }) => failure?.fieldErrors?.date?.includes('verified_date_fixed')
+const isEmptyUpdate = ({ type, body }) => type === 'update' && Object.keys(body).length === 0
 
-const replaceOperations = (operations, replacements = []) =>
-  operations.map((operation) => replacements.find(({ id }) => id === operation.id) ?? operation)
+const omitFromUpdate = (operation, fieldNames) =>
+  operation.type === 'update' ? { ...operation, body: omitKeys(operation.body, fieldNames) } : operation
 
-/** Returns the visit's unsent `writes`, corrected for `changes`. */
-function amendWrites(writes, { date, showToClient }) {
-  const isDateFixed = writes.some(isDateRefusal)
-  return writes.map((write) => {
-    const body = omitKeys(write.body, isDateFixed ? ['date'] : [])
-    // The server verifies a visit at its creation, which fixes the date.
-    if (date && write.type === 'create') body.date = date
-    // Otherwise the client would see the visit between this write and the one that hides it.
-    if (showToClient === false && body.showToClient) body.showToClient = false
-    return { ...write, body }
-  })
+/** Returns the names of the fields that a visit's earlier `operations` must no longer send after `changes`. */
+function listObsoleteFields(operations, changes) {
+  const fieldNames = []
+  // The hide is sent before them, so they would revert it.
+  if (changes.showToClient === false) fieldNames.push('showToClient')
+  // A verified visit refuses any other date, and its form cannot correct one.
+  if (changes.date || operations.some(isDateRefusal)) fieldNames.push('date')
+  return fieldNames
 }
 
 /**
- * `planUpdate` for a visit. An amended write may already have reached the server, so each change is also sent as
- * an update. Hiding is an update of its own, which no photo or refused edit can block.
+ * `planUpdate` for a visit. Hiding is an update of its own with priority, so that no unsent photo or edit reaches
+ * the client first. An unsent visit is created hidden, and with its edited date, which verification then fixes.
  */
 export function planVisitUpdate(operations, target, { changes = {}, ...edit }) {
   const visitOperations = selectOperationsOf(operations, target)
-  const amendedWrites = amendWrites(visitOperations.filter(hasFieldValues), changes)
-  const isHiding = changes.showToClient === false
-  const hideOperations = isHiding
-    ? [createOperation(target, 'update', { body: { showToClient: false }, isIndependent: true })]
-    : []
+  const obsoleteFields = listObsoleteFields(visitOperations, changes)
+  const amendedOperations = visitOperations.map((operation) => omitFromUpdate(operation, obsoleteFields))
+  const keptOperations = amendedOperations.filter((operation) => !isEmptyUpdate(operation))
 
-  const { added, updated, removed } = planUpdate(replaceOperations(visitOperations, amendedWrites), target, {
+  const isHiding = changes.showToClient === false
+  const hideOperation = createOperation(target, 'update', {
+    body: { showToClient: false },
+    isPriority: true,
+    createFields: ['showToClient'],
+  })
+  const plan = planUpdate(keptOperations, target, {
     ...edit,
     changes: omitKeys(changes, isHiding ? ['showToClient'] : []),
+    createFields: ['date'],
   })
-  return { added: [...hideOperations, ...added], updated: replaceOperations(amendedWrites, updated), removed }
+  const findPlannedUpdate = ({ id }) => plan.updated?.find((operation) => operation.id === id)
+
+  return {
+    added: isHiding ? [hideOperation, ...plan.added] : plan.added,
+    // Emptied updates are stored before their removal, in case the process is terminated between the two.
+    updated: amendedOperations.map((operation) => findPlannedUpdate(operation) ?? operation),
+    removed: [...amendedOperations.filter(isEmptyUpdate), ...plan.removed],
+  }
 }
