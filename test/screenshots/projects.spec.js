@@ -22,7 +22,11 @@ test('projects and the hub', async ({ app, page, demo, t, capture }) => {
 
   await page.getByRole('tab', { name: t('hub.tabs.fees') }).click()
   await capture('project-hub-compact')
-  await pressButton(page, t('common.more'))
+  // On a tablet, the last such button is that of the fee stage in the pane.
+  await page
+    .getByRole('button', { name: t('common.more') })
+    .first()
+    .click()
   await capture('project-menu')
   await pressButton(page, t('projects.delete'))
   await capture('project-delete')
