@@ -69,16 +69,14 @@ export function createSession({ adapters, connection }) {
     await storage.setItem(ME_KEY, JSON.stringify(me))
   }
 
+  const readEndedTokens = async () => JSON.parse((await readSecret(ENDED_TOKENS_KEY)) ?? '[]')
+
   const updateEndedTokens = (update) =>
-    runInOrder(async () => {
-      const tokens = update(JSON.parse((await readSecret(ENDED_TOKENS_KEY)) ?? '[]'))
-      await secrets.setItem(ENDED_TOKENS_KEY, JSON.stringify(tokens))
-      return tokens
-    })
+    runInOrder(async () => secrets.setItem(ENDED_TOKENS_KEY, JSON.stringify(update(await readEndedTokens()))))
 
   /** Ends on the server the sessions, and so the alerts, of sign-outs that happened offline. */
   async function revokeEndedSessions() {
-    for (const token of await updateEndedTokens((tokens) => tokens)) {
+    for (const token of await runInOrder(readEndedTokens)) {
       const error = await createSessionApi(token)
         .post('/auth/sign-out')
         .catch((requestError) => requestError)

@@ -127,6 +127,16 @@ describe('at launch', () => {
     expect(await screen.findByRole('button', { name: 'I already have an account' })).toBeOnTheScreen()
   })
 
+  it('keeps the tokens that await revocation when they cannot be decrypted', async () => {
+    const phone = createPhone()
+    phone.adapters.secrets.rows.set('session.endedTokens', '["ended-token"]')
+    jest.spyOn(phone.adapters.secrets, 'getItem').mockRejectedValue(new Error('DecryptException'))
+
+    await renderApp(phone)
+
+    expect(phone.adapters.secrets.rows.get('session.endedTokens')).toBe('["ended-token"]')
+  })
+
   it('offers sign-in when the stored account is invalid JSON', async () => {
     const phone = createPhone()
     phone.adapters.storage.rows.set('session.me', '{"user":')
