@@ -15,7 +15,11 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-    transform: { [SOURCE_PATTERN]: hermesTransform, '\\.mjs$': hermesTransform },
+    transform: {
+      [SOURCE_PATTERN]: hermesTransform,
+      '\\.mjs$': hermesTransform,
+      '\\.yaml$': '<rootDir>/test/yamlTransformer.js',
+    },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|lucide-react-native|standard-navigation))',
     ],

@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native'
-import { verifyFakeApis } from './fakes/api'
+import { verifyFakeApis } from './fakes/contractErrors'
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
@@ -13,6 +13,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }))
+
+// React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10
 
 configure({ asyncUtilTimeout: 10_000 })
 

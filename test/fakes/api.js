@@ -1,12 +1,5 @@
+import { checkContract } from './contractErrors'
 import { findOperation } from './openapi'
-
-const contractErrors = []
-
-/** Fails the test in which the app or a fixture broke the contract. The app itself would only see a network error. */
-export function verifyFakeApis() {
-  const [error] = contractErrors.splice(0)
-  if (error) throw error
-}
 
 /** What a route handler returns to answer with an error of the API's shape. */
 export const buildRefusal = (status, code, fieldErrors = {}) =>
@@ -63,15 +56,6 @@ export function createFakeApi(records = {}) {
     }
     if (!record) return buildRefusal(404, 'not_found')
     return placeholder && (method === 'PATCH' ? Object.assign(record, selectKnownFields()) : record)
-  }
-
-  function checkContract(check) {
-    try {
-      return check()
-    } catch (error) {
-      contractErrors.push(error)
-      throw error
-    }
   }
 
   async function send({ method, url, headers, body }) {

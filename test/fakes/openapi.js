@@ -1,9 +1,7 @@
 import Ajv from 'ajv'
 import addFormats from 'ajv-formats'
-import { load } from 'js-yaml'
 import { randomUUID } from 'node:crypto'
-import { readFileSync } from 'node:fs'
-import path from 'node:path'
+import documentJson from '../../server/openapi.yaml'
 
 /** Ajv needs `null` listed as a type; OpenAPI 3.0 marks it with `nullable`, also beside `allOf` and `enum`. */
 function convertNullable(key, value) {
@@ -12,9 +10,10 @@ function convertNullable(key, value) {
   return { anyOf: [{ type: 'null' }, schema] }
 }
 
-const yamlText = readFileSync(path.join(__dirname, '../../server/openapi.yaml'), 'utf8')
-const document = JSON.parse(JSON.stringify(load(yamlText)), convertNullable)
-const ajv = addFormats(new Ajv({ strict: false, logger: false, inlineRefs: false }))
+const document = JSON.parse(documentJson, convertNullable)
+const ajv = addFormats(
+  new Ajv({ strict: false, logger: false, inlineRefs: false, code: { optimize: false } }),
+)
 ajv.addSchema(document, 'api')
 
 const resolveSchema = (schema) =>
