@@ -18,6 +18,7 @@ from plinth.accounts.verification import (
     ProviderUnreachableError,
     VerifiedIdentity,
 )
+from plinth.core.tls import get_ssl_context
 
 ISSUER = "https://appleid.apple.com"
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
@@ -73,6 +74,7 @@ def post_form(path: str, fields: dict[str, str]) -> httpx.Response:
         f"{settings.APPLE_ID_URL}{path}",
         data={"client_id": settings.APPLE_SIGN_IN_CLIENT_ID, "client_secret": client_secret, **fields},
         timeout=PROVIDER_TIMEOUT_SECONDS,
+        verify=get_ssl_context(),
     )
 
 

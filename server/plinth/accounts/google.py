@@ -14,6 +14,7 @@ from plinth.accounts.verification import (
     ProviderUnreachableError,
     VerifiedIdentity,
 )
+from plinth.core.tls import get_ssl_context
 
 ISSUERS = ("accounts.google.com", "https://accounts.google.com")
 CERTIFICATE_CACHE_SECONDS = 15 * 60
@@ -21,7 +22,9 @@ CERTIFICATE_CACHE_SECONDS = 15 * 60
 
 def fetch_certificates() -> dict[str, str]:
     try:
-        response = httpx.get(settings.GOOGLE_CERTIFICATES_URL, timeout=PROVIDER_TIMEOUT_SECONDS)
+        response = httpx.get(
+            settings.GOOGLE_CERTIFICATES_URL, timeout=PROVIDER_TIMEOUT_SECONDS, verify=get_ssl_context()
+        )
         return response.raise_for_status().json()
     except httpx.HTTPError as error:
         raise ProviderUnreachableError("google") from error

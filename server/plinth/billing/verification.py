@@ -11,6 +11,7 @@ from django.utils.module_loading import import_string
 from plinth.billing.errors import InvalidPurchaseError, StoreUnreachableError
 from plinth.billing.plans import PLAN_BY_PRODUCT_ID
 from plinth.core.errors import InvalidRequestError
+from plinth.core.tls import get_ssl_context
 from plinth.studios.models import Studio
 
 STORE_TIMEOUT_SECONDS = 10
@@ -41,7 +42,9 @@ def get_product_plan(product_id: str) -> str:
 def send_store_request(method: str, url: str, bearer_token: str, body: Any = None) -> httpx.Response:
     headers = {"Authorization": f"Bearer {bearer_token}"}
     try:
-        return httpx.request(method, url, headers=headers, json=body, timeout=STORE_TIMEOUT_SECONDS)
+        return httpx.request(
+            method, url, headers=headers, json=body, timeout=STORE_TIMEOUT_SECONDS, verify=get_ssl_context()
+        )
     except httpx.RequestError as error:
         raise StoreUnreachableError(f"The request to the store failed: {error!r}") from error
 

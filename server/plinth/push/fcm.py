@@ -12,6 +12,7 @@ from google.oauth2.service_account import Credentials
 from urllib3.util import Retry
 
 from plinth.core.jobs import RetryLaterError
+from plinth.core.tls import get_ssl_context
 from plinth.push.alerts import Alert
 from plinth.push.errors import AlertRejectedError, UnregisteredTokenError
 
@@ -67,5 +68,6 @@ def send_alert(device_token: str, alert: Alert) -> None:
         json={"message": message},
         headers={"Authorization": f"Bearer {credentials.token}"},
         timeout=20,
+        verify=get_ssl_context(),
     )
     raise_for_failure(response)
